@@ -1,0 +1,30 @@
+import type { Plan } from '../domain/plans';
+
+export interface Entitlement {
+    premium: boolean;
+    /** Epoch milliseconds, or `null` for no expiry. */
+    expiresAt: number | null;
+}
+
+/** The user closed the store's purchase dialog. */
+export class PurchaseCancelledError extends Error {
+    constructor() {
+        super('The purchase was cancelled by the user.');
+        this.name = 'PurchaseCancelledError';
+    }
+}
+
+/** Source of the Premium entitlement. A rejected call leaves the cached entitlement unchanged. */
+export interface BillingService {
+    /** Resolves with an empty array when nothing is on sale. */
+    getPlans(): Promise<Plan[]>;
+    /**
+     * Resolves with the resulting entitlement; `premium: false` means that the payment awaits
+     * approval. Rejects with `PurchaseCancelledError` if the user cancels.
+     */
+    purchase(planId: string): Promise<Entitlement>;
+    /** Recovers earlier purchases. May show the store's sign-in dialog. */
+    restore(): Promise<Entitlement>;
+    /** Reads the current entitlement without user interaction. */
+    getEntitlement(): Promise<Entitlement>;
+}
