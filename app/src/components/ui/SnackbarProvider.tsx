@@ -1,0 +1,70 @@
+import {
+    createContext,
+    type ReactElement,
+    type ReactNode,
+    useContext,
+    useEffect,
+    useMemo,
+    useState,
+} from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Snackbar, type SnackbarOptions } from './Snackbar';
+import { useStyles } from './SnackbarProvider.styles';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
+
+interface SnackbarController {
+    /** Shows a message, replacing the current one. */
+    showSnackbar: (options: SnackbarOptions) => void;
+}
+
+const SnackbarContext = createContext<SnackbarController | null>(null);
+
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const [current, setCurrent] = useState<{ key: number; options: SnackbarOptions } | null>(null);
+    const controller = useMemo(
+        () => ({
+            showSnackbar: (options: SnackbarOptions): void =>
+                setCurrent((previous) => ({ key: (previous?.key ?? 0) + 1, options })),
+        }),
+        [],
+    );
+
+    useEffect(() => {
+        if (current === null) {
+            return undefined;
+        }
+        const { action, variant } = current.options;
+        const durationMs = action || variant === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+        const timer = setTimeout(() => setCurrent(null), durationMs);
+        return () => clearTimeout(timer);
+    }, [current]);
+
+    return (
+        <SnackbarContext value={controller}>
+            {children}
+            {current && (
+                <KeyboardStickyView offset={{ closed: -insets.bottom }} style={styles.host}>
+                    <Snackbar
+                        key={current.key}
+                        {...current.options}
+                        onDismiss={() => setCurrent(null)}
+                    />
+                </KeyboardStickyView>
+            )}
+        </SnackbarContext>
+    );
+}
+
+export function useSnackbar(): SnackbarController {
+    const controller = useContext(SnackbarContext);
+    if (controller === null) {
+        throw new Error('useSnackbar requires a SnackbarProvider ancestor');
+    }
+    return controller;
+}
