@@ -1,0 +1,48 @@
+import { getTilePath } from '../domain/tileCachePolicy';
+import { getParentTile, getTileUrl, type PositionedTile } from '../domain/tiles';
+import type { TileSource } from '../domain/tileSources/types';
+import type { TileCache } from '../ports/TileCache';
+
+/** The native map searches as many lower zoom levels when offline. */
+const MAX_ANCESTOR_DEPTH = 3;
+
+export interface TileImage extends PositionedTile {
+    uri: string;
+}
+
+async function findCachedImage(
+    tileCache: TileCache,
+    source: TileSource,
+    tile: PositionedTile,
+    ancestorDepth: number,
+): Promise<TileImage | null> {
+    const uri = await tileCache.findTile(getTilePath(source, tile));
+    if (uri) {
+        return { ...tile, uri };
+    }
+    return ancestorDepth > 0 && tile.z > 0
+        ? findCachedImage(tileCache, source, getParentTile(tile), ancestorDepth - 1)
+        : null;
+}
+
+/**
+ * Returns the cached image of `tile`, else downloads it. Offline or after a failed download it
+ * returns an enlarged cached ancestor, or `null` when there is none.
+ */
+export async function loadTileImage(
+    tileCache: TileCache,
+    source: TileSource,
+    tile: PositionedTile,
+    isOffline: boolean,
+): Promise<TileImage | null> {
+    if (!isOffline) {
+        const path = getTilePath(source, tile);
+        const uri =
+            (await tileCache.findTile(path)) ??
+            (await tileCache.downloadTile(path, getTileUrl(source, tile)).catch(() => null));
+        if (uri) {
+            return { ...tile, uri };
+        }
+    }
+    return findCachedImage(tileCache, source, tile, MAX_ANCESTOR_DEPTH);
+}
