@@ -11,6 +11,8 @@ const MAX_REMINDER_COUNT = 60;
 /** Includes the first anniversary of a visit made today, across a leap day too. */
 const UPCOMING_DAY_COUNT = 366;
 
+type DatedMemory = Pick<DueMemory, 'kind' | 'spotId' | 'date'>;
+
 export interface Reminder extends Pick<DueMemory, 'kind' | 'spotId'> {
     deliverAt: number;
 }
@@ -19,17 +21,17 @@ export function getUpcomingRange(today: LocalDate): DateRange {
     return { start: today, end: addDays(today, UPCOMING_DAY_COUNT) };
 }
 
-function compareDueMemories(left: DueMemory, right: DueMemory): number {
+function compareMemories(left: DatedMemory, right: DatedMemory): number {
     if (left.date !== right.date) return left.date < right.date ? -1 : 1;
     return MEMORY_KINDS.indexOf(left.kind) - MEMORY_KINDS.indexOf(right.kind);
 }
 
 /** Plans at most one reminder per day, at 09:00 in the device's time zone and after `now`. */
-export function planReminders(dueMemories: readonly DueMemory[], now: number): Reminder[] {
+export function planReminders(memories: readonly DatedMemory[], now: number): Reminder[] {
     const today = toLocalDate(now);
-    return dueMemories
+    return memories
         .filter((memory) => memory.date >= today)
-        .sort(compareDueMemories)
+        .sort(compareMemories)
         .filter((memory, index, sorted) => memory.date !== sorted[index - 1]?.date)
         .map(({ kind, spotId, date }) => ({
             kind,

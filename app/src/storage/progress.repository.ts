@@ -1,6 +1,7 @@
 import type { MonthlyVisitCount } from '../domain/progress';
 import type { Coordinates, LocalDate, WorldTier } from '../domain/types';
 import type { Transaction } from './database';
+import { queryNumber } from './sql';
 
 export interface StoredProgress {
     xp: number;
@@ -32,6 +33,10 @@ export async function listVisitDates(transaction: Transaction): Promise<LocalDat
         FROM (SELECT DISTINCT localDate FROM visits)`,
     );
     return dates?.split(',') ?? [];
+}
+
+export function countVisits(transaction: Transaction): Promise<number> {
+    return queryNumber(transaction, 'SELECT COUNT(*) FROM visits');
 }
 
 /** Omits the months that have no visit. */

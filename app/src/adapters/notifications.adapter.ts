@@ -1,0 +1,73 @@
+import * as Notifications from 'expo-notifications';
+
+import type { NotificationPermission, NotificationService } from '../ports/NotificationService';
+
+const CHANNEL_ID = 'memories';
+
+function toPermission({
+    granted,
+    status,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+    if (granted) return 'granted';
+    return status === Notifications.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
+}
+
+/** Creates or renames the Android channel. It has no effect on iOS. */
+async function saveChannel(name: string): Promise<void> {
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+        name,
+        importance: Notifications.AndroidImportance.DEFAULT,
+    });
+}
+
+export function createNotificationService(): NotificationService {
+    let lastTappedId: string | null = null;
+
+    return {
+        getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+
+        async requestPermission(channelName) {
+            // Android 13 shows no permission prompt until the app has a channel.
+            await saveChannel(channelName);
+            return toPermission(await Notifications.requestPermissionsAsync());
+        },
+
+        async replaceScheduled(notifications, channelName) {
+            await saveChannel(channelName);
+            await Notifications.cancelAllScheduledNotificationsAsync();
+            for (const { title, body, deliverAt, spotId } of notifications) {
+                await Notifications.scheduleNotificationAsync({
+                    content: { title, body, data: { spotId } },
+                    // A trigger without `type` fires immediately.
+                    trigger: {
+                        type: Notifications.SchedulableTriggerInputTypes.DATE,
+                        date: deliverAt,
+                        channelId: CHANNEL_ID,
+                    },
+                });
+            }
+        },
+
+        async clearAll() {
+            await Notifications.cancelAllScheduledNotificationsAsync();
+            await Notifications.dismissAllNotificationsAsync();
+        },
+
+        subscribeToTaps(listener) {
+            function handleResponse(response: Notifications.NotificationResponse | null): void {
+                const request = response?.notification.request;
+                if (request === undefined || request.identifier === lastTappedId) return;
+                lastTappedId = request.identifier;
+                Notifications.clearLastNotificationResponse();
+                const spotId = request.content.data?.spotId;
+                if (typeof spotId === 'string') listener(spotId);
+            }
+
+            const subscription =
+                Notifications.addNotificationResponseReceivedListener(handleResponse);
+            // The tap that launched the app can precede the subscription, or reach both paths.
+            handleResponse(Notifications.getLastNotificationResponse());
+            return () => subscription.remove();
+        },
+    };
+}

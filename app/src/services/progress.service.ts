@@ -1,0 +1,47 @@
+import { getMonthStart } from '../domain/calendar';
+import { toLocalDate } from '../domain/dates';
+import { type JournalTotals, type ProgressSummary, summarizeProgress } from '../domain/progress';
+import {
+    countVisits,
+    countVisitsPerMonth,
+    getStoredProgress,
+    listVisitDates,
+} from '../storage/progress.repository';
+import { countSpots } from '../storage/spot.repository';
+import { hasPremium, type ServiceContext } from './context';
+
+const RECENT_MONTH_COUNT = 12;
+
+export function loadProgress(context: ServiceContext): Promise<ProgressSummary> {
+    return context.database.runTransaction(async (transaction) => {
+        const { xp } = await getStoredProgress(transaction);
+        const visitDates = await listVisitDates(transaction);
+        return summarizeProgress(
+            xp,
+            visitDates,
+            toLocalDate(context.clock.now()),
+            hasPremium(context),
+        );
+    });
+}
+
+export function loadJournalTotals(context: ServiceContext): Promise<JournalTotals> {
+    const today = toLocalDate(context.clock.now());
+    const monthStarts = Array.from({ length: RECENT_MONTH_COUNT }, (_, index) =>
+        getMonthStart(today, index + 1 - RECENT_MONTH_COUNT),
+    );
+    return context.database.runTransaction(async (transaction) => {
+        const activeMonths = await countVisitsPerMonth(transaction, monthStarts[0]);
+        return {
+            spotCount: await countSpots(transaction),
+            visitCount: await countVisits(transaction),
+            recentMonths: monthStarts.map(
+                (monthStart) =>
+                    activeMonths.find((month) => month.monthStart === monthStart) ?? {
+                        monthStart,
+                        visitCount: 0,
+                    },
+            ),
+        };
+    });
+}

@@ -1,0 +1,42 @@
+import { CHALLENGE_XP } from '../domain/challenges';
+import { calculateLevel } from '../domain/level';
+import type { Rewards } from '../domain/rewards';
+import { calculateTierProgress } from '../domain/worldTier';
+import type { Transaction } from '../storage/database';
+import { getStoredProgress, saveStoredProgress } from '../storage/progress.repository';
+import { updateChallenges } from './challenge.service';
+import { hasPremium, type ServiceContext } from './context';
+import { calculateTrophyStatistics, unlockTrophies } from './trophy.service';
+
+/**
+ * Adds `earnedXp`, completes challenges, unlocks trophies and reports what is new. Call it as the
+ * last write of the action's `transaction`. A repeated call with 0 changes nothing.
+ */
+export async function applyRewards(
+    transaction: Transaction,
+    context: ServiceContext,
+    earnedXp: number,
+): Promise<Rewards> {
+    const previous = await getStoredProgress(transaction);
+    const challenges = await updateChallenges(transaction, context);
+    const addedXp = challenges.reduce((sum, { period }) => sum + CHALLENGE_XP[period], earnedXp);
+    const xp = previous.xp + addedXp;
+
+    const statistics = await calculateTrophyStatistics(transaction, xp);
+    const trophyIds = await unlockTrophies(transaction, context, statistics);
+
+    const { tier } = calculateTierProgress(statistics.visitDayCount, hasPremium(context));
+    const worldTier = tier > previous.highestWorldTier ? tier : null;
+    await saveStoredProgress(transaction, {
+        xp,
+        highestWorldTier: worldTier ?? previous.highestWorldTier,
+    });
+
+    const level = statistics.level > calculateLevel(previous.xp) ? statistics.level : null;
+    return { xp: addedXp, level, worldTier, trophyIds, challenges };
+}
+
+/** Grants the rewards that the journal has already earned, such as after an upgrade to Premium. */
+export function grantEarnedRewards(context: ServiceContext): Promise<Rewards> {
+    return context.database.runTransaction((transaction) => applyRewards(transaction, context, 0));
+}

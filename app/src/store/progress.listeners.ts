@@ -1,0 +1,51 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
+
+import { listAchievements } from '../domain/achievements';
+import { generateMemories } from '../services/memory.service';
+import { scheduleReminders } from '../services/reminder.service';
+import { grantEarnedRewards } from '../services/reward.service';
+import { allDataDeleted, journalChanged } from './journal.events';
+import { appForegrounded, appLaunched } from './lifecycle.events';
+import { memoryApi } from './memory.queries';
+import { selectIsPremium, selectToday } from './selectors';
+import { selectLanguage } from './settings.slice';
+import type { RootState, StartListening } from './types';
+
+const isMemoryTrigger = isAnyOf(appLaunched, appForegrounded, journalChanged, allDataDeleted);
+
+/** The state that memories and their notifications depend on, besides the journal. */
+const MEMORY_INPUT_SELECTORS: ((state: RootState) => unknown)[] = [
+    selectToday,
+    selectIsPremium,
+    selectLanguage,
+    (state) => state.settings.notifications,
+];
+
+export function registerProgressListeners(startListening: StartListening): void {
+    startListening({
+        predicate: (_action, state, previousState) =>
+            selectIsPremium(state) && !selectIsPremium(previousState),
+        effect: async (_action, { dispatch, extra: context }) => {
+            const rewards = await grantEarnedRewards(context);
+            if (listAchievements(rewards).length > 0) {
+                dispatch(journalChanged({ rewards }));
+            }
+        },
+    });
+
+    const runSerially = pLimit(1);
+    startListening({
+        predicate: (action, state, previousState) =>
+            isMemoryTrigger(action) ||
+            MEMORY_INPUT_SELECTORS.some((selector) => selector(state) !== selector(previousState)),
+        effect: (_action, { dispatch, extra: context }) =>
+            runSerially(async () => {
+                const memories = await generateMemories(context);
+                if (memories.length > 0) {
+                    dispatch(memoryApi.util.invalidateTags(['Memories']));
+                }
+                await scheduleReminders(context);
+            }),
+    });
+}
