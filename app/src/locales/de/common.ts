@@ -41,6 +41,7 @@ export const common: Translation<typeof source> = {
     errorTitle: 'Etwas ist schiefgelaufen',
     errorMessage: 'Dein Tagebuch ist unversehrt. Bitte versuch es noch einmal.',
     saveFailed: 'Speichern fehlgeschlagen. Bitte versuch es noch einmal.',
+    deleteFailed: 'Löschen fehlgeschlagen. Bitte versuch es noch einmal.',
     xpGain: '+{{xp, number}} XP',
     distanceAway: '{{distance}} entfernt',
     noVisits: 'Noch kein Besuch',

@@ -38,6 +38,7 @@ export const common = {
     errorTitle: 'Something went wrong',
     errorMessage: 'Your journal is safe. Please try again.',
     saveFailed: 'Could not save. Please try again.',
+    deleteFailed: 'Could not delete. Please try again.',
     xpGain: '+{{xp, number}} XP',
     distanceAway: '{{distance}} away',
     noVisits: 'No visits yet',

@@ -41,6 +41,7 @@ export const common: Translation<typeof source> = {
     errorTitle: 'Un problème est survenu',
     errorMessage: 'Votre journal est intact. Veuillez réessayer.',
     saveFailed: 'Enregistrement impossible. Veuillez réessayer.',
+    deleteFailed: 'Suppression impossible. Veuillez réessayer.',
     xpGain: '+{{xp, number}} XP',
     distanceAway: 'à {{distance}}',
     noVisits: 'Aucune visite',

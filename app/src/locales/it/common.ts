@@ -41,6 +41,7 @@ export const common: Translation<typeof source> = {
     errorTitle: 'Qualcosa è andato storto',
     errorMessage: 'Il tuo diario è al sicuro. Riprova.',
     saveFailed: 'Salvataggio non riuscito. Riprova.',
+    deleteFailed: 'Eliminazione non riuscita. Riprova.',
     xpGain: '+{{xp, number}} XP',
     distanceAway: 'a {{distance}}',
     noVisits: 'Nessuna visita',
