@@ -21,7 +21,7 @@ export type CoordinatesErrorCode =
     | 'projectedGrid'
     | 'linkWithoutPosition';
 
-interface CoordinatesError {
+export interface CoordinatesError {
     errorCode: CoordinatesErrorCode;
 }
 

@@ -1,0 +1,27 @@
+export const visitEdit = {
+    newTitle: 'Log visit',
+    editTitle: 'Edit visit',
+    number_ordinal_one: 'Your {{count, number}}st visit',
+    number_ordinal_two: 'Your {{count, number}}nd visit',
+    number_ordinal_few: 'Your {{count, number}}rd visit',
+    number_ordinal_other: 'Your {{count, number}}th visit',
+    date: 'Date',
+    dateAndTime: 'Date and time',
+    today: 'Today, {{date}}',
+    notePlaceholder: 'What do you want to remember?',
+    save: 'Save visit',
+    saved: 'Visit saved',
+    effects: {
+        startsStreak: 'Starts a new streak',
+        extendsStreak: 'Extends your streak to {{weekCount, number}} weeks',
+        addsDay: 'One more day outdoors',
+        repeatsDay: 'Another stop on the same day',
+    },
+    visitXp: 'Visit {{visitXp, number}} XP',
+    visitAndPhotoXp: 'Visit {{visitXp, number}} XP, photos {{photoXp, number}} XP',
+    delete: 'Delete visit',
+    deleteTitle: 'Delete this visit?',
+    deleteMessage:
+        'Its note, photos and videos leave your journal. You keep your XP and the photos in your library.',
+    deleted: 'Visit deleted',
+};
