@@ -11,10 +11,10 @@ export interface ProgressSummary extends Progress {
     visitDates: LocalDate[];
 }
 
-export interface MonthlyVisitCount {
+export type MonthlyVisitCount = {
     monthStart: LocalDate;
     visitCount: number;
-}
+};
 
 export interface JournalTotals {
     spotCount: number;

@@ -6,7 +6,6 @@ const RECENT_WEEK_COUNT = 7;
 export interface Streak {
     /** Consecutive ISO weeks with a visit, ending in the week of the latest visit. */
     weekCount: number;
-    longestWeekCount: number;
     /**
      * `extended`: the current week has a visit. `pending`: the previous week has the latest one.
      * `ended`: a whole week has passed without a visit.
@@ -59,7 +58,6 @@ export function calculateStreak(localDates: readonly LocalDate[], today: LocalDa
     const firstRecentWeekIndex = currentWeekIndex - RECENT_WEEK_COUNT + 1;
     return {
         weekCount: calculateStreakWeeks(localDates),
-        longestWeekCount: calculateLongestStreakWeeks(localDates),
         status: getStreakStatus(weekIndexes, currentWeekIndex),
         recentWeeks: Array.from({ length: RECENT_WEEK_COUNT }, (_, offset) =>
             weekIndexes.includes(firstRecentWeekIndex + offset),

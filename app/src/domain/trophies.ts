@@ -184,10 +184,12 @@ export function listTrophyStatuses(
     });
 }
 
+export function isUnlocked(trophy: TrophyStatus): boolean {
+    return trophy.unlockedAt !== null;
+}
+
 export function isReadyToUnlock(trophy: TrophyStatus): boolean {
-    return (
-        trophy.unlockedAt === null && !trophy.requiresPremium && trophy.progress >= trophy.threshold
-    );
+    return !isUnlocked(trophy) && !trophy.requiresPremium && trophy.progress >= trophy.threshold;
 }
 
 /** Comparator that orders trophies from legendary to bronze. */

@@ -1,6 +1,5 @@
 import { planReminders } from '../domain/reminders';
 import { createI18n } from '../locales/i18n';
-import type { NotificationPermission } from '../ports/NotificationService';
 import type { ServiceContext } from './context';
 import { loadMemories, predictMemories } from './memory.service';
 
@@ -32,12 +31,16 @@ export async function scheduleReminders(context: ServiceContext): Promise<void> 
 }
 
 /**
- * Requests the permission and turns the setting on. It stays on after a denial, so that reminders
- * start as soon as the user allows them in the system settings.
+ * Enabling requests the permission. The setting stays on after a denial, so that reminders start
+ * as soon as the user allows them in the system settings.
  */
-export async function enableReminders(context: ServiceContext): Promise<NotificationPermission> {
-    const { t } = createI18n(context.settings.get().language);
-    const permission = await context.notifications.requestPermission(t('memories.title'));
-    await context.settings.update({ notifications: true });
-    return permission;
+export async function setRemindersEnabled(
+    context: ServiceContext,
+    isEnabled: boolean,
+): Promise<void> {
+    if (isEnabled) {
+        const { t } = createI18n(context.settings.get().language);
+        await context.notifications.requestPermission(t('memories.title'));
+    }
+    await context.settings.update({ notifications: isEnabled });
 }

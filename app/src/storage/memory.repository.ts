@@ -100,7 +100,10 @@ const RECALLED_VISIT_QUERY = `
     )
     ORDER BY localDate DESC, visitedAt DESC LIMIT 1`;
 
-/** Lists the newest memories of `kinds`. An anniversary whose visit no longer exists is omitted. */
+/**
+ * Lists the newest memories of `kinds`. Omits an anniversary whose visit no longer exists, and a
+ * seasonal memory whose spot has changed activity.
+ */
 export async function listMemoryDetails(
     transaction: Transaction,
     kinds: readonly MemoryKind[],
@@ -121,6 +124,7 @@ export async function listMemoryDetails(
         LEFT JOIN visits AS visit ON visit.id = (${RECALLED_VISIT_QUERY})
         WHERE memories.kind IN (SELECT value FROM json_each(?))
             AND (memories.kind <> 'anniversary' OR visit.id IS NOT NULL)
+            AND (memories.kind <> 'seasonal' OR memories.activityId = spots.activityId)
         ORDER BY date DESC, memories.kind, name LIMIT ?`,
         [JSON.stringify(kinds), maxCount],
     );

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, lruMemoize } from '@reduxjs/toolkit';
 
 import { listAchievements } from '../domain/achievements';
 import { mergeRewards, NO_REWARDS } from '../domain/rewards';
@@ -16,8 +16,8 @@ export const celebrationSlice = createSlice({
                 : pending,
         );
     },
-    selectors: { selectPendingRewards: (pending) => pending },
+    selectors: { selectPendingAchievements: lruMemoize(listAchievements) },
 });
 
 export const { celebrationDismissed } = celebrationSlice.actions;
-export const { selectPendingRewards } = celebrationSlice.selectors;
+export const { selectPendingAchievements } = celebrationSlice.selectors;

@@ -8,6 +8,7 @@ import { grantEarnedRewards } from '../services/reward.service';
 import { allDataDeleted, journalChanged } from './journal.events';
 import { appForegrounded, appLaunched } from './lifecycle.events';
 import { memoryApi } from './memory.queries';
+import { reminderApi } from './reminder.queries';
 import { selectIsPremium, selectToday } from './selectors';
 import { selectLanguage } from './settings.slice';
 import type { RootState, StartListening } from './types';
@@ -31,6 +32,13 @@ export function registerProgressListeners(startListening: StartListening): void 
             if (listAchievements(rewards).length > 0) {
                 dispatch(journalChanged({ rewards }));
             }
+        },
+    });
+
+    startListening({
+        actionCreator: appForegrounded,
+        effect: (_action, { dispatch }) => {
+            dispatch(reminderApi.util.invalidateTags(['NotificationPermission']));
         },
     });
 

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useDependencies } from '../../providers/DependenciesProvider';
+
+/** Opens the spot of a tapped notification. Call it in a screen that stays mounted. */
+export function useNotificationTaps(): void {
+    const { notifications } = useDependencies();
+    const navigation = useNavigation();
+
+    useEffect(
+        () =>
+            notifications.subscribeToTaps((spotId) =>
+                navigation.navigate('SpotDetail', { spotId }),
+            ),
+        [notifications, navigation],
+    );
+}

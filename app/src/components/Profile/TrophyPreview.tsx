@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isUnlocked, type TrophyId, type TrophyStatus } from '../../domain/trophies';
+import { TrophySheet } from '../Trophies/TrophySheet';
+import { CompactTrophyTile } from '../Trophies/TrophyTile';
+import { useColumnCount } from '../Trophies/useColumnCount';
+import { Card, SectionHeader } from '../ui';
+import { useStyles } from './styles';
+
+const MIN_TILE_WIDTH = 82;
+
+/** The first row of `trophies`: the newest unlocked ones, then those closest to unlocking. */
+export function TrophyPreview({ trophies }: { trophies: TrophyStatus[] }): ReactElement {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const styles = useStyles();
+    const columnCount = useColumnCount(MIN_TILE_WIDTH);
+    const [selectedId, setSelectedId] = useState<TrophyId | null>(null);
+
+    return (
+        <>
+            <SectionHeader
+                title={t('trophies.title')}
+                detail={t('trophies.unlockedOfTotal', {
+                    unlockedCount: trophies.filter(isUnlocked).length,
+                    totalCount: trophies.length,
+                })}
+                onPressDetail={() => navigation.navigate('Trophies')}
+            />
+            <Card padded={false} style={styles.trophyRow}>
+                {trophies.slice(0, columnCount).map((trophy) => (
+                    <CompactTrophyTile key={trophy.id} trophy={trophy} onSelect={setSelectedId} />
+                ))}
+            </Card>
+            <TrophySheet
+                trophy={trophies.find((trophy) => trophy.id === selectedId)}
+                onClose={() => setSelectedId(null)}
+            />
+        </>
+    );
+}

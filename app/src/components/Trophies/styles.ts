@@ -1,0 +1,47 @@
+import { createUseStyles } from '../../theme';
+
+export const useStyles = createUseStyles(({ colors, radii, spacing }) => ({
+    medal: { alignItems: 'center', justifyContent: 'center' },
+    lock: {
+        position: 'absolute',
+        right: -2,
+        bottom: 0,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.full,
+        borderWidth: 2,
+        borderColor: colors.surface,
+        backgroundColor: colors.textSecondary,
+    },
+    unlockedCount: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+    summary: { paddingHorizontal: spacing.lg, gap: spacing.sm },
+    grid: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+    tile: {
+        flexGrow: 1,
+        minHeight: 134,
+        margin: spacing.xs,
+        alignItems: 'center',
+        gap: spacing.xs,
+        paddingHorizontal: spacing.xs,
+        paddingVertical: 10,
+    },
+    tileText: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+    compactTile: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: 2 },
+    premiumMark: {
+        position: 'absolute',
+        top: 6,
+        right: 6,
+        padding: spacing.xs,
+        borderRadius: radii.full,
+        backgroundColor: colors.highlight,
+    },
+    details: { gap: spacing.lg },
+    detailsHero: { alignItems: 'center', gap: spacing.md },
+    progressCard: { gap: spacing.sm },
+    progressHeader: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: spacing.md,
+    },
+}));

@@ -1,0 +1,4 @@
+/** French and Italian month and weekday names are lower case, except at the start of a line. */
+export function capitalizeFirstLetter(text: string): string {
+    return text.charAt(0).toUpperCase() + text.slice(1);
+}
