@@ -5,18 +5,20 @@ import { Divider } from './Divider';
 
 interface ListGroupProps {
     variant?: 'surface' | 'muted';
+    /** Pass false for items without an icon. */
+    inset?: boolean;
     children: ReactNode;
 }
 
-/** A card of list items with an inset divider between each two. */
-export function ListGroup({ variant, children }: ListGroupProps): ReactElement {
+/** A card of list items separated by dividers. */
+export function ListGroup({ variant, inset = true, children }: ListGroupProps): ReactElement {
     return (
         <Card padded={false} variant={variant}>
             {Children.toArray(children)
                 .filter(isValidElement)
                 .map((child, index) => (
                     <Fragment key={child.key}>
-                        {index > 0 && <Divider inset />}
+                        {index > 0 && <Divider inset={inset} />}
                         {child}
                     </Fragment>
                 ))}

@@ -9,7 +9,7 @@ import { useSelectionHandler } from './useSelectionHandler';
 interface OptionSheetProps<Key extends string> {
     visible: boolean;
     title: string;
-    options: readonly { key: Key; title: string; subtitle?: string; icon: IconName }[];
+    options: readonly { key: Key; title: string; subtitle?: string; icon?: IconName }[];
     /** When given, the options are radio buttons. Otherwise they are actions. */
     selectedKey?: Key;
     onSelect: (key: Key) => void;
@@ -32,7 +32,7 @@ export function OptionSheet<Key extends string>({
 
     return (
         <BottomSheet visible={visible} title={title} onClose={onClose}>
-            <ListGroup variant="muted">
+            <ListGroup variant="muted" inset={options.some((option) => option.icon)}>
                 {options.map(({ key, ...option }) => (
                     <ListItem
                         key={key}

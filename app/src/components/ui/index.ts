@@ -16,6 +16,7 @@ export { Footnote } from './Footnote';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { InfoCard } from './InfoCard';
 export { ListGroup } from './ListGroup';
 export { ListItem } from './ListItem';
 export { LoadingState } from './LoadingState';

@@ -27,6 +27,8 @@ export const spotList: Translation<typeof source> = {
         coordinates: 'Koordinaten eingeben',
         coordinatesHint: 'Tippe eine Position ein oder füge sie ein',
         scanHint: 'Finde Orte, die du fotografiert hast',
+        import: 'Datei importieren',
+        importHint: 'Hol deine Orte aus einer anderen App',
     },
     empty: {
         title: 'Noch keine Spots',

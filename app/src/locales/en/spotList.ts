@@ -24,6 +24,8 @@ export const spotList = {
         coordinates: 'Enter coordinates',
         coordinatesHint: 'Type or paste a position',
         scanHint: 'Find the places you photographed',
+        import: 'Import a file',
+        importHint: 'Bring your places from another app',
     },
     empty: {
         title: 'No spots yet',

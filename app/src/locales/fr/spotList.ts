@@ -28,6 +28,8 @@ export const spotList: Translation<typeof source> = {
         coordinates: 'Saisir des coordonnées',
         coordinatesHint: 'Tapez ou collez une position',
         scanHint: 'Retrouvez les lieux photographiés',
+        import: 'Importer un fichier',
+        importHint: 'Reprenez les lieux d’une autre app',
     },
     empty: {
         title: 'Pas encore de spot',

@@ -27,6 +27,8 @@ export const spotList: Translation<typeof source> = {
         coordinates: 'Inserisci le coordinate',
         coordinatesHint: 'Digita o incolla una posizione',
         scanHint: 'Ritrova i luoghi che hai fotografato',
+        import: 'Importa un file',
+        importHint: 'Porta qui i luoghi di un’altra app',
     },
     empty: {
         title: 'Ancora nessuno spot',

@@ -1,0 +1,36 @@
+import { createUseStyles } from '../../theme';
+
+export const useStyles = createUseStyles((theme) => ({
+    pin: { position: 'absolute', bottom: '46%', left: '42%', width: '40%', alignItems: 'center' },
+    spotCard: {
+        position: 'absolute',
+        bottom: 2 * theme.spacing.xxl,
+        width: '88%',
+        maxWidth: 326,
+        ...theme.shadows.lg,
+    },
+    photoFrame: {
+        position: 'absolute',
+        width: 150,
+        gap: theme.spacing.xs,
+        padding: 6,
+        borderRadius: theme.radii.md,
+        backgroundColor: theme.colors.surface,
+        ...theme.shadows.lg,
+    },
+    photoCaption: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+    photo: { height: 138, borderRadius: theme.radii.sm },
+    scanResult: {
+        position: 'absolute',
+        top: 454,
+        alignSelf: 'center',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 6,
+        height: 36,
+        paddingHorizontal: 14,
+        borderRadius: theme.radii.full,
+        backgroundColor: theme.colors.inverseSurface,
+        ...theme.shadows.md,
+    },
+}));
