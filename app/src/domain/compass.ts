@@ -1,3 +1,4 @@
+import { unwrapDegrees } from './angles';
 import { calculateBearingDegrees, calculateDistanceM } from './geo';
 import type { Coordinates } from './types';
 
@@ -37,4 +38,9 @@ export function calculateGuidance(
         compassPoint: COMPASS_POINTS[pointIndex % COMPASS_POINTS.length],
         proximity: getProximity(distanceM, fix.accuracyM),
     };
+}
+
+/** Returns the direction of a bearing as an hour from 1 to 12, where 12 is straight ahead. */
+export function getClockDirection(bearingDegrees: number, headingDegrees: number): number {
+    return Math.round(unwrapDegrees(bearingDegrees - headingDegrees, 180) / 30) || 12;
 }

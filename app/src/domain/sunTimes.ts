@@ -3,8 +3,6 @@ import { getPosition, getTimes } from 'suncalc';
 
 import type { Coordinates } from './types';
 
-const ALTITUDE_SAMPLE_COUNT = 49;
-
 export interface TimeRange {
     start: number;
     end: number;
@@ -43,10 +41,10 @@ export function calculateSunAltitude({ lat, lon }: Coordinates, instant: number)
     return getPosition(new Date(instant), lat, lon).altitude;
 }
 
-/** Returns the sun's altitude at evenly spaced instants from `start` to `end` inclusive. */
-export function sampleSunAltitudes(position: Coordinates, { start, end }: TimeRange): number[] {
-    const interval = (end - start) / (ALTITUDE_SAMPLE_COUNT - 1);
-    return Array.from({ length: ALTITUDE_SAMPLE_COUNT }, (_, index) =>
-        calculateSunAltitude(position, start + index * interval),
-    );
+/** Returns the part of `day` in which the sun is above the horizon, or `null` when it never is. */
+export function getSunUpRange(day: SunDay): TimeRange | null {
+    if (day.daylight === 'polarNight') {
+        return null;
+    }
+    return day.daylight === 'polarDay' ? day : day.daylight;
 }

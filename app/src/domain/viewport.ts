@@ -1,5 +1,6 @@
 import { wrapDegrees } from './angles';
 import { getWorldSize, projectPosition, TILE_SIZE, unprojectPoint } from './mercator';
+import type { Settings } from './settings';
 import type { Coordinates } from './types';
 
 export const MIN_ZOOM = 2;
@@ -90,18 +91,13 @@ export function fitPositions(positions: readonly Coordinates[], size: MapSize): 
     return { lat: center.lat, lon: wrapDegrees(center.lon), zoom: Math.min(zoom, DETAIL_ZOOM) };
 }
 
-interface InitialViewportSources {
-    savedViewport: Viewport | null;
-    spots: readonly Coordinates[];
-    lastPosition: Coordinates | null;
-}
-
 export function chooseInitialViewport(
-    { savedViewport, spots, lastPosition }: InitialViewportSources,
+    { mapViewport, lastPosition }: Pick<Settings, 'mapViewport' | 'lastPosition'>,
+    spots: readonly Coordinates[],
     size: MapSize,
 ): Viewport {
-    if (savedViewport) {
-        return savedViewport;
+    if (mapViewport) {
+        return mapViewport;
     }
     if (spots.length > 0) {
         return fitPositions(spots, size);

@@ -46,3 +46,18 @@ export async function loadTileImage(
     }
     return findCachedImage(tileCache, source, tile, MAX_ANCESTOR_DEPTH);
 }
+
+/** Returns the distinct images that could be loaded for `tiles`, ancestors first. Never rejects. */
+export async function loadTileImages(
+    tileCache: TileCache,
+    source: TileSource,
+    tiles: readonly PositionedTile[],
+    isOffline: boolean,
+): Promise<TileImage[]> {
+    const results = await Promise.all(
+        tiles.map((tile) => loadTileImage(tileCache, source, tile, isOffline).catch(() => null)),
+    );
+    const images = results.filter((image) => image !== null);
+    const imagesByUri = new Map(images.map((image) => [image.uri, image]));
+    return [...imagesByUri.values()].sort((first, second) => first.z - second.z);
+}

@@ -1,0 +1,79 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SpotSummary } from '../../domain/types';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useDependencies } from '../../providers/DependenciesProvider';
+import type { LocateResult } from '../../services/location.service';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { locateDevice } from '../../store/location.thunks';
+import { selectSpotById } from '../../store/spots.slice';
+import { useLivePosition } from '../MapCanvas/useSensor';
+import { EmptyState, LoadingState, Screen, ScreenHeader, SpotCard } from '../ui';
+import { CompassGuidance } from './CompassGuidance';
+
+function CompassContent({ spot }: { spot: SpotSummary }): ReactElement {
+    const { t } = useTranslation();
+    const { clock, systemLinks } = useDependencies();
+    const dispatch = useAppDispatch();
+    const fix = useLivePosition();
+    const [openedAt] = useState(() => clock.now());
+    const [status, setStatus] = useState<LocateResult['status'] | 'locating'>('locating');
+    const isStale = fix === null || fix.timestamp < openedAt - millisecondsInMinute;
+
+    useEffect(() => {
+        if (status === 'locating') {
+            dispatch(locateDevice()).then(
+                (result) => setStatus(result.status),
+                () => setStatus('timeout'),
+            );
+        }
+    }, [dispatch, status]);
+
+    // A stale fix is better than none while a new one can still arrive.
+    const isBlocked = status === 'denied' || status === 'servicesOff';
+    if (fix && !(isStale && isBlocked)) {
+        return <CompassGuidance fix={fix} isStale={isStale} target={spot} />;
+    }
+    if (status === 'locating' || status === 'located') {
+        return <LoadingState label={t('directions.compass.locating')} />;
+    }
+
+    const retryAction = { label: t('common.retry'), onPress: () => setStatus('locating') };
+    const settingsAction = {
+        label: t('common.openSettings'),
+        onPress: () => void systemLinks.openSettings(),
+    };
+    return (
+        <EmptyState
+            icon="crosshairs-off"
+            title={t(`directions.locationFailures.${status}.title`)}
+            message={t(`directions.locationFailures.${status}.message`)}
+            primaryAction={status === 'denied' ? settingsAction : retryAction}
+        />
+    );
+}
+
+export function CompassScreen({ navigation, route }: RootScreenProps<'Compass'>): ReactElement {
+    const { t } = useTranslation();
+    const spot = useAppSelector((state) => selectSpotById(state, route.params.spotId));
+
+    return (
+        <Screen
+            scrollable
+            header={
+                <ScreenHeader title={t('directions.compass.title')} onBack={navigation.goBack} />
+            }
+        >
+            {spot ? (
+                <>
+                    <SpotCard variant="compact" spot={spot} />
+                    <CompassContent spot={spot} />
+                </>
+            ) : (
+                <EmptyState icon="map-marker-off" title={t('directions.compass.spotMissing')} />
+            )}
+        </Screen>
+    );
+}

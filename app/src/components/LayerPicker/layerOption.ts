@@ -1,0 +1,9 @@
+import type { MapLayer } from '../../domain/mapLayers';
+
+export interface LayerOption {
+    layer: MapLayer;
+    title: string;
+    isSelected: boolean;
+    isLocked: boolean;
+    onPress: () => void;
+}

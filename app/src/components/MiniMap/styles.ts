@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+
+import { lightTheme } from '../../theme';
+
+const { colors, spacing } = lightTheme;
+
+export const styles = StyleSheet.create({
+    map: { overflow: 'hidden', backgroundColor: colors.divider },
+    tile: { position: 'absolute' },
+    credit: {
+        position: 'absolute',
+        right: 0,
+        bottom: 0,
+        maxWidth: '100%',
+        paddingHorizontal: 3,
+        paddingVertical: 1,
+        borderTopLeftRadius: spacing.xs,
+        backgroundColor: `${colors.surface}D9`,
+    },
+    creditText: { fontSize: 7, lineHeight: 9, color: colors.onSurface },
+});

@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+
+import type { MapLayer } from '../../domain/mapLayers';
+import { getVisibleTiles } from '../../domain/tiles';
+import type { MapSize, Viewport } from '../../domain/viewport';
+import { useDependencies } from '../../providers/DependenciesProvider';
+import { loadTileImages, type TileImage } from '../../services/tile.service';
+import { selectIsOnline } from '../../store/device.slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { viewportDisplayed } from '../../store/map.events';
+
+/** Returns the available images of a static view in drawing order, or `null` while loading. */
+export function useTileImages(
+    layer: MapLayer,
+    { lat, lon, zoom }: Viewport,
+    { width, height }: MapSize,
+): TileImage[] | null {
+    const { tileCache } = useDependencies();
+    const dispatch = useAppDispatch();
+    const isOnline = useAppSelector(selectIsOnline);
+    const [images, setImages] = useState<TileImage[] | null>(null);
+
+    useEffect(() => {
+        let isCurrent = true;
+        const tiles = getVisibleTiles(layer, { lat, lon, zoom }, { width, height });
+        void loadTileImages(tileCache, layer, tiles, !isOnline).then((loadedImages) => {
+            if (isCurrent) {
+                setImages(loadedImages);
+                dispatch(viewportDisplayed());
+            }
+        });
+        return () => {
+            isCurrent = false;
+        };
+    }, [tileCache, dispatch, layer, lat, lon, zoom, width, height, isOnline]);
+
+    return images;
+}
