@@ -1,0 +1,161 @@
+import type { Season } from '../../domain/season';
+
+/** sRGB colours, evenly spaced from tone 0 (the bottom of a primitive) to tone 1 (its top). */
+export type ColorRamp = readonly number[];
+
+export interface Paint extends Partial<Record<Season, ColorRamp>> {
+    /** Applies in every season that has no ramp of its own. */
+    ramp: ColorRamp;
+    /** The share of the colour, from 0 to 1, that ignores light and shadow. */
+    unlit?: number;
+    /** The strength, from 0 to 1, of the light emitted after dark. */
+    glow?: number;
+    /** The emitted colour, if it differs from the surface colour. */
+    glowRamp?: ColorRamp;
+}
+
+const SNOW_RAMP = [0xdce9f4, 0xf7fbfd];
+const LANDMARK_LIGHT = { unlit: 0.14, glow: 0.42 };
+
+const GROUND_PAINTS = {
+    grass: {
+        ramp: [0x5db570, 0xa6d26e],
+        spring: [0x7ccb7a, 0xb9e28a],
+        autumn: [0x9aac5c, 0xd4c870],
+        winter: SNOW_RAMP,
+    },
+    moss: {
+        ramp: [0x2f9468, 0x74bd68],
+        spring: [0x4fae78, 0x93d47e],
+        autumn: [0x8a8c46, 0xc9a24e],
+        winter: SNOW_RAMP,
+    },
+    meadow: {
+        ramp: [0xa3ce62, 0xdfe17b],
+        spring: [0xa8db7c, 0xddeb98],
+        autumn: [0xd8bc66, 0xf0dc8c],
+        winter: [0xe4ecf4, 0xffffff],
+    },
+    pasture: {
+        ramp: [0x7cba82, 0xb8d68a],
+        spring: [0x8ed096, 0xc6e6a0],
+        autumn: [0xb0b06c, 0xdccc88],
+        winter: SNOW_RAMP,
+    },
+    enchantedMoss: {
+        ramp: [0x1a8a78, 0x62c884],
+        spring: [0x35a584, 0x8cdc98],
+        autumn: [0x6f8a4c, 0xc4b45c],
+        winter: [0xc4dcf0, 0xf0f8fd],
+    },
+    sand: { ramp: [0xe6c88e, 0xf6e2b2], winter: [0xe4e2e6, 0xfaf8f4] },
+    caveFloor: { ramp: [0x7a6cb4, 0xa092d2], winter: [0xb4aedc, 0xdcdaf2] },
+    snow: { ramp: [0xe2ecf8, 0xffffff], unlit: 0.06 },
+    rock: { ramp: [0x44589a, 0x9070ac, 0xdfa080, 0xeec496, 0xa9a6c8], unlit: 0.1 },
+    underside: { ramp: [0x44589a, 0x9070ac, 0xdfa080, 0xeec496, 0xa9a6c8], unlit: 0.24 },
+    caveRock: { ramp: [0x584c9c, 0x8478b8, 0xc49ca4], unlit: 0.1 },
+    mountain: { ramp: [0x8a84b4, 0xb6b0d4] },
+    winterSnow: { ramp: [0x8a84b4, 0xb6b0d4], winter: SNOW_RAMP },
+    masonry: { ramp: [0xdcbc9c, 0xf6e4c8], unlit: 0.08 },
+    water: {
+        ramp: [0x78dbc8, 0x1e9db4],
+        spring: [0x8ce6d4, 0x2fa9bc],
+        autumn: [0x7cd2c2, 0x22869f],
+        winter: [0xc9f1f2, 0x62b8d8],
+        unlit: 0.35,
+    },
+    foam: { ramp: [0xd4f4f2, 0xffffff], unlit: 0.5, glow: 0.25 },
+    cloud: { ramp: [0xe0dcf4, 0xffffff], unlit: 0.55 },
+} satisfies Record<string, Paint>;
+
+const PLANT_PAINTS = {
+    leaf: {
+        ramp: [0x2f9468, 0xa5d65f],
+        spring: [0xf08cb4, 0xffcfe0],
+        autumn: [0xd4562a, 0xffa23e],
+        winter: [0x9dbfd6, 0xf4faff],
+    },
+    lightLeaf: {
+        ramp: [0x5ba84f, 0xdfe17b],
+        spring: [0xf7a8c6, 0xffe8ee],
+        autumn: [0xe0922a, 0xffda5a],
+        winter: [0xb4c4e2, 0xffffff],
+    },
+    shrub: {
+        ramp: [0x3f9c58, 0x9ed060],
+        spring: [0x58b464, 0xb4e27c],
+        autumn: [0xd06a2a, 0xf6b040],
+        winter: [0xc0dcee, 0xffffff],
+    },
+    pine: {
+        ramp: [0x17605e, 0x3db08c],
+        spring: [0x1f7a6e, 0x62c79c],
+        autumn: [0x1d5a58, 0x43987c],
+    },
+    cypress: {
+        ramp: [0x17605e, 0x48b484],
+        autumn: [0xb87c24, 0xf4c448],
+        winter: [0x1e5c60, 0x4c8c8c, 0xeef6fb],
+    },
+    bark: { ramp: [0x5c3c38, 0x8a5c44] },
+    lavender: {
+        ramp: [0x7c62c4, 0xb096ec],
+        spring: [0xe884b0, 0xffb8d4],
+        autumn: [0xd07428, 0xf4a03c],
+        winter: SNOW_RAMP,
+    },
+    wheat: { ramp: [0xdca038, 0xffd868], spring: [0xd8d048, 0xfff07c], winter: SNOW_RAMP },
+    petal: { ramp: [0xffffff], spring: [0xffd4e6], autumn: [0xf08c34], unlit: 0.3 },
+    ancientBark: { ramp: [0x5e4468, 0x9a7078, 0xc49c8c], unlit: 0.08, glow: 0.18 },
+    enchantedLeaf: {
+        ramp: [0x0f5c86, 0x2fd4ac, 0xe0fba4],
+        spring: [0x9a4cb0, 0xf79cc8, 0xfff0f4],
+        autumn: [0xa8383c, 0xf89034, 0xffec8c],
+        winter: [0x4c74c0, 0xa4dcf4, 0xffffff],
+        unlit: 0.12,
+        glow: 0.62,
+    },
+    tealLeaf: {
+        ramp: [0x0c5470, 0x1ca490, 0x7ce0a0],
+        spring: [0x1c7c80, 0x4cc89c, 0xc0f4b0],
+        autumn: [0x8c3838, 0xdc6c30, 0xffbc50],
+        winter: [0x3c70a4, 0x94c8e8, 0xf4fcff],
+        glow: 0.36,
+    },
+    violetLeaf: {
+        ramp: [0x4840a4, 0x8c74e0, 0xd8c0ff],
+        spring: [0xb058b0, 0xf098d0, 0xffe0f0],
+        autumn: [0x6c3484, 0xb458a8, 0xf8a8b8],
+        winter: [0x6c6cc4, 0xbcb8f4, 0xffffff],
+        glow: 0.46,
+    },
+    mintCrystal: { ramp: [0x38b8ac, 0xb8fce4], unlit: 0.3, glow: 0.8 },
+    violetCrystal: { ramp: [0x8464e0, 0xdcc8ff], unlit: 0.3, glow: 0.8 },
+    caveLight: { ramp: [0x4ce0c0, 0x14505c, 0x14284c], unlit: 0.9, glow: 0.9 },
+    lantern: { ramp: [0xffd878, 0xfff6c8], unlit: 0.8, glow: 1 },
+} satisfies Record<string, Paint>;
+
+/** `raspberry` marks what can be tapped: no terrain or scenery uses it. */
+const LANDMARK_PAINTS = {
+    raspberry: { ramp: [0xd1406c, 0xe8547c], ...LANDMARK_LIGHT },
+    ruby: { ramp: [0xd1406c, 0xffa0bc], unlit: 0.25, glow: 0.8 },
+    wall: { ramp: [0xf6e4d0, 0xfff6e6], ...LANDMARK_LIGHT, glowRamp: [0xffc890, 0xe8b8a8] },
+    wood: { ramp: [0xa8683c, 0xcc8c50], ...LANDMARK_LIGHT },
+    darkWood: { ramp: [0x6c4030, 0x84543c], ...LANDMARK_LIGHT },
+    gold: { ramp: [0xf4ac2c, 0xffd050], ...LANDMARK_LIGHT },
+    slate: { ramp: [0x1f3c48, 0x2c5460], ...LANDMARK_LIGHT },
+    stone: { ramp: [0x9c94c0, 0xd4cce4], unlit: 0.08 },
+    ice: { ramp: [0xbce0f4, 0xe4f6ff], ...LANDMARK_LIGHT },
+    pad: { ramp: [0xd8bc94, 0xf3e4c2] },
+    window: { ramp: [0x1f3c48], glow: 1, glowRamp: [0xffc862, 0xffdc8c] },
+    flame: { ramp: [0xff7c28, 0xffe070], unlit: 0.9, glow: 1 },
+} satisfies Record<string, Paint>;
+
+export const PAINTS = { ...GROUND_PAINTS, ...PLANT_PAINTS, ...LANDMARK_PAINTS };
+
+export type PaintName = keyof typeof PAINTS;
+
+/** The row of each paint in the palette texture. */
+export const PAINT_ROWS = Object.fromEntries(
+    Object.keys(PAINTS).map((name, row) => [name, row]),
+) as Record<PaintName, number>;

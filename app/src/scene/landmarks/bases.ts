@@ -1,0 +1,94 @@
+import type { Surface } from '../../domain/world/types';
+import type { Model } from '../geometry/primitives';
+
+/** The height above its slot at which a landmark stands on a pad, pond or deck. */
+export const BASE_HEIGHT = 0.05;
+
+const PAD: Model = [
+    {
+        shape: 'cylinder',
+        radius: 0.48,
+        topRadius: 0.45,
+        height: BASE_HEIGHT,
+        sides: 9,
+        paint: 'pad',
+    },
+];
+
+const POND: Model = [
+    ...PAD,
+    {
+        shape: 'cone',
+        radius: 0.41,
+        height: 0.004,
+        sides: 9,
+        at: [0, BASE_HEIGHT + 0.008, 0],
+        paint: 'water',
+        tones: [0.2, 0.9],
+    },
+];
+
+const DECK: Model = [
+    { shape: 'cylinder', radius: 0.46, height: BASE_HEIGHT, sides: 8, paint: 'wood' },
+];
+
+const FLOATING_ROCK: Model = [
+    {
+        shape: 'lathe',
+        profile: [
+            [0, -0.78],
+            [0.3, -0.42],
+            [0.52, -0.1],
+        ],
+        sides: 7,
+        paint: 'underside',
+        tones: [0.1, 0.68],
+    },
+    {
+        shape: 'lathe',
+        profile: [
+            [0.57, -0.12],
+            [0.55, 0],
+        ],
+        sides: 7,
+        paint: 'grass',
+    },
+];
+
+/** The pin that stands on the island while the journal has no spot. */
+export const FIRST_MARKER: Model = [
+    {
+        shape: 'lathe',
+        profile: [
+            [0, 0],
+            [0.24, 0.42],
+            [0.35, 0.68],
+            [0.33, 0.88],
+            [0.2, 1.05],
+            [0, 1.11],
+        ],
+        sides: 10,
+        scale: [1, 1, 0.7],
+        paint: 'raspberry',
+    },
+    {
+        shape: 'sphere',
+        radius: 0.15,
+        isRound: true,
+        scale: [1, 1, 0.5],
+        at: [0, 0.8, 0.21],
+        paint: 'wall',
+    },
+];
+
+/** Returns what lets a landmark made for `preferredSurface` stand on a slot of `slotSurface`. */
+export function getBaseModels(preferredSurface: Surface, slotSurface: Surface): Model[] {
+    if (preferredSurface === 'air' || slotSurface === 'summit') {
+        return [];
+    }
+    if (slotSurface === 'water') {
+        return preferredSurface === 'water' ? [] : [DECK];
+    }
+    const base = preferredSurface === 'water' ? POND : PAD;
+    return slotSurface === 'rock' ? [FLOATING_ROCK, base] : [base];
+}

@@ -1,0 +1,89 @@
+import { getLandmarkId } from '../domain/world/landmarks';
+import { getSlot, rankSlots } from '../domain/world/slots';
+import type { Point, WorldSlot } from '../domain/world/types';
+import type { Occluder } from './appearance/groundLight';
+import { createList } from './geometry/math';
+import { placeFirstMarker, placeLandmark, type PlacedLandmark } from './landmarks/placement';
+import { clearSightlines, type SceneryItem } from './scenery/scatter';
+import { getSceneryType } from './scenery/sceneryModels';
+import type { Terrain } from './terrain/terrain';
+
+export interface SpotLandmark extends PlacedLandmark {
+    /** Null for the marker of an empty journal. */
+    spotId: string | null;
+}
+
+/** What the journal's spots add to a terrain. */
+export interface Population {
+    landmarks: SpotLandmark[];
+    scenery: SceneryItem[];
+    lamps: Point[];
+    occluders: Occluder[];
+    /** The points that the camera keeps in view besides the terrain's. */
+    outline: Point[];
+}
+
+/** The camera makes room for this many floating rocks at a time, not for each new one. */
+const ROCK_BATCH_SIZE = 8;
+const ROCK_MARGIN = { x: 0.6, y: 1 };
+const TREE_SHADE_RATIO = 1.6;
+const LANDMARK_SHADE_RADIUS = 0.85;
+
+function placeLandmarks(
+    { island, slots, style }: Terrain,
+    worldSlots: readonly WorldSlot[],
+): SpotLandmark[] {
+    if (worldSlots.length === 0) {
+        const [centralSlot] = rankSlots(slots.filter((slot) => slot.surface === 'land'));
+        return [{ ...placeFirstMarker(centralSlot), spotId: null }];
+    }
+    return worldSlots.map(({ spotId, activityId, slotIndex }) => ({
+        ...placeLandmark(
+            getLandmarkId(activityId),
+            getSlot(island, slots, slotIndex),
+            style.landmarkScale,
+        ),
+        spotId,
+    }));
+}
+
+function getRockOutline({ island, slots }: Terrain, worldSlots: readonly WorldSlot[]): Point[] {
+    const slotCount = Math.max(slots.length, ...worldSlots.map(({ slotIndex }) => slotIndex + 1));
+    const rockCount = Math.ceil((slotCount - slots.length) / ROCK_BATCH_SIZE) * ROCK_BATCH_SIZE;
+    return createList(rockCount, (rockIndex) => {
+        const { x, y, z } = getSlot(island, slots, slots.length + rockIndex);
+        return { x: x + Math.sign(x) * ROCK_MARGIN.x, y: y + Math.sign(y) * ROCK_MARGIN.y, z };
+    });
+}
+
+export function populateTerrain(terrain: Terrain, worldSlots: readonly WorldSlot[]): Population {
+    const { landmarkScale } = terrain.style;
+    const landmarks = placeLandmarks(terrain, worldSlots);
+    const groundSlots = landmarks
+        .map(({ slot }) => slot)
+        .filter(({ surface }) => surface === 'land' || surface === 'water');
+    const scenery = clearSightlines(terrain.scenery, groundSlots, landmarkScale);
+    const occluders = [
+        ...groundSlots.map(({ x, y, z }) => ({
+            x,
+            y,
+            z,
+            radius: LANDMARK_SHADE_RADIUS * landmarkScale,
+        })),
+        ...scenery
+            .filter(({ kind }) => getSceneryType(kind).isTree)
+            .map(({ kind, x, y, z, scale }) => ({
+                x,
+                y,
+                z,
+                radius: getSceneryType(kind).radius * scale * TREE_SHADE_RATIO,
+            })),
+    ];
+    return {
+        landmarks,
+        scenery,
+        lamps: groundSlots,
+        occluders,
+        outline: getRockOutline(terrain, worldSlots),
+    };
+}
