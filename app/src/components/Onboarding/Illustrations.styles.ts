@@ -1,7 +1,7 @@
 import { createUseStyles } from '../../theme';
 
 export const useStyles = createUseStyles((theme) => ({
-    pin: { position: 'absolute', bottom: '46%', left: '42%', width: '40%', alignItems: 'center' },
+    pin: { position: 'absolute', top: '54%', left: '62%' },
     spotCard: {
         position: 'absolute',
         bottom: 2 * theme.spacing.xxl,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../locales/useFormatters';
+import { CenteredPin } from '../MapCanvas/SpotPin';
 import { FamilyCover, Icon, SpotCard, Text } from '../ui';
 import { useStyles } from './Illustrations.styles';
 
@@ -16,6 +17,8 @@ const SAMPLE_SPOT = {
     visitCount: 4,
     lastVisitDate: null,
 } as const;
+
+const IMAGE_SIZE_AT_UNIT_PIN_SCALE = 400;
 
 /** The photo collage is laid out at this size and then scaled to fit. */
 const COLLAGE_SIZE = { width: 390, height: 540 };
@@ -45,7 +48,7 @@ export function JournalIllustration({ width, height }: IllustrationProps): React
                     style={StyleSheet.absoluteFill}
                 />
                 <View style={styles.pin}>
-                    <Icon name="map-marker" size={56} />
+                    <CenteredPin familyId="lake" scale={imageSize / IMAGE_SIZE_AT_UNIT_PIN_SCALE} />
                 </View>
             </View>
             <SpotCard

@@ -6,6 +6,8 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/selectors';
+import { TileCacheSection } from '../Map/TileCacheSection';
+import { NotificationSetting } from '../Memories/NotificationSetting';
 import {
     Footnote,
     ListGroup,
@@ -34,6 +36,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
             <SectionHeader size="small" title={t('settings.general')} />
             <ListGroup>
                 <LanguageSetting />
+                <NotificationSetting />
                 <ListItem
                     icon="crown-outline"
                     title={t('common.premium')}
@@ -41,6 +44,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
                     onPress={() => navigation.navigate('Premium')}
                 />
             </ListGroup>
+
+            <TileCacheSection />
 
             <SectionHeader size="small" title={t('settings.yourData')} />
             <ListGroup>

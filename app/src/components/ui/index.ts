@@ -44,3 +44,4 @@ export { CheckboxItem, SwitchItem } from './ToggleItem';
 export type { LabeledAction, StyleProps } from './types';
 export { useBottomInset } from './useBottomInset';
 export { waitForOverlayDismissal } from './useOverlayPresence';
+export { useSelectionHandler } from './useSelectionHandler';
