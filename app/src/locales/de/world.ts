@@ -4,12 +4,12 @@ import type { Translation } from '../translation';
 export const world: Translation<typeof source> = {
     title: 'Deine Welt',
     tierNames: {
-        1: 'Erste Wegmarke',
-        2: 'Kleine Insel',
-        3: 'Einsamer Gipfel',
-        4: 'Wildes Tal',
-        5: 'Hochland',
-        6: 'Zauberwald',
+        '1': 'Erste Wegmarke',
+        '2': 'Kleine Insel',
+        '3': 'Einsamer Gipfel',
+        '4': 'Wildes Tal',
+        '5': 'Hochland',
+        '6': 'Zauberwald',
     },
     daylight: {
         dawn: 'Morgenrot',

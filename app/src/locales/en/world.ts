@@ -1,12 +1,12 @@
 export const world = {
     title: 'Your world',
     tierNames: {
-        1: 'First Marker',
-        2: 'Little Isle',
-        3: 'Lone Summit',
-        4: 'Wild Valley',
-        5: 'Highlands',
-        6: 'Enchanted Forest',
+        '1': 'First Marker',
+        '2': 'Little Isle',
+        '3': 'Lone Summit',
+        '4': 'Wild Valley',
+        '5': 'Highlands',
+        '6': 'Enchanted Forest',
     },
     daylight: {
         dawn: 'Dawn',

@@ -4,12 +4,12 @@ import type { Translation } from '../translation';
 export const world: Translation<typeof source> = {
     title: 'Votre monde',
     tierNames: {
-        1: 'Premier repère',
-        2: 'Petite île',
-        3: 'Pic solitaire',
-        4: 'Vallée sauvage',
-        5: 'Hautes terres',
-        6: 'Forêt enchantée',
+        '1': 'Premier repère',
+        '2': 'Petite île',
+        '3': 'Pic solitaire',
+        '4': 'Vallée sauvage',
+        '5': 'Hautes terres',
+        '6': 'Forêt enchantée',
     },
     daylight: {
         dawn: 'Aube',

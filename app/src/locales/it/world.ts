@@ -4,12 +4,12 @@ import type { Translation } from '../translation';
 export const world: Translation<typeof source> = {
     title: 'Il tuo mondo',
     tierNames: {
-        1: 'Primo segnavia',
-        2: 'Piccola isola',
-        3: 'Vetta solitaria',
-        4: 'Valle selvaggia',
-        5: 'Terre alte',
-        6: 'Foresta incantata',
+        '1': 'Primo segnavia',
+        '2': 'Piccola isola',
+        '3': 'Vetta solitaria',
+        '4': 'Valle selvaggia',
+        '5': 'Terre alte',
+        '6': 'Foresta incantata',
     },
     daylight: {
         dawn: 'Alba',
