@@ -1,0 +1,12 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import type { Rewards } from '../domain/rewards';
+
+/** Dispatched after each committed change to the journal, restore and import included. */
+export const journalChanged = createAction<{ rewards: Rewards | null }>('journal/changed');
+
+/** Dispatched before "Delete all data" starts, so that scans and backups can abort. */
+export const dataDeletionStarted = createAction('journal/dataDeletionStarted');
+
+/** Dispatched after "Delete all data". It resets every slice except `device` and `settings`. */
+export const allDataDeleted = createAction('journal/allDataDeleted');
