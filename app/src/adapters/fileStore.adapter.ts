@@ -1,0 +1,56 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileStore } from '../ports/FileStore';
+
+function deleteEntry(entry: File | Directory): void {
+    // `delete` throws for a missing path.
+    if (entry.exists) {
+        entry.delete();
+    }
+}
+
+function listEntries(directory: Directory): (File | Directory)[] {
+    return directory.exists ? directory.list() : [];
+}
+
+function createFileStore(root: Directory): FileStore {
+    function prepareDestination(path: string): File {
+        const file = new File(root, path);
+        file.parentDirectory.create({ intermediates: true, idempotent: true });
+        return file;
+    }
+
+    return {
+        getUri: (path) => Paths.join(root, path),
+        copyFrom: async (sourceUri, path) =>
+            new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
+        moveFrom: async (sourceUri, path) =>
+            new File(sourceUri).move(prepareDestination(path), { overwrite: true }),
+        readBytes: async (path) => new File(root, path).bytes(),
+        writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
+        hasFile: async (path) => new File(root, path).exists,
+        async getChecksum(path) {
+            const { size, md5 } = new File(root, path);
+            if (md5 === null) {
+                throw new Error(`The file at path ${path} is missing or unreadable`);
+            }
+            return { byteCount: size, md5 };
+        },
+        listFileNames: async (directory) =>
+            listEntries(new Directory(root, directory))
+                .filter((entry) => entry instanceof File)
+                .map((file) => file.name),
+        deleteFile: async (path) => deleteEntry(new File(root, path)),
+        deleteDirectory: async (directory) => deleteEntry(new Directory(root, directory)),
+        clear: async () => listEntries(root).forEach(deleteEntry),
+    };
+}
+
+/** Uses a subdirectory, so that `clear` cannot delete the open database beside it. */
+export function createDocumentStore(): FileStore {
+    return createFileStore(new Directory(Paths.document, 'journal'));
+}
+
+export function createCacheStore(): FileStore {
+    return createFileStore(Paths.cache);
+}

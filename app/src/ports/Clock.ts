@@ -1,0 +1,4 @@
+export interface Clock {
+    /** Returns the current instant in epoch milliseconds. */
+    now(): number;
+}

@@ -1,0 +1,4 @@
+export interface IdGenerator {
+    /** Returns a random lower-case UUID. */
+    createId(): string;
+}

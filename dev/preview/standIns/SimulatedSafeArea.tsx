@@ -1,0 +1,19 @@
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+const NOTCHED_PHONE_MIN_HEIGHT = 700;
+const NOTCHED_PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+const SMALL_PHONE_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
+
+/** Reserves the status bar and home bar areas of a phone with the window's size. */
+export function SimulatedSafeArea({ children }: PropsWithChildren): ReactElement {
+    const { width, height } = useWindowDimensions();
+    const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
+    const insets = height >= NOTCHED_PHONE_MIN_HEIGHT ? NOTCHED_PHONE_INSETS : SMALL_PHONE_INSETS;
+    return (
+        <SafeAreaFrameContext value={frame}>
+            <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
+        </SafeAreaFrameContext>
+    );
+}
