@@ -3,10 +3,13 @@ import type { Coordinates } from '../domain/types';
 /** `limited` means that the user permitted a selection of photos only. */
 export type PhotoPermission = 'undetermined' | 'granted' | 'limited' | 'denied';
 
+export function canReadPhotos(permission: PhotoPermission): boolean {
+    return permission === 'granted' || permission === 'limited';
+}
+
 export interface PhotoAsset {
     assetId: string;
-    /** Epoch milliseconds. */
-    takenAt: number;
+    takenAt: number | null;
 }
 
 /** The system permits reading photos but withholds their location metadata. */

@@ -1,0 +1,87 @@
+import { calculateDistanceM } from './geo';
+import { clusterPhotos, getCentroid, type PhotoCluster } from './photoClusters';
+import type { DatedPhoto } from './photoDays';
+import { buildGrid, extractIndexesAround, toCartesianPoint } from './proximityGrid';
+import type { Coordinates, LocalDate } from './types';
+
+/** A cluster that becomes a stored `Suggestion` when the user opens or dismisses it. */
+export interface SuggestionCandidate extends PhotoCluster {
+    /** The distinct dates of its photos, ascending. */
+    localDates: LocalDate[];
+}
+
+export interface SuggestionSections {
+    outings: SuggestionCandidate[];
+    frequentLocations: SuggestionCandidate[];
+}
+
+const FREQUENT_DAY_COUNT = 20;
+/** Within this distance of a frequent location, photos are likely to show everyday life. */
+const NEIGHBOURHOOD_RADIUS_M = 2000;
+const NEIGHBOURHOOD_SCORE_FACTOR = 0.25;
+
+export function isFrequentLocation(dayCount: number): boolean {
+    return dayCount >= FREQUENT_DAY_COUNT;
+}
+
+/** Many photos on few days indicate an outing; a few photos on each of many days, a routine. */
+function calculateScore(
+    candidate: SuggestionCandidate,
+    frequentPositions: readonly Coordinates[],
+): number {
+    const centroid = getCentroid(candidate);
+    const isInNeighbourhood = frequentPositions.some(
+        (position) => calculateDistanceM(position, centroid) <= NEIGHBOURHOOD_RADIUS_M,
+    );
+    const score = candidate.assetIds.length / Math.sqrt(candidate.localDates.length);
+    return isInNeighbourhood ? score * NEIGHBOURHOOD_SCORE_FACTOR : score;
+}
+
+function rankCandidates(candidates: readonly SuggestionCandidate[]): SuggestionCandidate[] {
+    const frequentPositions = candidates
+        .filter(({ localDates }) => isFrequentLocation(localDates.length))
+        .map(getCentroid);
+    return candidates
+        .map((candidate) => ({ candidate, score: calculateScore(candidate, frequentPositions) }))
+        .sort(
+            (first, second) =>
+                second.score - first.score || second.candidate.lastAt - first.candidate.lastAt,
+        )
+        .map(({ candidate }) => candidate);
+}
+
+/** Clusters `photos` and returns the best candidates first. */
+export function findCandidates(photos: readonly DatedPhoto[]): SuggestionCandidate[] {
+    const datesByAssetId = new Map(photos.map(({ assetId, localDate }) => [assetId, localDate]));
+    const candidates = clusterPhotos(photos).map((cluster) => {
+        const dates = cluster.assetIds.flatMap((assetId) => datesByAssetId.get(assetId) ?? []);
+        return { ...cluster, localDates: [...new Set(dates)].sort() };
+    });
+    return rankCandidates(candidates);
+}
+
+/**
+ * Drops the candidates at an existing spot or at a reviewed (accepted or dismissed) suggestion, and
+ * those whose photos are at least half reviewed. A smaller overlap is a neighbouring location that
+ * took over some photos when the clusters were recomputed.
+ */
+export function selectSuggestionSections(
+    candidates: readonly SuggestionCandidate[],
+    spots: readonly Coordinates[],
+    reviewed: readonly PhotoCluster[],
+): SuggestionSections {
+    const grid = buildGrid(candidates.map(getCentroid));
+    const knownPoints = [...spots, ...reviewed.map(getCentroid)].map(toCartesianPoint);
+    const knownIndexes = new Set(knownPoints.flatMap((point) => extractIndexesAround(grid, point)));
+    const reviewedAssetIds = new Set(reviewed.flatMap(({ assetIds }) => assetIds));
+    const visible = candidates.filter(({ assetIds }, index) => {
+        const reviewedCount = assetIds.filter((assetId) => reviewedAssetIds.has(assetId)).length;
+        return reviewedCount < assetIds.length / 2 && !knownIndexes.has(index);
+    });
+    return {
+        outings: visible.filter(({ localDates }) => !isFrequentLocation(localDates.length)),
+        frequentLocations: visible.filter(({ localDates }) =>
+            isFrequentLocation(localDates.length),
+        ),
+    };
+}

@@ -1,0 +1,92 @@
+import type { discovery as source } from '../en/discovery';
+import type { Translation } from '../translation';
+
+export const discovery: Translation<typeof source> = {
+    title: 'Spots aus Fotos',
+    addManually: 'Spot von Hand anlegen',
+    access: {
+        undeterminedTitle: 'Finde vergessene Spots',
+        undeterminedMessage:
+            'Deine Fotos wissen, wo sie entstanden sind. Fernmark macht daraus Spots, die du wiederfindest.',
+        deniedTitle: 'Der Fotozugriff ist aus',
+        deniedMessage:
+            'Um Spots vorzuschlagen, muss Fernmark lesen, wo deine Fotos entstanden sind.',
+        revoked: 'Die Suche wurde beendet, weil der Fotozugriff ausgeschaltet wurde.',
+        runsOnPhone: 'Die Suche läuft auf diesem Handy',
+        noUpload: 'Kein Foto wird hochgeladen',
+        partialAccess: 'Du kannst auch einzelne Fotos freigeben',
+    },
+    limited: {
+        title: 'Nur einige Fotos sind freigegeben',
+        message: 'Gib weitere frei, um mehr Spots zu finden.',
+        chooseMore: 'Weitere Fotos wählen',
+    },
+    locationDenied: {
+        title: 'Aufnahmeorte sind verborgen',
+        message:
+            'Dein Handy gibt die Fotos frei, aber nicht ihren Aufnahmeort. Erlaube in den Einstellungen den Zugriff auf alle Fotos.',
+    },
+    scan: {
+        scanning: 'Fotos werden durchsucht',
+        completed: 'Fotos durchsucht',
+        cancelled: 'Suche pausiert',
+        failed: 'Die Suche wurde unterbrochen',
+        counting: 'Fotos werden gezählt …',
+        resumeHint: 'Sie macht dort weiter, wo sie aufgehört hat.',
+        progress_one: '{{scannedCount, number}} von {{count, number}} Foto',
+        progress_other: '{{scannedCount, number}} von {{count, number}} Fotos',
+        progressLabel: 'Fortschritt der Suche',
+        unreadable_one: '{{count, number}} Foto war nicht lesbar',
+        unreadable_other: '{{count, number}} Fotos waren nicht lesbar',
+        resume: 'Fortsetzen',
+        again: 'Neu suchen',
+        privacy: 'Nur auf diesem Handy. Nichts wird hochgeladen.',
+    },
+    empty: {
+        searchingTitle: 'Auf der Suche nach deinen Ausflügen',
+        searchingMessage: 'Vorschläge erscheinen hier, sobald sie gefunden sind.',
+        interruptedTitle: 'Noch keine Vorschläge',
+        interruptedMessage: 'Setze die Suche fort, um die übrigen Fotos durchzusehen.',
+        noPhotosTitle: 'Keine Fotos gefunden',
+        noPhotosMessage: 'Mach beim nächsten Ausflug ein paar und schau dann wieder vorbei.',
+        noLocationsTitle: 'Keine Fotos mit Standort',
+        noLocationsMessage:
+            'Schalte in deiner Kamera-App den Standort ein, dann erscheinen deine nächsten Ausflüge hier.',
+        nothingNewTitle: 'Alles durchgesehen',
+        nothingNewMessage: 'Jeder Ort aus deinen Fotos ist schon ein Spot oder wurde verworfen.',
+    },
+    suggestions: {
+        title: 'Vorschläge',
+        countSoFar: 'bisher {{count, number}}',
+        accept: 'Annehmen',
+        dismiss: 'Verwerfen',
+        dismissed: 'Vorschlag verworfen',
+        map: 'Karte',
+        dayRange: '{{firstDay}}.–{{lastDate}}',
+        frequentTitle: 'Alltägliche Orte',
+        frequentSubtitle: 'Vermutlich Zuhause oder Arbeit',
+    },
+    form: {
+        choosePhotos: 'Fotos wählen',
+        chosenCount_one: '{{chosenCount, number}} von {{count, number}} Foto von hier',
+        chosenCount_other: '{{chosenCount, number}} von {{count, number}} Fotos von hier',
+        selection: '{{selectedCount, number}} von {{maxCount, number}} gewählt',
+        selectionFull: 'Dieser Spot ist voll. Wähle ein Foto ab, um ein anderes zu wählen.',
+        deselectAll: 'Alle abwählen',
+        photoLabel: 'Foto vom {{date}}, {{time}}',
+        pastVisits_one: '{{count, number}} früheren Besuch eintragen',
+        pastVisits_other: '{{count, number}} frühere Besuche eintragen',
+        pastVisitsHint: 'Einen für jeden Tag, an dem du hier fotografiert hast.',
+    },
+    photoDays: {
+        title_one: 'An diesem Tag warst du hier',
+        title_other: 'An diesen Tagen warst du hier',
+        subtitle: 'In deinen Fotos gefunden',
+        showMore: 'Weitere Tage anzeigen',
+        add_one: 'Als Besuch eintragen',
+        add_other: 'Als {{count, number}} Besuche eintragen',
+        addDay: '{{date}} als Besuch eintragen',
+        added_one: 'Besuch eingetragen',
+        added_other: '{{count, number}} Besuche eingetragen',
+    },
+};

@@ -1,0 +1,92 @@
+import type { discovery as source } from '../en/discovery';
+import type { Translation } from '../translation';
+
+export const discovery: Translation<typeof source> = {
+    title: 'Spot dalle foto',
+    addManually: 'Aggiungi uno spot a mano',
+    access: {
+        undeterminedTitle: 'Ritrova gli spot dimenticati',
+        undeterminedMessage:
+            'Le tue foto ricordano dove sono state scattate. Fernmark le trasforma in spot da ritrovare.',
+        deniedTitle: 'L’accesso alle foto è disattivato',
+        deniedMessage:
+            'Per suggerirti degli spot, Fernmark deve leggere dove hai scattato le foto.',
+        revoked: 'L’analisi si è fermata perché l’accesso alle foto è stato disattivato.',
+        runsOnPhone: 'L’analisi avviene su questo telefono',
+        noUpload: 'Nessuna foto viene caricata',
+        partialAccess: 'Puoi autorizzare anche solo alcune foto',
+    },
+    limited: {
+        title: 'Hai autorizzato solo alcune foto',
+        message: 'Autorizzane altre per trovare più spot.',
+        chooseMore: 'Scegli altre foto',
+    },
+    locationDenied: {
+        title: 'La posizione delle foto è nascosta',
+        message:
+            'Il telefono condivide le foto, ma non dove sono state scattate. Consenti l’accesso a tutte le foto nelle impostazioni.',
+    },
+    scan: {
+        scanning: 'Analisi delle foto',
+        completed: 'Foto analizzate',
+        cancelled: 'Analisi in pausa',
+        failed: 'L’analisi non è stata completata',
+        counting: 'Conteggio delle foto…',
+        resumeHint: 'Riprenderà da dove si è fermata.',
+        progress_one: '{{scannedCount, number}} di {{count, number}} foto',
+        progress_other: '{{scannedCount, number}} di {{count, number}} foto',
+        progressLabel: 'Avanzamento dell’analisi',
+        unreadable_one: '{{count, number}} foto non leggibile',
+        unreadable_other: '{{count, number}} foto non leggibili',
+        resume: 'Riprendi',
+        again: 'Ripeti',
+        privacy: 'Solo su questo telefono. Nulla viene caricato.',
+    },
+    empty: {
+        searchingTitle: 'In cerca delle tue uscite',
+        searchingMessage: 'I suggerimenti compaiono qui appena vengono trovati.',
+        interruptedTitle: 'Ancora nessun suggerimento',
+        interruptedMessage: 'Completa l’analisi per esaminare le altre foto.',
+        noPhotosTitle: 'Nessuna foto da analizzare',
+        noPhotosMessage: 'Scattane qualcuna alla prossima uscita, poi torna qui.',
+        noLocationsTitle: 'Nessuna foto con posizione',
+        noLocationsMessage:
+            'Attiva la posizione nella fotocamera e le tue prossime uscite compariranno qui.',
+        nothingNewTitle: 'Hai visto tutto',
+        nothingNewMessage: 'Ogni luogo delle tue foto è già uno spot o è stato ignorato.',
+    },
+    suggestions: {
+        title: 'Suggerimenti',
+        countSoFar: '{{count, number}} finora',
+        accept: 'Accetta',
+        dismiss: 'Ignora',
+        dismissed: 'Suggerimento ignorato',
+        map: 'Mappa',
+        dayRange: '{{firstDay}}–{{lastDate}}',
+        frequentTitle: 'Luoghi di tutti i giorni',
+        frequentSubtitle: 'Probabilmente casa o lavoro',
+    },
+    form: {
+        choosePhotos: 'Scegli le foto',
+        chosenCount_one: '{{chosenCount, number}} di {{count, number}} foto scattata qui',
+        chosenCount_other: '{{chosenCount, number}} di {{count, number}} foto scattate qui',
+        selection: 'Selezione: {{selectedCount, number}} di {{maxCount, number}}',
+        selectionFull: 'Questo spot è pieno. Deseleziona una foto per sceglierne un’altra.',
+        deselectAll: 'Deseleziona tutto',
+        photoLabel: 'Foto: {{date}}, {{time}}',
+        pastVisits_one: 'Aggiungi {{count, number}} visita passata',
+        pastVisits_other: 'Aggiungi {{count, number}} visite passate',
+        pastVisitsHint: 'Una per ogni giorno in cui hai scattato foto qui.',
+    },
+    photoDays: {
+        title_one: 'Eri qui in questo giorno',
+        title_other: 'Eri qui in questi giorni',
+        subtitle: 'Dalle tue foto',
+        showMore: 'Mostra altri giorni',
+        add_one: 'Aggiungi come visita',
+        add_other: 'Aggiungi {{count, number}} visite',
+        addDay: 'Aggiungi come visita: {{date}}',
+        added_one: 'Visita aggiunta',
+        added_other: '{{count, number}} visite aggiunte',
+    },
+};

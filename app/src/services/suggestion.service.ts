@@ -1,0 +1,129 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { getCentroid, type PhotoCluster } from '../domain/photoClusters';
+import {
+    type DatedPhoto,
+    groupPhotosByDay,
+    type PhotoDay,
+    selectPhotosAcrossDays,
+} from '../domain/photoDays';
+import { isFrequentLocation } from '../domain/suggestions';
+import type { Coordinates, SuggestionStatus } from '../domain/types';
+import { isVisitInFuture, MAX_MEDIA_PER_SPOT } from '../domain/validation';
+import type { MediaSource } from '../ports/MediaPicker';
+import type { PhotoLibrary } from '../ports/PhotoLibrary';
+import { listPhotosByAssetId, listPhotosNear } from '../storage/scanIndex.repository';
+import { findSpot } from '../storage/spot.repository';
+import {
+    deleteSuggestionRow,
+    findSuggestion,
+    findSuggestionByCentroid,
+    insertSuggestions,
+    listReviewedSuggestions,
+} from '../storage/suggestion.repository';
+import { listSpotVisits } from '../storage/visit.repository';
+import type { ServiceContext } from './context';
+import type { PastVisit } from './visit.service';
+
+/** What the spot form needs in order to accept a suggestion. */
+export interface SuggestionDetails {
+    position: Coordinates;
+    days: PhotoDay[];
+    defaultPhotos: MediaSource[];
+    addsPastVisitsByDefault: boolean;
+}
+
+export function toMediaSource(
+    photoLibrary: PhotoLibrary,
+    { assetId, takenAt }: DatedPhoto,
+): MediaSource {
+    return {
+        uri: photoLibrary.getImageUri(assetId),
+        kind: 'photo',
+        // Gallery apps identify a photo by its time rather than its file name.
+        fileName: lightFormat(takenAt, 'yyyy-MM-dd HH:mm'),
+        assetId,
+        takenAt,
+        durationS: null,
+    };
+}
+
+export function toPastVisit({ localDate, photos }: PhotoDay): PastVisit {
+    return { localDate, visitedAt: photos[0].takenAt };
+}
+
+/** A cluster that is stored again keeps its id, to which a draft of the spot form may refer. */
+function storeSuggestion(
+    context: ServiceContext,
+    cluster: PhotoCluster,
+    status: SuggestionStatus,
+): Promise<string> {
+    return context.database.runTransaction(async (transaction) => {
+        const storedSuggestion = await findSuggestionByCentroid(transaction, getCentroid(cluster));
+        const id = storedSuggestion?.id ?? context.idGenerator.createId();
+        await deleteSuggestionRow(transaction, id);
+        await insertSuggestions(transaction, [{ ...cluster, id, status }]);
+        return id;
+    });
+}
+
+/** Stores `cluster` for the spot form and returns its id. Only saving the spot accepts it. */
+export function openSuggestion(context: ServiceContext, cluster: PhotoCluster): Promise<string> {
+    return storeSuggestion(context, cluster, 'new');
+}
+
+/** Returns the id that `undoDismissal` takes. */
+export function dismissSuggestion(context: ServiceContext, cluster: PhotoCluster): Promise<string> {
+    return storeSuggestion(context, cluster, 'dismissed');
+}
+
+export function undoDismissal(context: ServiceContext, suggestionId: string): Promise<void> {
+    return context.database.runTransaction((transaction) =>
+        deleteSuggestionRow(transaction, suggestionId),
+    );
+}
+
+export function loadReviewedSuggestions(context: ServiceContext): Promise<PhotoCluster[]> {
+    return context.database.runTransaction(listReviewedSuggestions);
+}
+
+export function loadSuggestionDetails(
+    context: ServiceContext,
+    suggestionId: string,
+): Promise<SuggestionDetails | null> {
+    return context.database.runTransaction(async (transaction) => {
+        const suggestion = await findSuggestion(transaction, suggestionId);
+        if (!suggestion) {
+            return null;
+        }
+        const days = groupPhotosByDay(await listPhotosByAssetId(transaction, suggestion.assetIds));
+        const photos = selectPhotosAcrossDays(days, MAX_MEDIA_PER_SPOT);
+        return {
+            position: getCentroid(suggestion),
+            days,
+            defaultPhotos: photos.map((photo) => toMediaSource(context.photoLibrary, photo)),
+            addsPastVisitsByDefault: !isFrequentLocation(days.length),
+        };
+    });
+}
+
+/** Returns the past days, newest first, with indexed photos at the spot but no visit to it. */
+export function loadUnvisitedPhotoDays(
+    context: ServiceContext,
+    spotId: string,
+): Promise<PhotoDay[]> {
+    return context.database.runTransaction(async (transaction) => {
+        const spot = await findSpot(transaction, spotId);
+        if (!spot) {
+            return [];
+        }
+        const now = context.clock.now();
+        const visits = await listSpotVisits(transaction, spotId);
+        const visitedDates = new Set(visits.map(({ localDate }) => localDate));
+        const photos = (await listPhotosNear(transaction, spot)).filter(
+            ({ localDate, takenAt }) =>
+                !visitedDates.has(localDate) && !isVisitInFuture(takenAt, now),
+        );
+        return groupPhotosByDay(photos).reverse();
+    });
+}
