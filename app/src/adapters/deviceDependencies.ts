@@ -1,0 +1,70 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { Linking } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { AppConfig } from '../ports/AppConfig';
+import type { AppDependencies } from '../ports/AppDependencies';
+import { DateTimePicker } from './dateTimePicker.adapter';
+import { documentPicker } from './documentPicker.adapter';
+import { createCacheStore, createDocumentStore } from './fileStore.adapter';
+import { haptics } from './haptics.adapter';
+import { locationService } from './location.adapter';
+import { createMapSurface } from './mapSurface.adapter';
+import { mediaPicker } from './mediaPicker.adapter';
+import { mediaProcessor } from './mediaProcessor.adapter';
+import { networkMonitor } from './network.adapter';
+import { createNotificationService } from './notifications.adapter';
+import { photoLibraryAdapter } from './photoLibrary.adapter';
+import { shareSheet } from './shareSheet.adapter';
+import { holdSplashScreen } from './splashScreen.adapter';
+import { openSqlDriver } from './sqlDriver.adapter';
+import { nativeTileFiles, tileCache } from './tileCache.adapter';
+import { VideoPlayer } from './videoPlayer.adapter';
+import { viewCapture } from './viewCapture.adapter';
+import { zipArchiver } from './zipArchiver.adapter';
+
+/** Creates the phone's adapters. The entry point adds the billing service. */
+export function createDeviceDependencies(config: AppConfig): Omit<AppDependencies, 'billing'> {
+    return {
+        config,
+        clock: { now: () => Date.now() },
+        idGenerator: { createId: () => randomUUID().toLowerCase() },
+        getDeviceLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
+
+        openSqlDriver,
+        keyValueStore: AsyncStorage,
+        documents: createDocumentStore(),
+        cache: createCacheStore(),
+        tileCache,
+
+        mediaPicker,
+        mediaProcessor,
+        location: locationService,
+        network: networkMonitor,
+        documentPicker,
+        shareSheet,
+        zipArchiver,
+        viewCapture,
+        notifications: createNotificationService(),
+        photoLibrary: photoLibraryAdapter,
+        haptics,
+        systemLinks: {
+            openUrl: (url) => Linking.openURL(url),
+            openSettings: () => Linking.openSettings(),
+        },
+        clipboard: {
+            async copyText(text) {
+                await setStringAsync(text);
+            },
+        },
+        splashScreen: holdSplashScreen(),
+
+        SafeAreaProvider,
+        MapSurface: createMapSurface(nativeTileFiles),
+        VideoPlayer,
+        DateTimePicker,
+    };
+}

@@ -1,0 +1,35 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { MapScreen } from '../components/Map/MapScreen';
+import { MemoriesScreen } from '../components/Memories/MemoriesScreen';
+import { useNotificationTaps } from '../components/Memories/useNotificationTaps';
+import { ProfileScreen } from '../components/Profile/ProfileScreen';
+import { SpotListScreen } from '../components/SpotList/SpotListScreen';
+import { useGetUnseenMemoryCountQuery } from '../store/memory.queries';
+import type { HomeTabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<HomeTabParamList>();
+
+export function HomeTabs(): ReactElement {
+    const { data: unseenMemoryCount } = useGetUnseenMemoryCountQuery();
+    useNotificationTaps();
+
+    return (
+        <Tab.Navigator
+            initialRouteName="Spots"
+            tabBar={(props) => <TabBar {...props} />}
+            screenOptions={{ headerShown: false }}
+        >
+            <Tab.Screen name="Map" component={MapScreen} />
+            <Tab.Screen name="Spots" component={SpotListScreen} />
+            <Tab.Screen
+                name="Memories"
+                component={MemoriesScreen}
+                options={{ tabBarBadge: unseenMemoryCount || undefined }}
+            />
+            <Tab.Screen name="Profile" component={ProfileScreen} />
+        </Tab.Navigator>
+    );
+}
