@@ -7,7 +7,7 @@ export interface Plan {
     currencyCode: string;
 }
 
-const MONTHS_PER_PERIOD: Record<Plan['period'], number> = { month: 1, year: 12 };
+export const MONTHS_PER_PERIOD: Record<Plan['period'], number> = { month: 1, year: 12 };
 
 export function calculateMonthlyPrice(plan: Plan): number {
     return plan.price / MONTHS_PER_PERIOD[plan.period];

@@ -1,10 +1,7 @@
 import type { Plan } from '../domain/plans';
+import type { Entitlement } from '../domain/types';
 
-export interface Entitlement {
-    premium: boolean;
-    /** Epoch milliseconds, or `null` for no expiry. */
-    expiresAt: number | null;
-}
+export const FREE_ENTITLEMENT: Entitlement = { premium: false, expiresAt: null };
 
 /** The user closed the store's purchase dialog. */
 export class PurchaseCancelledError extends Error {
@@ -27,4 +24,6 @@ export interface BillingService {
     restore(): Promise<Entitlement>;
     /** Reads the current entitlement without user interaction. */
     getEntitlement(): Promise<Entitlement>;
+    /** Reports entitlement changes from outside the app, such as an approval or a refund. */
+    subscribeToChanges?(listener: () => void): void;
 }

@@ -1,0 +1,14 @@
+import { createUseStyles } from '../../theme';
+
+export const useStyles = createUseStyles((theme) => ({
+    card: {
+        paddingLeft: theme.spacing.lg,
+        paddingRight: theme.spacing.md,
+        paddingVertical: theme.spacing.xs,
+    },
+    row: { flexDirection: 'row', alignItems: 'center', paddingVertical: theme.spacing.sm },
+    headerRow: { justifyContent: 'flex-end' },
+    name: { flex: 1, marginLeft: theme.spacing.sm },
+    freeColumn: { width: 50 },
+    premiumColumn: { width: 78, alignItems: 'center' },
+}));
