@@ -1,0 +1,57 @@
+import { listContents, NO_COMPRESSION, subscribe, unzip, zip } from 'react-native-zip-archive';
+
+import type { ZipArchiver, ZipEntry, ZipTaskOptions } from '../ports/ZipArchiver';
+
+/** The library emits one event at the start and one at the end, besides one per file. */
+const BOUNDARY_EVENT_COUNT = 2;
+
+/** The library removes the scheme of a URI but does not decode it. */
+function toPath(uri: string): string {
+    return decodeURIComponent(uri.replace(/^file:\/\//, ''));
+}
+
+export const zipArchiver: ZipArchiver = {
+    async createArchive(
+        fileUris: string[],
+        archiveUri: string,
+        { onProgress, signal }: ZipTaskOptions = {},
+    ): Promise<void> {
+        // For a list of files, Android reports 100% after each one, so the events are counted.
+        let eventCount = 0;
+        const subscription = subscribe(() => {
+            eventCount += 1;
+            onProgress?.(Math.min(1, eventCount / (fileUris.length + BOUNDARY_EVENT_COUNT)));
+        });
+        try {
+            // Photos and videos are already compressed.
+            await zip(fileUris.map(toPath), toPath(archiveUri), {
+                compressionLevel: NO_COMPRESSION,
+                signal,
+            });
+        } finally {
+            subscription.remove();
+        }
+    },
+
+    async listEntries(archiveUri: string): Promise<ZipEntry[]> {
+        const entries = await listContents(toPath(archiveUri));
+        return entries.map((entry) => ({ name: entry.path, byteCount: entry.size }));
+    },
+
+    async extractEntries(
+        archiveUri: string,
+        entryNames: string[],
+        directoryUri: string,
+        { onProgress, signal }: ZipTaskOptions = {},
+    ): Promise<void> {
+        if (entryNames.length === 0) {
+            return;
+        }
+        const subscription = subscribe(({ progress }) => onProgress?.(progress));
+        try {
+            await unzip(toPath(archiveUri), toPath(directoryUri), { entries: entryNames, signal });
+        } finally {
+            subscription.remove();
+        }
+    },
+};

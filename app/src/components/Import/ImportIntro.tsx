@@ -1,0 +1,37 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Divider, EmptyState, Footnote, ListItem } from '../ui';
+
+const SOURCES = [
+    { key: 'outdoor', icon: 'compass-outline', formats: 'GPX, GeoJSON' },
+    { key: 'google', icon: 'earth', formats: 'Takeout, KML, KMZ' },
+    { key: 'spreadsheet', icon: 'table', formats: 'CSV' },
+    { key: 'fernmark', icon: 'notebook-outline', formats: 'JSON' },
+] as const;
+
+export function ImportIntro(): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <>
+            <EmptyState
+                families={['heritage', 'peaks', 'forest']}
+                title={t('transfer.import.introTitle')}
+                message={t('transfer.import.introMessage')}
+            />
+            <Card padded={false}>
+                {SOURCES.map(({ key, icon, formats }, index) => (
+                    <Fragment key={key}>
+                        {index > 0 && <Divider inset />}
+                        <ListItem
+                            icon={icon}
+                            title={t(`transfer.import.sources.${key}`)}
+                            value={formats}
+                        />
+                    </Fragment>
+                ))}
+            </Card>
+            <Footnote icon="lock-outline" text={t('transfer.import.privacy')} />
+        </>
+    );
+}

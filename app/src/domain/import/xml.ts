@@ -1,0 +1,48 @@
+import { DOMParser } from '@xmldom/xmldom';
+
+import { TransferError } from '../transferError';
+import { assertPointCount } from './limits';
+
+const POINT_START_TAG = /<(?:\w+:)?(?:wpt|Placemark)[\s/>]/g;
+
+// Comments and CDATA sections are matched first and kept, so that markup inside them stays text.
+const TRACK_SEGMENT =
+    /(<!--[\s\S]*?(?:-->|$)|<!\[CDATA\[[\s\S]*?(?:\]\]>|$))|<trkseg>[\s\S]*?(?:<\/trkseg>|$)/g;
+
+/**
+ * Returns the root element of a GPX or KML document. Track segments, which make up most of a
+ * typical GPX file and hold no spots, are dropped before the tree is built. xmldom resolves
+ * neither external nor user-defined entities.
+ */
+export function parseXml(text: string): Element {
+    assertPointCount(text.match(POINT_START_TAG)?.length ?? 0);
+    const parser = new DOMParser({
+        // xmldom recovers from malformed markup by guessing, and reports truncation as a warning.
+        errorHandler: (level: string, message: string) => {
+            throw new TransferError('malformedFile', `XML ${level}: ${message}`);
+        },
+    });
+    const root = parser.parseFromString(
+        text.replace(TRACK_SEGMENT, '$1'),
+        'text/xml',
+    ).documentElement;
+    if (!root) {
+        throw new TransferError('malformedFile', 'The XML document has no root element');
+    }
+    return root;
+}
+
+/** Returns the trimmed text of the first child element named `localName`, or an empty string. */
+export function getChildText(parent: Element, localName: string): string {
+    for (let child = parent.firstChild; child; child = child.nextSibling) {
+        if ((child as Element).localName === localName) {
+            return child.textContent?.trim() ?? '';
+        }
+    }
+    return '';
+}
+
+/** Returns the descendants named `localName`, in any namespace. */
+export function findDescendants(parent: Element, localName: string): Element[] {
+    return Array.from(parent.getElementsByTagNameNS('*', localName));
+}

@@ -1,0 +1,31 @@
+import { removePngMetadata } from '../domain/pngMetadata';
+import { SHARE_CARD_FILE_NAME, SHARE_CARD_SIZE } from '../domain/shareCard';
+import { summarizeYears, type YearReview } from '../domain/yearReview';
+import type { CapturedView } from '../ports/ViewCapture';
+import { listMedia } from '../storage/media.repository';
+import { listSpots } from '../storage/spot.repository';
+import { listVisits } from '../storage/visit.repository';
+import type { ServiceContext } from './context';
+import { consumeTemporaryFile, getTransferPath } from './transferFiles';
+
+/** Redraws `cardView` as a PNG file without metadata and opens the share sheet for it. */
+export async function shareCard(context: ServiceContext, cardView: CapturedView): Promise<void> {
+    const { cache, idGenerator, shareSheet, viewCapture } = context;
+    const png = await consumeTemporaryFile(
+        context,
+        await viewCapture.capturePng(cardView, SHARE_CARD_SIZE),
+    );
+    // Receiving apps cache by URI, and must never show an earlier card that included the location.
+    const path = getTransferPath(`${idGenerator.createId()}/${SHARE_CARD_FILE_NAME}`);
+    await cache.writeBytes(path, removePngMetadata(png));
+    await shareSheet.shareFile(cache.getUri(path), 'image/png');
+}
+
+export async function loadYearReviews({ database }: ServiceContext): Promise<YearReview[]> {
+    const journal = await database.runTransaction(async (transaction) => ({
+        spots: await listSpots(transaction),
+        visits: await listVisits(transaction),
+        media: await listMedia(transaction),
+    }));
+    return summarizeYears(journal);
+}

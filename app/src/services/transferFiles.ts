@@ -1,0 +1,40 @@
+/** Temporary files of imports, exports and share cards, in the cache. */
+import { toLocalDate } from '../domain/dates';
+import type { ServiceContext } from './context';
+
+const TRANSFER_DIRECTORY = 'transfer';
+
+export function getTransferPath(fileName: string): string {
+    return `${TRANSFER_DIRECTORY}/${fileName}`;
+}
+
+export function getExportPath({ clock }: ServiceContext, extension: string): string {
+    return getTransferPath(`fernmark-${toLocalDate(clock.now())}.${extension}`);
+}
+
+export function writeTextFile(
+    { cache }: ServiceContext,
+    path: string,
+    text: string,
+): Promise<void> {
+    return cache.writeBytes(path, new TextEncoder().encode(text));
+}
+
+/** Reads and deletes a temporary file that another port created. */
+export async function consumeTemporaryFile(
+    { cache, idGenerator }: ServiceContext,
+    uri: string,
+): Promise<Uint8Array> {
+    const path = getTransferPath(idGenerator.createId());
+    await cache.moveFrom(uri, path);
+    try {
+        return await cache.readBytes(path);
+    } finally {
+        await cache.deleteFile(path);
+    }
+}
+
+/** Call it at launch only: another app may read a shared file after the share sheet has closed. */
+export function deleteTransferFiles({ cache }: ServiceContext): Promise<void> {
+    return cache.deleteDirectory(TRANSFER_DIRECTORY);
+}
