@@ -95,7 +95,7 @@ export const DEMO_SPOTS: DemoSpot[] = [
         note: 'Helmet, two lamps, dry socks. Never after heavy rain.',
         media: ['dawn', 'night'],
         visits: [
-            { daysAgo: 400, note: 'Reached the second chamber and its lake.', media: ['dusk'] },
+            { daysAgo: 374, note: 'Reached the second chamber and its lake.', media: ['dusk'] },
             { daysAgo: 733, note: 'Only as far as the first squeeze.' },
         ],
     },

@@ -100,3 +100,13 @@ export function createSavedSpotValues({ spot, media }: SpotDetail): SpotFormValu
         media: media.filter((item) => item.visitId === null),
     };
 }
+
+/** Whether restoring `draft` would replace the position that a new spot was requested for. */
+export function conflictsWithDraft(
+    { position, suggestionId }: { position?: SpotPosition; suggestionId?: string },
+    draft: SpotFormValues,
+): boolean {
+    return suggestionId === undefined
+        ? position !== undefined
+        : suggestionId !== draft.suggestionId;
+}

@@ -45,7 +45,7 @@ export function useSpotCreation(): SpotCreation {
     function openForm(position?: SpotPosition): void {
         cancelLocating();
         if (canAddSpot) {
-            navigation.navigate('SpotEdit', { mode: 'create', position });
+            navigation.navigate('SpotEdit', { position });
         } else {
             openPremium();
         }

@@ -10,7 +10,6 @@ export const spotDetail: Translation<typeof source> = {
     noVisitsMessage: 'Trage ein, wann du hier warst. Jeder Tag draußen lässt deine Welt wachsen.',
     showEarlier_one: '{{count, number}} früheren Besuch zeigen',
     showEarlier_other: '{{count, number}} frühere Besuche zeigen',
-    editVisit: 'Besuch vom {{date}} bearbeiten',
     delete: 'Spot löschen',
     deleteHint: 'Fotos in deiner Mediathek bleiben erhalten',
     missing: {

@@ -7,7 +7,6 @@ export const spotDetail = {
     noVisitsMessage: 'Log each time you come here. Every day outdoors grows your World.',
     showEarlier_one: 'Show {{count, number}} earlier visit',
     showEarlier_other: 'Show {{count, number}} earlier visits',
-    editVisit: 'Edit the visit of {{date}}',
     delete: 'Delete spot',
     deleteHint: 'Photos in your library are kept',
     missing: {

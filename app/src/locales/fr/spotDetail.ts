@@ -10,7 +10,6 @@ export const spotDetail: Translation<typeof source> = {
     noVisitsMessage: 'Notez chacun de vos passages. Chaque jour dehors fait grandir votre Monde.',
     showEarlier_one: 'Afficher {{count, number}} visite précédente',
     showEarlier_other: 'Afficher {{count, number}} visites précédentes',
-    editVisit: 'Modifier la visite du {{date}}',
     delete: 'Supprimer le spot',
     deleteHint: 'Les photos de votre photothèque sont conservées',
     missing: {

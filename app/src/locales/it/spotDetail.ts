@@ -11,7 +11,6 @@ export const spotDetail: Translation<typeof source> = {
         'Registra ogni volta che vieni qui. Ogni giorno all’aperto fa crescere il tuo Mondo.',
     showEarlier_one: 'Mostra {{count, number}} visita precedente',
     showEarlier_other: 'Mostra {{count, number}} visite precedenti',
-    editVisit: 'Modifica la visita del giorno {{date}}',
     delete: 'Elimina spot',
     deleteHint: 'Le foto nella tua libreria restano',
     missing: {

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { MAX_MEDIA_PER_SPOT, MAX_VIDEO_DURATION_S } from '../../domain/validation';
+import { useAppTheme } from '../../theme';
+import { FieldError, FieldLabel, Icon, PressableScale, ProgressBar, Text, TextLink } from '../ui';
+import { getMediaLabel } from './mediaLabel';
+import { MediaThumbnail } from './MediaThumbnail';
+import { RejectionBanner } from './RejectionBanner';
+import { useStyles } from './styles';
+import type { Attachments } from './useAttachments';
+
+interface MediaFieldProps {
+    attachments: Attachments;
+}
+
+function MediaGrid({ attachments }: MediaFieldProps): ReactElement {
+    const styles = useStyles();
+    const theme = useAppTheme();
+    const { t } = useTranslation();
+    const { files } = attachments;
+
+    return (
+        <View style={styles.grid}>
+            {attachments.freeSlotCount > 0 && (
+                <View style={styles.cell}>
+                    <PressableScale
+                        aria-label={t('media.add')}
+                        onPress={attachments.pickSources}
+                        style={[styles.tile, styles.addTile]}
+                    >
+                        <Icon name="camera-plus-outline" color="link" />
+                        <Text variant="caption" color="link" numberOfLines={1} adjustsFontSizeToFit>
+                            {t('common.add')}
+                        </Text>
+                    </PressableScale>
+                </View>
+            )}
+            {files.map((file, index) => (
+                <View key={file.id} style={styles.cell}>
+                    <MediaThumbnail file={file} />
+                    <PressableScale
+                        aria-label={t('media.removeItem', { item: getMediaLabel(t, files, index) })}
+                        onPress={() => attachments.removeFile(file.id)}
+                        style={styles.removeButton}
+                    >
+                        <View style={styles.removeIcon}>
+                            <Icon name="close" size={16} color="onImage" />
+                        </View>
+                    </PressableScale>
+                </View>
+            ))}
+            {attachments.copyProgress && (
+                <View style={styles.cell}>
+                    <View style={styles.tile}>
+                        <ActivityIndicator aria-hidden color={theme.colors.link} />
+                    </View>
+                </View>
+            )}
+        </View>
+    );
+}
+
+export function MediaField({ attachments }: MediaFieldProps): ReactElement {
+    const styles = useStyles();
+    const { t } = useTranslation();
+    const { files, copyProgress, freeSlotCount, rejections } = attachments;
+    const hint =
+        files.length > 0
+            ? `${MAX_MEDIA_PER_SPOT - freeSlotCount} / ${MAX_MEDIA_PER_SPOT}`
+            : t('media.videoLimit', { minutes: MAX_VIDEO_DURATION_S / 60 });
+
+    // The messages precede the grid, which can be 13 rows long.
+    return (
+        <View style={styles.field}>
+            <FieldLabel label={t('media.label')} hint={hint} />
+            {copyProgress && (
+                <View style={styles.progress}>
+                    <ProgressBar
+                        progress={(copyProgress.position - 1) / copyProgress.total}
+                        label={t('media.copying', { ...copyProgress })}
+                        style={styles.progressBar}
+                    />
+                    <TextLink label={t('media.stopCopying')} onPress={attachments.stopCopying} />
+                </View>
+            )}
+            {attachments.hasPickFailed && <FieldError message={t('media.pickFailed')} />}
+            {rejections.length > 0 && <RejectionBanner rejections={rejections} />}
+            {freeSlotCount === 0 && !copyProgress && (
+                <Text variant="caption" color="textSecondary">
+                    {t('media.full', { limit: MAX_MEDIA_PER_SPOT })}
+                </Text>
+            )}
+            <MediaGrid attachments={attachments} />
+        </View>
+    );
+}

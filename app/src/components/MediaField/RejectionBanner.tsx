@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_MEDIA_PER_SPOT, MAX_VIDEO_DURATION_S } from '../../domain/validation';
+import type { MediaRejection } from '../../services/mediaFile.service';
+import { Banner } from '../ui';
+
+/** Names each item that was not added, on one line per reason. */
+export function RejectionBanner({ rejections }: { rejections: MediaRejection[] }): ReactElement {
+    const { t } = useTranslation();
+    const reasons = [...new Set(rejections.map((rejection) => rejection.reason))];
+    const lines = reasons.map((reason) =>
+        t(`media.rejections.${reason}`, {
+            minutes: MAX_VIDEO_DURATION_S / 60,
+            limit: MAX_MEDIA_PER_SPOT,
+            names: rejections
+                .filter((rejection) => rejection.reason === reason)
+                .map((rejection) => rejection.fileName)
+                .join(', '),
+        }),
+    );
+    return (
+        <Banner
+            title={t('media.rejectedCount', { count: rejections.length })}
+            message={lines.join('\n')}
+        />
+    );
+}

@@ -1,0 +1,53 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import type { Media } from '../../domain/types';
+import { useStyles } from './styles';
+
+interface MediaPagerProps {
+    media: Media[];
+    activeIndex: number;
+    onIndexChange: (index: number) => void;
+    renderPage: (item: Media, index: number) => ReactElement;
+    scrollEnabled?: boolean;
+    ref?: Ref<FlatList<Media>>;
+}
+
+/** Pages of the screen's width. Only the active page and its neighbours are mounted. */
+export function MediaPager({
+    media,
+    activeIndex,
+    onIndexChange,
+    renderPage,
+    ...listProps
+}: MediaPagerProps): ReactElement {
+    const styles = useStyles();
+    const { width } = useSafeAreaFrame();
+    const [initialIndex] = useState(activeIndex);
+
+    function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+        const index = Math.round(nativeEvent.contentOffset.x / width);
+        onIndexChange(Math.min(Math.max(index, 0), media.length - 1));
+    }
+
+    return (
+        <FlatList
+            {...listProps}
+            horizontal
+            pagingEnabled
+            showsHorizontalScrollIndicator={false}
+            data={media}
+            initialScrollIndex={initialIndex}
+            initialNumToRender={1}
+            windowSize={3}
+            getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
+            onScroll={handleScroll}
+            scrollEventThrottle={32}
+            renderItem={({ item, index }) => (
+                <View style={[styles.page, { width }]}>{renderPage(item, index)}</View>
+            )}
+            style={styles.fill}
+        />
+    );
+}

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getActivity } from '../../domain/catalog';
+import { getCoverMediaId, moveCoverFirst } from '../../domain/spotMedia';
+import type { SpotDetail, Visit } from '../../domain/types';
+import { useAppTheme } from '../../theme';
+import { SpotLocationCard } from '../Directions/SpotLocationCard';
+import { SunTimesCard } from '../Directions/SunTimesCard';
+import { PhotoDaysCard } from '../PhotoDiscovery/PhotoDaysCard';
+import { ActivityLabel, Card, ListItem, Rating, SectionHeader, Text } from '../ui';
+import { VisitSheet } from '../VisitEdit/VisitSheet';
+import { Carousel } from './Carousel';
+import { CAROUSEL_HEIGHT } from './Carousel.styles';
+import { CollapsingHeader } from './CollapsingHeader';
+import { SpotActions } from './SpotActions';
+import { useStyles } from './styles';
+import { Timeline } from './Timeline';
+import { VisitStats } from './VisitStats';
+
+interface SpotDetailContentProps {
+    detail: SpotDetail;
+    onDelete: () => void;
+}
+
+export function SpotDetailContent({ detail, onDelete }: SpotDetailContentProps): ReactElement {
+    const styles = useStyles();
+    const { sizes, spacing } = useAppTheme();
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const insets = useSafeAreaInsets();
+    const [isCollapsed, setIsCollapsed] = useState(false);
+    const [visitSheet, setVisitSheet] = useState<{ visit: Visit | null } | null>(null);
+
+    const { spot, visits } = detail;
+    const coverMediaId = getCoverMediaId(detail);
+    const headerHeight = insets.top + spacing.sm + sizes.control + spacing.md;
+
+    function openMedia(mediaId: string): void {
+        navigation.navigate('MediaViewer', { spotId: spot.id, mediaId });
+    }
+
+    return (
+        <View style={styles.screen}>
+            <CollapsingHeader spot={spot} isCollapsed={isCollapsed} />
+            <ScrollView
+                scrollEventThrottle={32}
+                onScroll={({ nativeEvent }) =>
+                    setIsCollapsed(nativeEvent.contentOffset.y > CAROUSEL_HEIGHT - headerHeight)
+                }
+            >
+                <Carousel
+                    key={coverMediaId}
+                    media={moveCoverFirst(detail.media, coverMediaId)}
+                    familyId={getActivity(spot.activityId).familyId}
+                    onOpenMedia={openMedia}
+                />
+                <Card style={styles.summary}>
+                    <ActivityLabel activityId={spot.activityId} />
+                    <Text role="heading" variant="display">
+                        {spot.name}
+                    </Text>
+                    {spot.rating !== null && <Rating value={spot.rating} size={22} />}
+                    {spot.note ? (
+                        <Text selectable color="textSecondary" style={styles.note}>
+                            {spot.note}
+                        </Text>
+                    ) : null}
+                </Card>
+                <View style={styles.sections}>
+                    {visits.length > 0 && <VisitStats visits={visits} />}
+                    <SpotLocationCard spot={spot} />
+                    <SunTimesCard position={spot} />
+                    <SectionHeader title={t('spotDetail.visits')} />
+                    <PhotoDaysCard spot={spot} />
+                    <Timeline
+                        detail={detail}
+                        onEditVisit={(visit) => setVisitSheet({ visit })}
+                        onOpenMedia={openMedia}
+                    />
+                    <Card padded={false}>
+                        <ListItem
+                            destructive
+                            icon="trash-can-outline"
+                            title={t('spotDetail.delete')}
+                            subtitle={t('spotDetail.deleteHint')}
+                            onPress={onDelete}
+                        />
+                    </Card>
+                </View>
+            </ScrollView>
+            <SpotActions spotId={spot.id} onLogVisit={() => setVisitSheet({ visit: null })} />
+            {visitSheet && (
+                <VisitSheet
+                    detail={detail}
+                    visit={visitSheet.visit}
+                    onDismissed={() => setVisitSheet(null)}
+                />
+            )}
+        </View>
+    );
+}
