@@ -1,0 +1,37 @@
+import { de } from './de';
+import { en } from './en';
+import { fr } from './fr';
+import { createI18n } from './i18n';
+import { it as italian } from './it';
+
+/** Maps each key path to the sorted names of its placeholders. A singular may omit `count`. */
+function listPlaceholders(messages: object, prefix = ''): [string, string[]][] {
+    return Object.entries(messages).flatMap(([key, value]): [string, string[]][] => {
+        if (typeof value !== 'string') {
+            return listPlaceholders(value, `${prefix}${key}.`);
+        }
+        const names = [...value.matchAll(/{{(\w+)/g)].map((match) => match[1]);
+        const requiredNames = names.filter((name) => name !== 'count' || !key.endsWith('_one'));
+        return [[prefix + key, [...new Set(requiredNames)].sort()]];
+    });
+}
+
+it.each([
+    ['fr', fr],
+    ['de', de],
+    ['it', italian],
+])('%s has the keys and placeholders of English', (_language, messages) => {
+    expect(Object.fromEntries(listPlaceholders(messages))).toEqual(
+        Object.fromEntries(listPlaceholders(en)),
+    );
+});
+
+it('uses the French singular for zero', () => {
+    expect(createI18n('fr').t('common.photoCount', { count: 0 })).toMatch(/^0\sphoto$/);
+});
+
+it('has an Italian plural for one million', () => {
+    expect(createI18n('it').t('common.visitCount', { count: 1_000_000 })).toMatch(
+        /^1\.000\.000\svisite$/,
+    );
+});
