@@ -19,6 +19,11 @@ export interface Settings {
     /** ETag of the server snapshot that this journal was last backed up to or restored from. */
     backupEtag: string | null;
     lastBackupAt: number | null;
+    lastBackupSpotCount: number | null;
+    /** `createdAt` of a snapshot that was sent without the server's response arriving. */
+    pendingBackupAt: number | null;
+    /** Instant of the last journal change, which makes an automatic backup due. */
+    journalChangedAt: number | null;
     automaticBackup: boolean;
 }
 
@@ -36,6 +41,9 @@ export const DEFAULT_SETTINGS: Settings = {
     backupEmail: null,
     backupEtag: null,
     lastBackupAt: null,
+    lastBackupSpotCount: null,
+    pendingBackupAt: null,
+    journalChangedAt: null,
     automaticBackup: false,
 };
 

@@ -5,6 +5,7 @@ import { MapScreen } from '../components/Map/MapScreen';
 import { MemoriesScreen } from '../components/Memories/MemoriesScreen';
 import { useNotificationTaps } from '../components/Memories/useNotificationTaps';
 import { ProfileScreen } from '../components/Profile/ProfileScreen';
+import { useDraftReminder } from '../components/SpotEdit/useDraftReminder';
 import { SpotListScreen } from '../components/SpotList/SpotListScreen';
 import { useGetUnseenMemoryCountQuery } from '../store/memory.queries';
 import type { HomeTabParamList } from './routes';
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator<HomeTabParamList>();
 
 export function HomeTabs(): ReactElement {
     const { data: unseenMemoryCount } = useGetUnseenMemoryCountQuery();
+    useDraftReminder();
     useNotificationTaps();
 
     return (

@@ -6,6 +6,7 @@ import { CelebrationHost } from '../components/Celebration/CelebrationHost';
 import { CompassScreen } from '../components/Compass/CompassScreen';
 import { ExportScreen } from '../components/Export/ExportScreen';
 import { ImportScreen } from '../components/Import/ImportScreen';
+import { MediaViewerScreen } from '../components/MediaViewer/MediaViewerScreen';
 import { OnboardingScreen } from '../components/Onboarding/OnboardingScreen';
 import { PhotoDiscoveryScreen } from '../components/PhotoDiscovery/PhotoDiscoveryScreen';
 import { PremiumScreen } from '../components/Premium/PremiumScreen';
@@ -14,6 +15,7 @@ import { SettingsScreen } from '../components/Settings/SettingsScreen';
 import { ShareSpotScreen } from '../components/Share/ShareSpotScreen';
 import { WorldShareScreen } from '../components/Share/WorldShareScreen';
 import { YearInReviewScreen } from '../components/Share/YearInReviewScreen';
+import { SpotDetailScreen } from '../components/SpotDetail/SpotDetailScreen';
 import { SpotEditScreen } from '../components/SpotEdit/SpotEditScreen';
 import { TrophiesScreen } from '../components/Trophies/TrophiesScreen';
 import { useAppSelector } from '../store/hooks';
@@ -67,6 +69,12 @@ export function RootNavigator(): ReactElement {
                             name="YearInReview"
                             component={YearInReviewScreen}
                             options={SLIDE_UP}
+                        />
+                        <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
+                        <Stack.Screen
+                            name="MediaViewer"
+                            component={MediaViewerScreen}
+                            options={{ animation: 'fade', gestureEnabled: false }}
                         />
                     </Stack.Group>
                 ) : (

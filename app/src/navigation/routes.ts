@@ -29,6 +29,8 @@ export type RootStackParamList = {
     Premium: { reason?: PremiumReason } | undefined;
     Settings: undefined;
     Privacy: undefined;
+    SignIn: { next?: 'restore' } | undefined;
+    CloudRestore: undefined;
     Import: undefined;
     Export: undefined;
     ShareSpot: { spotId: string };
