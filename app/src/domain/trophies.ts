@@ -1,5 +1,5 @@
-import { canUnlockTrophy } from './premium';
-import type { TrophyUnlock } from './types';
+import { calculateDistanceM } from './geo';
+import type { Coordinates } from './types';
 
 export const TROPHY_TIERS = ['bronze', 'silver', 'gold', 'legendary'] as const;
 export type TrophyTier = (typeof TROPHY_TIERS)[number];
@@ -136,9 +136,6 @@ type RowId<Row> = Row extends TrophyRow ? `${Row[0]}${Row[1]}` : never;
 export type TrophyId = RowId<TrophyRow>;
 export type TrophyRuleKey = TrophyRow[0];
 
-/** The journal's current value for each rule. */
-export type TrophyStatistics = Record<TrophyRuleKey, number>;
-
 export interface Trophy {
     id: TrophyId;
     tier: TrophyTier;
@@ -164,32 +161,17 @@ export const TROPHIES: readonly Trophy[] = TROPHY_ROWS.map(([ruleKey, threshold,
     icon,
 }));
 
-export function listTrophyStatuses(
-    statistics: TrophyStatistics,
-    unlocks: readonly TrophyUnlock[],
-    isPremium: boolean,
-): TrophyStatus[] {
-    const unlockedAtById = new Map(unlocks.map((unlock) => [unlock.trophyId, unlock.unlockedAt]));
-    return TROPHIES.map((trophy) => {
-        const unlockedAt = unlockedAtById.get(trophy.id) ?? null;
-        const isLocked = unlockedAt === null;
-        return {
-            ...trophy,
-            progress: isLocked
-                ? Math.min(statistics[trophy.ruleKey], trophy.threshold)
-                : trophy.threshold,
-            unlockedAt,
-            requiresPremium: isLocked && !canUnlockTrophy(trophy, isPremium),
-        };
-    });
+/** Returns the distance in whole kilometres from the first of `positions` to the farthest one. */
+export function calculateSpotDistanceKm(positions: readonly Coordinates[]): number {
+    const maxDistanceM = positions.reduce(
+        (maximum, position) => Math.max(maximum, calculateDistanceM(positions[0], position)),
+        0,
+    );
+    return Math.floor(maxDistanceM / 1000);
 }
 
 export function isUnlocked(trophy: TrophyStatus): boolean {
     return trophy.unlockedAt !== null;
-}
-
-export function isReadyToUnlock(trophy: TrophyStatus): boolean {
-    return !isUnlocked(trophy) && !trophy.requiresPremium && trophy.progress >= trophy.threshold;
 }
 
 /** Comparator that orders trophies from legendary to bronze. */

@@ -2,12 +2,12 @@ import { getMonthStart } from '../domain/calendar';
 import { toLocalDate } from '../domain/dates';
 import { type JournalTotals, type ProgressSummary, summarizeProgress } from '../domain/progress';
 import {
-    countVisits,
     countVisitsPerMonth,
     getStoredProgress,
     listVisitDates,
 } from '../storage/progress.repository';
 import { countSpots } from '../storage/spot.repository';
+import { queryAggregate } from '../storage/trophy.repository';
 import { hasPremium, type ServiceContext } from './context';
 
 const RECENT_MONTH_COUNT = 12;
@@ -34,7 +34,7 @@ export function loadJournalTotals(context: ServiceContext): Promise<JournalTotal
         const activeMonths = await countVisitsPerMonth(transaction, monthStarts[0]);
         return {
             spotCount: await countSpots(transaction),
-            visitCount: await countVisits(transaction),
+            visitCount: await queryAggregate(transaction, 'visitCount'),
             recentMonths: monthStarts.map(
                 (monthStart) =>
                     activeMonths.find((month) => month.monthStart === monthStart) ?? {

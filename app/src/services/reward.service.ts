@@ -4,9 +4,10 @@ import type { Rewards } from '../domain/rewards';
 import { calculateTierProgress } from '../domain/worldTier';
 import type { Transaction } from '../storage/database';
 import { getStoredProgress, saveStoredProgress } from '../storage/progress.repository';
+import { queryAggregate } from '../storage/trophy.repository';
 import { updateChallenges } from './challenge.service';
 import { hasPremium, type ServiceContext } from './context';
-import { calculateTrophyStatistics, unlockTrophies } from './trophy.service';
+import { unlockTrophies } from './trophy.service';
 
 /**
  * Adds `earnedXp`, completes challenges, unlocks trophies and reports what is new. Call it as the
@@ -22,17 +23,17 @@ export async function applyRewards(
     const addedXp = challenges.reduce((sum, { period }) => sum + CHALLENGE_XP[period], earnedXp);
     const xp = previous.xp + addedXp;
 
-    const statistics = await calculateTrophyStatistics(transaction, xp);
-    const trophyIds = await unlockTrophies(transaction, context, statistics);
-
-    const { tier } = calculateTierProgress(statistics.visitDayCount, hasPremium(context));
+    const visitDayCount = await queryAggregate(transaction, 'visitDayCount');
+    const { tier } = calculateTierProgress(visitDayCount, hasPremium(context));
     const worldTier = tier > previous.highestWorldTier ? tier : null;
     await saveStoredProgress(transaction, {
         xp,
         highestWorldTier: worldTier ?? previous.highestWorldTier,
     });
 
-    const level = statistics.level > calculateLevel(previous.xp) ? statistics.level : null;
+    const level = calculateLevel(xp) > calculateLevel(previous.xp) ? calculateLevel(xp) : null;
+    // Trophies are last, because their rules read the stored XP and the completed challenges.
+    const trophyIds = await unlockTrophies(transaction, context);
     return { xp: addedXp, level, worldTier, trophyIds, challenges };
 }
 

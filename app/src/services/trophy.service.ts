@@ -1,11 +1,13 @@
 import { calculateLevel } from '../domain/level';
+import { canUnlockTrophy } from '../domain/premium';
 import { calculateLongestStreakWeeks } from '../domain/streak';
 import {
+    calculateSpotDistanceKm,
     compareTrophyStatuses,
-    isReadyToUnlock,
-    listTrophyStatuses,
+    TROPHIES,
+    type Trophy,
     type TrophyId,
-    type TrophyStatistics,
+    type TrophyRuleKey,
     type TrophyStatus,
 } from '../domain/trophies';
 import type { Transaction } from '../storage/database';
@@ -13,47 +15,78 @@ import { getStoredProgress, listVisitDates } from '../storage/progress.repositor
 import { refreshSunPhases } from '../storage/sunPhase.repository';
 import {
     insertTrophyUnlocks,
+    listSpotPositions,
     listTrophyUnlocks,
-    queryTrophyStatistics,
+    queryAggregate,
 } from '../storage/trophy.repository';
 import { hasPremium, type ServiceContext } from './context';
 
-export async function calculateTrophyStatistics(
+async function evaluateRule(transaction: Transaction, ruleKey: TrophyRuleKey): Promise<number> {
+    switch (ruleKey) {
+        case 'level':
+            return calculateLevel((await getStoredProgress(transaction)).xp);
+        case 'streakWeekCount':
+            return calculateLongestStreakWeeks(await listVisitDates(transaction));
+        case 'spotDistanceKm':
+            return calculateSpotDistanceKm(await listSpotPositions(transaction));
+        default:
+            return queryAggregate(transaction, ruleKey);
+    }
+}
+
+/** Evaluates each rule of `trophies` once. Passing only locked ones keeps large journals fast. */
+async function evaluateRules(
     transaction: Transaction,
-    xp: number,
-): Promise<TrophyStatistics> {
+    trophies: readonly Trophy[],
+): Promise<Record<string, number>> {
     await refreshSunPhases(transaction);
-    const visitDates = await listVisitDates(transaction);
-    return {
-        ...(await queryTrophyStatistics(transaction)),
-        level: calculateLevel(xp),
-        visitDayCount: visitDates.length,
-        streakWeekCount: calculateLongestStreakWeeks(visitDates),
-    };
+    const valuesByRuleKey: Record<string, number> = {};
+    for (const { ruleKey } of trophies) {
+        valuesByRuleKey[ruleKey] ??= await evaluateRule(transaction, ruleKey);
+    }
+    return valuesByRuleKey;
+}
+
+async function getUnlockTimesById(transaction: Transaction): Promise<Map<string, number>> {
+    const unlocks = await listTrophyUnlocks(transaction);
+    return new Map(unlocks.map(({ trophyId, unlockedAt }) => [trophyId, unlockedAt]));
 }
 
 /** Returns every trophy in display order. */
 export function loadTrophies(context: ServiceContext): Promise<TrophyStatus[]> {
     return context.database.runTransaction(async (transaction) => {
-        const { xp } = await getStoredProgress(transaction);
-        const statistics = await calculateTrophyStatistics(transaction, xp);
-        const unlocks = await listTrophyUnlocks(transaction);
-        return listTrophyStatuses(statistics, unlocks, hasPremium(context)).sort(
-            compareTrophyStatuses,
+        const unlockTimes = await getUnlockTimesById(transaction);
+        const values = await evaluateRules(
+            transaction,
+            TROPHIES.filter(({ id }) => !unlockTimes.has(id)),
         );
+        return TROPHIES.map((trophy): TrophyStatus => {
+            const isLocked = !unlockTimes.has(trophy.id);
+            return {
+                ...trophy,
+                progress: isLocked
+                    ? Math.min(values[trophy.ruleKey], trophy.threshold)
+                    : trophy.threshold,
+                unlockedAt: unlockTimes.get(trophy.id) ?? null,
+                requiresPremium: isLocked && !canUnlockTrophy(trophy, hasPremium(context)),
+            };
+        }).sort(compareTrophyStatuses);
     });
 }
 
-/** Unlocks the trophies whose threshold `statistics` reaches and returns their ids. */
+/** Unlocks the trophies whose threshold has been reached and returns their ids. */
 export async function unlockTrophies(
     transaction: Transaction,
     context: ServiceContext,
-    statistics: TrophyStatistics,
 ): Promise<TrophyId[]> {
-    const unlocks = await listTrophyUnlocks(transaction);
-    const trophyIds = listTrophyStatuses(statistics, unlocks, hasPremium(context))
-        .filter(isReadyToUnlock)
-        .map((trophy) => trophy.id);
+    const unlockTimes = await getUnlockTimesById(transaction);
+    const candidates = TROPHIES.filter(
+        (trophy) => !unlockTimes.has(trophy.id) && canUnlockTrophy(trophy, hasPremium(context)),
+    );
+    const values = await evaluateRules(transaction, candidates);
+    const trophyIds = candidates
+        .filter(({ ruleKey, threshold }) => values[ruleKey] >= threshold)
+        .map(({ id }) => id);
     const unlockedAt = context.clock.now();
     await insertTrophyUnlocks(
         transaction,

@@ -1,15 +1,10 @@
 import { addDays, type DateRange } from '../domain/calendar';
-import { ACTIVITIES, type FamilyId } from '../domain/catalog';
 import type { ChallengeRuleKey } from '../domain/challenges';
 import { parseLocalDate } from '../domain/dates';
 import type { Challenge } from '../domain/types';
 import type { Transaction } from './database';
+import { buildFamilyCondition } from './progress.repository';
 import { queryNumber } from './sql';
-
-function buildFamilyAggregate(...familyIds: FamilyId[]): string {
-    const activities = ACTIVITIES.filter((activity) => familyIds.includes(activity.familyId));
-    return `TOTAL(activityId IN (${activities.map(({ id }) => `'${id}'`).join(', ')}))`;
-}
 
 /** SQL aggregates over the visits of a period, joined with their spots and sun phases. */
 const VISIT_AGGREGATES: Record<Exclude<ChallengeRuleKey, 'newSpotCount'>, string> = {
@@ -23,10 +18,10 @@ const VISIT_AGGREGATES: Record<Exclude<ChallengeRuleKey, 'newSpotCount'>, string
     noteCount: 'COUNT(visits.note)',
     twilightVisitCount: "TOTAL(sunPhase IN ('sunrise', 'sunset'))",
     nightVisitCount: "TOTAL(sunPhase = 'night')",
-    meadowVisitCount: buildFamilyAggregate('meadow'),
-    watersideVisitCount: buildFamilyAggregate('lake', 'water'),
-    forestVisitCount: buildFamilyAggregate('forest'),
-    snowVisitCount: buildFamilyAggregate('snow', 'peaks'),
+    meadowVisitCount: `TOTAL(${buildFamilyCondition('meadow')})`,
+    watersideVisitCount: `TOTAL(${buildFamilyCondition('lake', 'water')})`,
+    forestVisitCount: `TOTAL(${buildFamilyCondition('forest')})`,
+    snowVisitCount: `TOTAL(${buildFamilyCondition('snow', 'peaks')})`,
 };
 
 /** Imported spots and imported visits (`xpAwarded = 0`) are excluded, so an import pays no XP. */

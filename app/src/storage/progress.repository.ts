@@ -1,7 +1,7 @@
+import { ACTIVITIES, type FamilyId } from '../domain/catalog';
 import type { MonthlyVisitCount } from '../domain/progress';
 import type { Coordinates, LocalDate, WorldTier } from '../domain/types';
 import type { Transaction } from './database';
-import { queryNumber } from './sql';
 
 export interface StoredProgress {
     xp: number;
@@ -35,10 +35,6 @@ export async function listVisitDates(transaction: Transaction): Promise<LocalDat
     return dates?.split(',') ?? [];
 }
 
-export function countVisits(transaction: Transaction): Promise<number> {
-    return queryNumber(transaction, 'SELECT COUNT(*) FROM visits');
-}
-
 /** Omits the months that have no visit. */
 export function countVisitsPerMonth(
     transaction: Transaction,
@@ -58,4 +54,10 @@ export async function findNewestSpotPosition(
         'SELECT lat, lon FROM spots ORDER BY createdAt DESC, rowid DESC LIMIT 1',
     );
     return rows.at(0);
+}
+
+/** Builds an SQL condition that matches the spots of `familyIds`. */
+export function buildFamilyCondition(...familyIds: FamilyId[]): string {
+    const activities = ACTIVITIES.filter((activity) => familyIds.includes(activity.familyId));
+    return `activityId IN (${activities.map(({ id }) => `'${id}'`).join(', ')})`;
 }
