@@ -21,10 +21,14 @@ const CLUSTER_RADIUS = 52;
 /** Markers this far outside the view are mounted too, so that a short pan reveals them. */
 const OVERSCAN = 64;
 
+const MAP_SPOT_FIELDS = ['id', 'name', 'activityId', 'lat', 'lon'] as const;
+
+export type MapSpot = Pick<SpotSummary, (typeof MAP_SPOT_FIELDS)[number]>;
+
 export interface SpotMarker extends Coordinates {
     kind: 'spot';
     key: string;
-    spot: SpotSummary;
+    spot: MapSpot;
 }
 
 export interface ClusterMarker extends Coordinates {
@@ -37,9 +41,9 @@ export interface ClusterMarker extends Coordinates {
 export type ClusterExpansion =
     | { kind: 'zoom'; viewport: Viewport }
     /** The spots overlap at every zoom. */
-    | { kind: 'list'; spots: SpotSummary[] };
+    | { kind: 'list'; spotIds: string[] };
 
-type SpotProperties = { spot: SpotSummary };
+type SpotProperties = { spot: MapSpot };
 type SpotFeature = PointFeature<SpotProperties>;
 
 export interface SpotIndex {
@@ -52,7 +56,7 @@ export interface SpotIndex {
  * supercluster never merges points across ±180°, so the spots are indexed relative to their
  * central meridian, which puts that seam in the widest gap between them.
  */
-export function createSpotIndex(spots: readonly SpotSummary[]): SpotIndex {
+export function createSpotIndex(spots: readonly MapSpot[]): SpotIndex {
     const centralMeridian = spots.length > 0 ? getCentralMeridian(spots) : 0;
     const features = spots.map((spot): SpotFeature => ({
         type: 'Feature',
@@ -66,12 +70,24 @@ export function createSpotIndex(spots: readonly SpotSummary[]): SpotIndex {
     return { clusters: new Supercluster<SpotProperties>(options).load(features), centralMeridian };
 }
 
-function getCentralMeridian(spots: readonly SpotSummary[]): number {
+/** Returns whether an index of `first` is valid for `second`, as it is after a visit or a rating. */
+export function haveSameMarkers(first: readonly MapSpot[], second: readonly MapSpot[]): boolean {
+    if (first === second || first.length !== second.length) {
+        return first === second;
+    }
+    return first.every(
+        (spot, index) =>
+            spot === second[index] ||
+            MAP_SPOT_FIELDS.every((field) => spot[field] === second[index][field]),
+    );
+}
+
+function getCentralMeridian(spots: readonly MapSpot[]): number {
     const [west, , east] = getEnclosingBounds(spots);
     return (west + east) / 2;
 }
 
-function createSpotMarker(spot: SpotSummary): SpotMarker {
+function createSpotMarker(spot: MapSpot): SpotMarker {
     return { kind: 'spot', key: spot.id, lat: spot.lat, lon: spot.lon, spot };
 }
 
@@ -102,7 +118,7 @@ export function getMarkers(
     { clusters, centralMeridian }: SpotIndex,
     viewport: Viewport,
     size: MapSize,
-    selectedSpot: SpotSummary | null,
+    selectedSpot: MapSpot | null,
 ): (SpotMarker | ClusterMarker)[] {
     const bounds = getViewportBounds(
         { ...viewport, lon: viewport.lon - centralMeridian },
@@ -135,5 +151,5 @@ export function expandCluster(
         return { kind: 'zoom', viewport: createViewport(cluster, zoom) };
     }
     const leaves = clusters.getLeaves(cluster.clusterId, Infinity);
-    return { kind: 'list', spots: leaves.map(({ properties }) => properties.spot) };
+    return { kind: 'list', spotIds: leaves.map(({ properties }) => properties.spot.id) };
 }

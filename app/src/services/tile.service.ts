@@ -33,9 +33,9 @@ export async function loadTileImage(
     tileCache: TileCache,
     source: TileSource,
     tile: PositionedTile,
-    isOffline: boolean,
+    isOnline: boolean,
 ): Promise<TileImage | null> {
-    if (!isOffline) {
+    if (isOnline) {
         const path = getTilePath(source, tile);
         const uri =
             (await tileCache.findTile(path)) ??
@@ -52,10 +52,10 @@ export async function loadTileImages(
     tileCache: TileCache,
     source: TileSource,
     tiles: readonly PositionedTile[],
-    isOffline: boolean,
+    isOnline: boolean,
 ): Promise<TileImage[]> {
     const results = await Promise.all(
-        tiles.map((tile) => loadTileImage(tileCache, source, tile, isOffline).catch(() => null)),
+        tiles.map((tile) => loadTileImage(tileCache, source, tile, isOnline).catch(() => null)),
     );
     const images = results.filter((image) => image !== null);
     const imagesByUri = new Map(images.map((image) => [image.uri, image]));

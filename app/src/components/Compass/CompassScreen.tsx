@@ -48,8 +48,8 @@ function CompassContent({ spot }: { spot: SpotSummary }): ReactElement {
     return (
         <EmptyState
             icon="crosshairs-off"
-            title={t(`directions.locationFailures.${status}.title`)}
-            message={t(`directions.locationFailures.${status}.message`)}
+            title={t(`spotEdit.here.${status}.title`)}
+            message={t(`directions.locationFailures.${status}`)}
             primaryAction={status === 'denied' ? settingsAction : retryAction}
         />
     );

@@ -9,8 +9,15 @@ import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/selectors';
 import { getLayerTitle } from '../MapCanvas/layerTitle';
 import { useMapLayers } from '../MapCanvas/useMapLayers';
-import { BottomSheet, Button, Card, ListItem, SectionHeader, waitForOverlayDismissal } from '../ui';
-import { useSelectionHandler } from '../ui/useSelectionHandler';
+import {
+    BottomSheet,
+    Button,
+    Card,
+    ListItem,
+    SectionHeader,
+    useSelectionHandler,
+    waitForOverlayDismissal,
+} from '../ui';
 import { CountryList } from './CountryList';
 import type { LayerOption } from './layerOption';
 import { LayerTile } from './LayerTile';

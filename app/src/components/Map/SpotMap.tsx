@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { SpotSummary } from '../../domain/types';
 import { createViewport, DETAIL_ZOOM } from '../../domain/viewport';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updateSettings } from '../../store/settings.thunks';
@@ -38,7 +37,7 @@ export function SpotMap({ requestedSpotId, onRequestHandled }: SpotMapProps): Re
     const dispatch = useAppDispatch();
     const { createSpotAt } = useSpotCreation();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
-    const [listedSpots, setListedSpots] = useState<SpotSummary[]>([]);
+    const [listedSpotIds, setListedSpotIds] = useState<string[]>([]);
     const [selectedSpotId, setSelectedSpotId] = useState(requestedSpotId);
     if (requestedSpotId && requestedSpotId !== selectedSpotId) {
         setSelectedSpotId(requestedSpotId);
@@ -54,7 +53,7 @@ export function SpotMap({ requestedSpotId, onRequestHandled }: SpotMapProps): Re
         controller,
         selectedSpot,
         onSelectSpot: setSelectedSpotId,
-        onListSpots: setListedSpots,
+        onListSpots: setListedSpotIds,
     });
     const centerRequestedSpot = useEffectEvent(() => {
         jumpTo(spotViewport ?? viewport);
@@ -72,7 +71,7 @@ export function SpotMap({ requestedSpotId, onRequestHandled }: SpotMapProps): Re
     }, [dispatch, viewport]);
 
     function openSpot(spotId: string): void {
-        setListedSpots([]);
+        setListedSpotIds([]);
         navigation.navigate('SpotDetail', { spotId });
     }
 
@@ -118,9 +117,9 @@ export function SpotMap({ requestedSpotId, onRequestHandled }: SpotMapProps): Re
                 onClose={() => setIsPickerOpen(false)}
             />
             <ClusterSheet
-                spots={listedSpots}
+                spotIds={listedSpotIds}
                 onOpenSpot={openSpot}
-                onClose={() => setListedSpots([])}
+                onClose={() => setListedSpotIds([])}
             />
         </MapCanvas>
     );

@@ -8,6 +8,7 @@ import {
     createSpotIndex,
     expandCluster,
     getMarkers,
+    haveSameMarkers,
     type SpotIndex,
     type SpotMarker,
 } from '../../domain/spotClusters';
@@ -17,7 +18,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSpots } from '../../store/spots.slice';
 import { getPinSize, PIN_ANCHOR_Y, SELECTED_PIN_SCALE, SpotPin } from '../MapCanvas/SpotPin';
 import type { MapController } from '../MapCanvas/useMapController';
-import { useSelectionHandler } from '../ui/useSelectionHandler';
+import { useSelectionHandler } from '../ui';
 import { ClusterBadge } from './ClusterBadge';
 import { CLUSTER_SIZE } from './styles';
 
@@ -26,12 +27,12 @@ interface SpotMarkerOptions {
     selectedSpot: SpotSummary | null;
     onSelectSpot: (spotId: string) => void;
     /** Receives the spots of a cluster that no zoom separates. */
-    onListSpots: (spots: SpotSummary[]) => void;
+    onListSpots: (spotIds: string[]) => void;
 }
 
-/** The index is rebuilt when the spots have changed, and only once the map is on screen. */
+/** The index is rebuilt when a marker has changed, and only once the map is on screen. */
 function useSpotIndex(): SpotIndex {
-    const spots = useAppSelector(selectSpots);
+    const spots = useAppSelector(selectSpots, haveSameMarkers);
     const isFocused = useIsFocused();
     const [indexedSpots, setIndexedSpots] = useState(spots);
     if (isFocused && indexedSpots !== spots) {
@@ -54,7 +55,7 @@ export function useSpotMarkers({
         if (expansion.kind === 'zoom') {
             animateTo(expansion.viewport);
         } else {
-            onListSpots(expansion.spots);
+            onListSpots(expansion.spotIds);
         }
     });
 

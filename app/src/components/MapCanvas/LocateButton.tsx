@@ -34,7 +34,7 @@ export function LocateButton({ onLocate }: LocateButtonProps): ReactElement {
             showSnackbar({
                 variant: 'info',
                 icon: 'crosshairs-off',
-                message: t(`directions.locationFailures.${result.status}.title`),
+                message: t(`spotEdit.here.${result.status}.title`),
                 action: result.status === 'denied' ? settingsAction : undefined,
             });
         } else if (

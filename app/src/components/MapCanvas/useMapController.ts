@@ -4,17 +4,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'react-redux';
 
-import {
-    addRecentLayer,
-    getDisplayedLayer,
-    getViewportForLayer,
-} from '../../domain/layerSelection';
+import { getDisplayedLayer, getViewportForLayer } from '../../domain/layerSelection';
 import type { MapLayer } from '../../domain/mapLayers';
 import { chooseInitialViewport, type MapSize, type Viewport } from '../../domain/viewport';
 import type { MapSurfaceHandle } from '../../ports/MapSurface';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { viewportDisplayed } from '../../store/map.events';
-import { updateSettings } from '../../store/settings.thunks';
+import { activateLayer } from '../../store/map.thunks';
 import type { RootState } from '../../store/types';
 import { useMapLayers } from './useMapLayers';
 
@@ -39,7 +35,6 @@ export function useMapController(requestedViewport: Viewport | null): MapControl
     const store = useStore<RootState>();
     const dispatch = useAppDispatch();
     const { catalog, activeLayer } = useMapLayers();
-    const recentLayerIds = useAppSelector((state) => state.settings.recentLayerIds);
     const isMotionReduced = useReducedMotion();
     const frame = useSafeAreaFrame();
     const surfaceRef = useRef<MapSurfaceHandle>(null);
@@ -60,12 +55,7 @@ export function useMapController(requestedViewport: Viewport | null): MapControl
         if (target) {
             jumpTo(target);
         }
-        void dispatch(
-            updateSettings({
-                activeLayerId: layer.id,
-                recentLayerIds: addRecentLayer(recentLayerIds, layer),
-            }),
-        );
+        void dispatch(activateLayer(layer));
     }
 
     function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {

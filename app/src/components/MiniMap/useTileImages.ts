@@ -3,11 +3,10 @@ import { useEffect, useState } from 'react';
 import type { MapLayer } from '../../domain/mapLayers';
 import { getVisibleTiles } from '../../domain/tiles';
 import type { MapSize, Viewport } from '../../domain/viewport';
-import { useDependencies } from '../../providers/DependenciesProvider';
-import { loadTileImages, type TileImage } from '../../services/tile.service';
+import type { TileImage } from '../../services/tile.service';
 import { selectIsOnline } from '../../store/device.slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { viewportDisplayed } from '../../store/map.events';
+import { loadTileImages } from '../../store/map.thunks';
 
 /** Returns the available images of a static view in drawing order, or `null` while loading. */
 export function useTileImages(
@@ -15,7 +14,6 @@ export function useTileImages(
     { lat, lon, zoom }: Viewport,
     { width, height }: MapSize,
 ): TileImage[] | null {
-    const { tileCache } = useDependencies();
     const dispatch = useAppDispatch();
     const isOnline = useAppSelector(selectIsOnline);
     const [images, setImages] = useState<TileImage[] | null>(null);
@@ -23,16 +21,16 @@ export function useTileImages(
     useEffect(() => {
         let isCurrent = true;
         const tiles = getVisibleTiles(layer, { lat, lon, zoom }, { width, height });
-        void loadTileImages(tileCache, layer, tiles, !isOnline).then((loadedImages) => {
+        void dispatch(loadTileImages(layer, tiles)).then((loadedImages) => {
             if (isCurrent) {
                 setImages(loadedImages);
-                dispatch(viewportDisplayed());
             }
         });
         return () => {
             isCurrent = false;
         };
-    }, [tileCache, dispatch, layer, lat, lon, zoom, width, height, isOnline]);
+        // `isOnline` loads the missing tiles when the connection returns.
+    }, [dispatch, layer, lat, lon, zoom, width, height, isOnline]);
 
     return images;
 }

@@ -49,19 +49,9 @@ export const directions: Translation<typeof source> = {
         },
     },
     locationFailures: {
-        denied: {
-            title: 'Standortzugriff ist aus',
-            message:
-                'Der Kompass braucht deinen Standort, um dir den Weg zu zeigen. Er bleibt auf deinem Handy.',
-        },
-        servicesOff: {
-            title: 'Ortungsdienste sind aus',
-            message:
-                'Schalte den Standort in den Einstellungen deines Handys ein und versuch es noch einmal.',
-        },
-        timeout: {
-            title: 'Noch kein GPS-Signal',
-            message: 'Geh an eine Stelle mit freier Sicht zum Himmel und versuch es noch einmal.',
-        },
+        denied: 'Der Kompass braucht deinen Standort, um dir den Weg zu zeigen, und sendet ihn nirgendwohin.',
+        servicesOff:
+            'Schalte den Standort in den Einstellungen deines Handys ein und versuch es noch einmal.',
+        timeout: 'Geh an eine Stelle mit freier Sicht zum Himmel und versuch es noch einmal.',
     },
 };

@@ -46,18 +46,8 @@ export const directions = {
         },
     },
     locationFailures: {
-        denied: {
-            title: 'Location access is off',
-            message:
-                'The compass needs your position to point the way. It never leaves your phone.',
-        },
-        servicesOff: {
-            title: 'Location services are off',
-            message: 'Turn on location in your phone’s settings, then try again.',
-        },
-        timeout: {
-            title: 'No GPS signal yet',
-            message: 'Move to a place with a clear view of the sky, then try again.',
-        },
+        denied: 'The compass needs your position to point the way, and sends it nowhere.',
+        servicesOff: 'Turn on location in your phone’s settings, then try again.',
+        timeout: 'Move to a place with a clear view of the sky, then try again.',
     },
 };

@@ -50,18 +50,8 @@ export const directions: Translation<typeof source> = {
         },
     },
     locationFailures: {
-        denied: {
-            title: 'L’accès à la position est désactivé',
-            message:
-                'La boussole a besoin de votre position pour vous guider. Elle ne quitte jamais votre téléphone.',
-        },
-        servicesOff: {
-            title: 'La localisation est désactivée',
-            message: 'Activez la localisation dans les réglages du téléphone, puis réessayez.',
-        },
-        timeout: {
-            title: 'Pas encore de signal GPS',
-            message: 'Placez-vous sous un ciel dégagé, puis réessayez.',
-        },
+        denied: 'La boussole a besoin de votre position pour vous guider et ne l’envoie nulle part.',
+        servicesOff: 'Activez la localisation dans les réglages du téléphone, puis réessayez.',
+        timeout: 'Placez-vous sous un ciel dégagé, puis réessayez.',
     },
 };

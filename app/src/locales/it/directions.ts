@@ -51,18 +51,8 @@ export const directions: Translation<typeof source> = {
         },
     },
     locationFailures: {
-        denied: {
-            title: 'L’accesso alla posizione è disattivato',
-            message:
-                'La bussola ha bisogno della tua posizione per guidarti. Non lascia mai il tuo telefono.',
-        },
-        servicesOff: {
-            title: 'La localizzazione è disattivata',
-            message: 'Attiva la localizzazione nelle impostazioni del telefono, poi riprova.',
-        },
-        timeout: {
-            title: 'Ancora nessun segnale GPS',
-            message: 'Spostati in un punto con il cielo aperto, poi riprova.',
-        },
+        denied: 'La bussola ha bisogno della tua posizione per guidarti e non la invia a nessuno.',
+        servicesOff: 'Attiva la localizzazione nelle impostazioni del telefono, poi riprova.',
+        timeout: 'Spostati in un punto con il cielo aperto, poi riprova.',
     },
 };

@@ -20,7 +20,7 @@ export class CachedTileLayer extends GridLayer {
         const element = DomUtil.create('div');
         const tile = { z, x, y, left: 0, top: 0, size: TILE_SIZE };
         element.ariaBusy = 'true';
-        void loadTileImage(browserTileCache, this.layer, tile, this.isOffline).then((image) => {
+        void loadTileImage(browserTileCache, this.layer, tile, !this.isOffline).then((image) => {
             if (image) {
                 element.style.background = `url("${image.uri}") ${image.left}px ${image.top}px / ${image.size}px`;
             } else {

@@ -67,6 +67,7 @@ export function LeafletMapSurface({
             zoomControl: false,
             fadeAnimation: false,
             trackResize: false,
+            inertia: !matchMedia('(prefers-reduced-motion)').matches,
         });
         createdMap.on('click', (event) => handleClick(event.latlng));
         createdMap.on('contextmenu', (event) => handleContextMenu(event.latlng));
