@@ -6,6 +6,8 @@ import type { WorldUniforms } from './shaders/uniforms';
 import {
     DEFAULT_VIEW,
     getFrameCenter,
+    getShareCardViewport,
+    interpolateViews,
     orbitView,
     panView,
     zoomView,
@@ -22,6 +24,7 @@ const DEPTH_RANGE = 1.7;
 
 const MAX_POINTS_PER_CELL = 120;
 const MIN_ZOOM_RANGE = 1.6;
+const RESET_SECONDS = 0.35;
 
 /**
  * Fits the island into the viewport's frame and applies the user's view. Zoom and pan crop the
@@ -31,10 +34,11 @@ export class CameraRig {
     readonly camera = new PerspectiveCamera(FIELD_OF_VIEW_DEGREES);
     private view = DEFAULT_VIEW;
     private viewport: Viewport = { width: 390, ...BACKDROP };
-    private readonly sphere = new Sphere();
+    private readonly sphere = new Sphere(new Vector3(), 1);
     /** The island's bounds in the clip space of the uncropped default view. */
-    private readonly bounds = new Box2();
+    private readonly bounds = new Box2(new Vector2(-1, -1), new Vector2(1, 1));
     private widthShare = 1;
+    private reset: { from: View; elapsedSeconds: number } | null = null;
 
     constructor(private readonly uniforms: WorldUniforms) {}
 
@@ -50,10 +54,6 @@ export class CameraRig {
             points.map((point) => new Vector2().copy(point.project(this.camera))),
         );
         this.setView(this.view);
-    }
-
-    getViewport(): Viewport {
-        return this.viewport;
     }
 
     setViewport(viewport: Viewport): void {
@@ -108,6 +108,37 @@ export class CameraRig {
         );
         const zoom = MathUtils.clamp(this.view.zoom * factor, 1, maxZoom);
         this.setView(zoomView(this.view, zoom, focus, this.viewport));
+    }
+
+    startReset(): void {
+        this.reset = { from: this.view, elapsedSeconds: 0 };
+    }
+
+    isResetting(): boolean {
+        return this.reset !== null;
+    }
+
+    advanceReset(deltaSeconds: number): void {
+        if (!this.reset) {
+            return;
+        }
+        this.reset.elapsedSeconds += deltaSeconds;
+        const fraction = MathUtils.smoothstep(this.reset.elapsedSeconds, 0, RESET_SECONDS);
+        this.setView(interpolateViews(this.reset.from, DEFAULT_VIEW, fraction));
+        if (fraction === 1) {
+            this.reset = null;
+        }
+    }
+
+    /** Shows the whole island from the current angle. Returns the function that undoes this. */
+    frameShareCard(): () => void {
+        const { view, viewport } = this;
+        this.view = { ...DEFAULT_VIEW, yaw: view.yaw, pitch: view.pitch };
+        this.setViewport(getShareCardViewport(viewport));
+        return () => {
+            this.view = view;
+            this.setViewport(viewport);
+        };
     }
 
     projectPoint(point: Point): ScreenPoint {

@@ -1,4 +1,4 @@
-import { InstancedMesh, Mesh, Scene } from 'three';
+import { InstancedMesh, Mesh, Scene, type WebGLRenderer } from 'three';
 
 import type { FamilyId } from '../domain/catalog';
 import type { Season } from '../domain/season';
@@ -91,17 +91,44 @@ export class WorldScene {
         this.state = state;
     }
 
-    /** Runs once per frame and allocates nothing: all motion is computed in the shaders. */
+    /** Runs once per frame. Idle motion is computed in the shaders and allocates nothing. */
     advanceTime(deltaSeconds: number): void {
         this.uniforms.time.value = (this.uniforms.time.value + deltaSeconds) % TIME_PERIOD_SECONDS;
-        if (this.growthSeconds < GROWTH.delaySeconds + GROWTH.durationSeconds) {
-            this.setGrowthTime(this.growthSeconds + deltaSeconds);
-        }
+        this.advanceTransitions(deltaSeconds);
     }
 
-    /** Shows new landmarks at full size at once. */
-    finishGrowth(): void {
-        this.setGrowthTime(Infinity);
+    /** Completes the growth of new landmarks and a camera reset at once. */
+    finishTransitions(): void {
+        this.advanceTransitions(Infinity);
+    }
+
+    isInTransition(): boolean {
+        return this.isGrowing() || this.rig.isResetting();
+    }
+
+    renderFrame(renderer: WebGLRenderer): void {
+        renderer.render(this.scene, this.rig.camera);
+    }
+
+    /**
+     * Prepares a new renderer, and returns the function that detaches it. The geometry stays in
+     * memory, so each renderer and each restored context only uploads it again.
+     */
+    attachRenderer(renderer: WebGLRenderer, requestFrame: () => void): () => void {
+        const redraw = (): void => {
+            this.light.shadow.needsUpdate = true;
+            requestFrame();
+        };
+        // By default three.js only logs this error and draws nothing.
+        renderer.debug.onShaderError = (gl, program) => {
+            throw new Error(`Shader program failed to link: ${gl.getProgramInfoLog(program)}`);
+        };
+        renderer.domElement.addEventListener('webglcontextrestored', redraw);
+        redraw();
+        return () => {
+            renderer.domElement.removeEventListener('webglcontextrestored', redraw);
+            this.releaseGpuResources();
+        };
     }
 
     /** Returns the landmark nearest to `point` on screen, if one is within reach of a finger. */
@@ -118,8 +145,7 @@ export class WorldScene {
         return getDistance(nearest) <= tapRadius ? nearest : null;
     }
 
-    /** Detaches the scene from its renderer. The next renderer uploads the same geometry again. */
-    releaseGpuResources(): void {
+    private releaseGpuResources(): void {
         this.scene.traverse((object) => {
             if (object instanceof Mesh) {
                 object.geometry.dispose();
@@ -133,6 +159,17 @@ export class WorldScene {
         this.light.dispose();
         this.light.shadow.map = null;
         this.light.shadow.needsUpdate = true;
+    }
+
+    private isGrowing(): boolean {
+        return this.growthSeconds < GROWTH.delaySeconds + GROWTH.durationSeconds;
+    }
+
+    private advanceTransitions(deltaSeconds: number): void {
+        if (this.isGrowing()) {
+            this.setGrowthTime(this.growthSeconds + deltaSeconds);
+        }
+        this.rig.advanceReset(deltaSeconds);
     }
 
     private setGrowthTime(seconds: number): void {

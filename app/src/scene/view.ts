@@ -32,6 +32,9 @@ const MIN_PITCH = MathUtils.degToRad(20);
 const MAX_PITCH = MathUtils.degToRad(48);
 const RADIANS_PER_POINT = 0.004;
 
+/** The card shows the middle of the canvas. The frame leaves room for its caption. */
+const SHARE_CARD = { aspectRatio: 4 / 5, frameTopShare: 0.03, frameBottomShare: 0.9 };
+
 export function orbitView(view: View, drag: ScreenPoint): View {
     return {
         ...view,
@@ -64,4 +67,26 @@ export function zoomView(view: View, zoom: number, focus: ScreenPoint, viewport:
         y: (center.y + view.panY - focus.y) * growth,
     };
     return panView({ ...view, zoom }, drag, viewport);
+}
+
+export function interpolateViews(from: View, to: View, fraction: number): View {
+    const interpolate = (key: keyof View): number => MathUtils.lerp(from[key], to[key], fraction);
+    return {
+        yaw: interpolate('yaw'),
+        pitch: interpolate('pitch'),
+        zoom: interpolate('zoom'),
+        panX: interpolate('panX'),
+        panY: interpolate('panY'),
+    };
+}
+
+export function getShareCardViewport({ width, height }: Viewport): Viewport {
+    const cardHeight = Math.min(height, width / SHARE_CARD.aspectRatio);
+    const cardTop = (height - cardHeight) / 2;
+    return {
+        width,
+        height,
+        frameTop: cardTop + cardHeight * SHARE_CARD.frameTopShare,
+        frameBottom: cardTop + cardHeight * SHARE_CARD.frameBottomShare,
+    };
 }

@@ -51,3 +51,8 @@ export function getDaylight(now: number, position: Coordinates | null): Daylight
 export function getDominantPhase({ from, to, fraction }: Daylight): DaylightPhase {
     return fraction < 0.5 ? from : to;
 }
+
+/** True while white text has more contrast on the sky than dark text. */
+export function isSkyDark({ from, fraction }: Daylight): boolean {
+    return from === 'night' && fraction < 0.75;
+}

@@ -69,28 +69,24 @@ function createSlotAllocator(
 }
 
 /**
- * Gives each of `spots` (oldest first) a slot of `tier`. An entry of `storedSlots` whose spot still
- * has the same activity is returned as the same object, so that no other change moves its landmark.
+ * Gives each of `spots` (oldest first) a slot of `tier`. A spot keeps its entry of `storedSlots`,
+ * so that adding or deleting another spot never moves its landmark.
  */
 export function assignSlots(
     tier: WorldTier,
     spots: readonly WorldSpot[],
     storedSlots: readonly WorldSlot[],
 ): WorldSlot[] {
-    const activityBySpotId = new Map(spots.map((spot) => [spot.id, spot.activityId]));
-    const keptSlots = storedSlots.filter(
-        (slot) => activityBySpotId.get(slot.spotId) === slot.activityId,
-    );
-    const keptSlotBySpotId = new Map(keptSlots.map((slot) => [slot.spotId, slot]));
+    const storedSlotBySpotId = new Map(storedSlots.map((slot) => [slot.spotId, slot]));
     const allocateSlot = createSlotAllocator(
         tier,
-        new Set(keptSlots.map((slot) => slot.slotIndex)),
+        new Set(storedSlots.map((slot) => slot.slotIndex)),
     );
 
     return spots.flatMap(({ id: spotId, activityId }) => {
-        const keptSlot = keptSlotBySpotId.get(spotId);
-        if (keptSlot) {
-            return [keptSlot];
+        const storedSlot = storedSlotBySpotId.get(spotId);
+        if (storedSlot) {
+            return [storedSlot];
         }
         const slotIndex = allocateSlot(activityId);
         return slotIndex === null ? [] : [{ spotId, tier, slotIndex, activityId }];

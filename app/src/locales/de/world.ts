@@ -29,13 +29,12 @@ export const world: Translation<typeof source> = {
         'Das Bild deiner Welt konnte nicht erstellt werden. Bitte versuche es noch einmal.',
     tierPosition: 'Stufe {{tier}} von {{tierCount}}',
     daysOutdoors: 'Tage draußen',
-    progressLabel: 'Fortschritt durch die Stufen',
-    nextTier_one: 'Noch {{count}} Tag draußen bis zur Stufe <name>{{name}}</name>',
-    nextTier_other: 'Noch {{count}} Tage draußen bis zur Stufe <name>{{name}}</name>',
+    nextTier_one: 'Noch {{count, number}} Tag draußen bis zur Stufe <name>{{name}}</name>',
+    nextTier_other: 'Noch {{count, number}} Tage draußen bis zur Stufe <name>{{name}}</name>',
     nextTierLocked_one:
-        'Noch {{count}} Tag draußen und Premium bis zur Stufe <name>{{name}}</name>',
+        'Noch {{count, number}} Tag draußen und Premium bis zur Stufe <name>{{name}}</name>',
     nextTierLocked_other:
-        'Noch {{count}} Tage draußen und Premium bis zur Stufe <name>{{name}}</name>',
+        'Noch {{count, number}} Tage draußen und Premium bis zur Stufe <name>{{name}}</name>',
     earnedTierLocked:
         'Du hast die Stufe <name>{{name}}</name> erreicht. Schalte sie mit Premium frei.',
     finalTier: 'Deine Welt ist legendär. Jeder neue Spot findet darin seinen Platz.',

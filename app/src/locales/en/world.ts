@@ -25,11 +25,12 @@ export const world = {
     shareFailed: 'The picture of your world could not be made. Please try again.',
     tierPosition: 'Tier {{tier}} of {{tierCount}}',
     daysOutdoors: 'Days outdoors',
-    progressLabel: 'Progress through the tiers',
-    nextTier_one: '{{count}} more day outdoors to reach <name>{{name}}</name>',
-    nextTier_other: '{{count}} more days outdoors to reach <name>{{name}}</name>',
-    nextTierLocked_one: '{{count}} more day outdoors and Premium unlock <name>{{name}}</name>',
-    nextTierLocked_other: '{{count}} more days outdoors and Premium unlock <name>{{name}}</name>',
+    nextTier_one: '{{count, number}} more day outdoors to reach <name>{{name}}</name>',
+    nextTier_other: '{{count, number}} more days outdoors to reach <name>{{name}}</name>',
+    nextTierLocked_one:
+        '{{count, number}} more day outdoors and Premium unlock <name>{{name}}</name>',
+    nextTierLocked_other:
+        '{{count, number}} more days outdoors and Premium unlock <name>{{name}}</name>',
     earnedTierLocked: 'You have earned <name>{{name}}</name>. Unlock it with Premium.',
     finalTier: 'Your world is legendary. Every new spot still finds its place.',
     emptyTitle: 'Add your first spot',

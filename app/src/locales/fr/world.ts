@@ -28,13 +28,12 @@ export const world: Translation<typeof source> = {
     shareFailed: 'L’image de votre monde n’a pas pu être créée. Veuillez réessayer.',
     tierPosition: 'Palier {{tier}} sur {{tierCount}}',
     daysOutdoors: 'Jours dehors',
-    progressLabel: 'Progression dans les paliers',
-    nextTier_one: 'Encore {{count}} jour dehors pour atteindre <name>{{name}}</name>',
-    nextTier_other: 'Encore {{count}} jours dehors pour atteindre <name>{{name}}</name>',
+    nextTier_one: 'Encore {{count, number}} jour dehors pour atteindre <name>{{name}}</name>',
+    nextTier_other: 'Encore {{count, number}} jours dehors pour atteindre <name>{{name}}</name>',
     nextTierLocked_one:
-        'Encore {{count}} jour dehors et Premium pour débloquer <name>{{name}}</name>',
+        'Encore {{count, number}} jour dehors et Premium pour débloquer <name>{{name}}</name>',
     nextTierLocked_other:
-        'Encore {{count}} jours dehors et Premium pour débloquer <name>{{name}}</name>',
+        'Encore {{count, number}} jours dehors et Premium pour débloquer <name>{{name}}</name>',
     earnedTierLocked:
         'Vous avez atteint le palier <name>{{name}}</name>. Débloquez-le avec Premium.',
     finalTier: 'Votre monde est légendaire. Chaque nouveau spot y trouve sa place.',

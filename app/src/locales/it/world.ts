@@ -28,13 +28,14 @@ export const world: Translation<typeof source> = {
     shareFailed: 'Non è stato possibile creare l’immagine del tuo mondo. Riprova.',
     tierPosition: 'Stadio {{tier}} di {{tierCount}}',
     daysOutdoors: 'Giorni all’aperto',
-    progressLabel: 'Avanzamento negli stadi',
-    nextTier_one: 'Ancora {{count}} giorno all’aperto per raggiungere <name>{{name}}</name>',
-    nextTier_other: 'Ancora {{count}} giorni all’aperto per raggiungere <name>{{name}}</name>',
+    nextTier_one:
+        'Ancora {{count, number}} giorno all’aperto per raggiungere <name>{{name}}</name>',
+    nextTier_other:
+        'Ancora {{count, number}} giorni all’aperto per raggiungere <name>{{name}}</name>',
     nextTierLocked_one:
-        'Ancora {{count}} giorno all’aperto e Premium per sbloccare <name>{{name}}</name>',
+        'Ancora {{count, number}} giorno all’aperto e Premium per sbloccare <name>{{name}}</name>',
     nextTierLocked_other:
-        'Ancora {{count}} giorni all’aperto e Premium per sbloccare <name>{{name}}</name>',
+        'Ancora {{count, number}} giorni all’aperto e Premium per sbloccare <name>{{name}}</name>',
     earnedTierLocked: 'Hai raggiunto lo stadio <name>{{name}}</name>. Sbloccalo con Premium.',
     finalTier: 'Il tuo mondo è leggendario. Ogni nuovo spot trova il suo posto.',
     emptyTitle: 'Aggiungi il tuo primo spot',

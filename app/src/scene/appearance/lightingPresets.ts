@@ -3,13 +3,16 @@ import type { Vector3Tuple } from 'three';
 import type { Season } from '../../domain/season';
 import type { DaylightPhase } from '../../domain/world/daylight';
 
+/** The positions of the sky's gradient stops, from the top of the screen to its bottom. */
+export const SKY_STOPS = [0, 0.2, 0.42, 0.66, 1] as const;
+
 export interface Light {
     color: number;
     intensity: number;
 }
 
 export interface LightingPreset {
-    /** Five gradient stops from the top of the screen to its bottom. */
+    /** One colour for each of `SKY_STOPS`. */
     sky: number[];
     key: Light;
     keyDirection: Vector3Tuple;

@@ -1,4 +1,5 @@
 import { GROUND_LIGHT_EXTENT } from '../appearance/groundLight';
+import { SKY_STOPS } from '../appearance/lightingPresets';
 import { PALETTE_HEIGHT, PALETTE_WIDTH, RAMP_TEXEL_COUNT } from '../appearance/palette';
 import { UNIFORM_DECLARATIONS } from './uniforms';
 
@@ -50,7 +51,8 @@ export const COMMON_GLSL = /* glsl */ `
 
     vec3 getSkyColor(vec2 backdropPoint) {
         float height = backdropPoint.y / ${BACKDROP.height}.0;
-        vec4 blend = clamp((height - vec4(0, 0.2, 0.42, 0.66)) / vec4(0.2, 0.22, 0.24, 0.34), 0.0, 1.0);
+        vec4 starts = vec4(${SKY_STOPS.slice(0, -1)}), ends = vec4(${SKY_STOPS.slice(1)});
+        vec4 blend = clamp((height - starts) / (ends - starts), 0.0, 1.0);
         blend = mix(blend, smoothstep(0.0, 1.0, blend), 0.5);
         vec3 color = mix(skyColors[0], skyColors[1], blend.x);
         color = mix(color, skyColors[2], blend.y);

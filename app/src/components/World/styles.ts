@@ -1,0 +1,35 @@
+import { createUseStyles, lightTheme } from '../../theme';
+
+export const useStyles = createUseStyles((theme) => ({
+    screen: { flex: 1, justifyContent: 'space-between' },
+    // The canvas would claim every touch for its own event system.
+    layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'flex-start',
+        gap: theme.spacing.sm,
+        paddingTop: theme.spacing.sm,
+        paddingHorizontal: theme.spacing.lg,
+        pointerEvents: 'box-none',
+    },
+    heading: {
+        flex: 1,
+        alignItems: 'flex-start',
+        gap: 6,
+        paddingTop: 6,
+        pointerEvents: 'box-none',
+    },
+    // The sky does not follow the app's colour scheme.
+    titleOnLightSky: { color: lightTheme.colors.onSurface },
+    titleOnDarkSky: { color: theme.colors.onImage },
+    footer: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.lg },
+    prompt: { gap: theme.spacing.xs, ...theme.shadows.md },
+    promptActions: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        gap: theme.spacing.sm,
+        marginTop: theme.spacing.sm,
+    },
+    promptAction: { flexGrow: 1 },
+    spotList: { marginHorizontal: -theme.spacing.lg },
+}));
