@@ -37,7 +37,15 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**/*.{spec,screens}.ts'];
 
 module.exports = defineConfig([
-    globalIgnores(['api/', 'build/', '**/.expo/', 'app/ios/', 'app/android/', '**/*.generated.ts']),
+    globalIgnores([
+        'api/',
+        'build/',
+        '**/dist/',
+        '**/.expo/',
+        'app/ios/',
+        'app/android/',
+        '**/*.generated.ts',
+    ]),
     expoConfig,
     {
         rules: {

@@ -6,6 +6,7 @@ import { FakeClock } from './FakeClock';
 import { FakeDisk } from './FakeDisk';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeFileStore } from './FakeFileStore';
+import { loadUnavailableGlSurface } from './FakeGlSurface';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeLocationService } from './FakeLocationService';
 import { FakeMediaPicker } from './FakeMediaPicker';
@@ -82,9 +83,10 @@ export function createFakeDependencies(): Omit<FakeDependencies, 'openSqlDriver'
         clipboard: system,
         splashScreen: system,
 
-        // Host elements of the test renderer: find them by label and call `fireEvent` on them.
+        loadGlSurface: loadUnavailableGlSurface,
         SafeAreaProvider: Fragment,
         MapSurface: () => null,
+        // Host elements of the test renderer: find them by label and call `fireEvent` on them.
         VideoPlayer: (props) =>
             createElement('VideoPlayer', { ...props, 'aria-label': props.label }),
         DateTimePicker: (props) =>

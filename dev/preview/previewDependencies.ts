@@ -6,6 +6,7 @@ import { VideoPlayer } from '../../app/src/adapters/videoPlayer.adapter';
 import type { AppDependencies } from '../../app/src/ports/AppDependencies';
 import { FakeBilling } from '../FakeBilling';
 import { FakeFileStore } from '../fakes/FakeFileStore';
+import { loadUnavailableGlSurface } from '../fakes/FakeGlSurface';
 import { FakeLocationService } from '../fakes/FakeLocationService';
 import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { FakeNotificationService } from '../fakes/FakeNotificationService';
@@ -88,6 +89,10 @@ export async function createPreviewDependencies(
         clipboard: system,
         splashScreen: system,
 
+        loadGlSurface:
+            options.gl === 'failing'
+                ? loadUnavailableGlSurface
+                : async () => (await import('./standIns/browserGlSurface')).browserGlSurface,
         SafeAreaProvider: SimulatedSafeArea,
         MapSurface: LeafletMapSurface,
         VideoPlayer,

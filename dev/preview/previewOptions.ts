@@ -19,6 +19,7 @@ const DEFINITIONS = {
         choices: OFF_ON,
         isStartupOption: true,
     },
+    world: { label: 'Generated journal (spots,visit days[,family])', isStartupOption: true },
     onboarded: { label: 'Skip onboarding', choices: OFF_ON, isStartupOption: true },
     language: { label: 'Language', choices: ['', 'en', 'fr', 'de', 'it'], isStartupOption: true },
     date: { label: 'Date and time', inputType: 'datetime-local' },
@@ -50,6 +51,7 @@ const DEFINITIONS = {
     network: { label: 'Network', choices: ['wifi', 'cellular', 'airplane'] },
     diskFull: { label: 'Disk full', choices: OFF_ON },
     database: { label: 'Database', choices: ['working', 'failing', 'stalled'] },
+    gl: { label: '3D graphics', choices: ['working', 'failing'], isStartupOption: true },
     mapsKey: { label: 'Android Maps key', choices: ON_OFF, isStartupOption: true },
     apiPort: { label: 'Server port', defaultValue: '8000', isStartupOption: true },
 } as const satisfies Record<string, OptionDefinition>;

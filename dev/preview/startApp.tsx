@@ -5,6 +5,7 @@ import { openServiceContext } from '../../app/src/services/context';
 import { refreshEntitlement } from '../../app/src/services/premium.service';
 import { countSpots } from '../../app/src/storage/spot.repository';
 import { seedDemoJournal } from '../demo/seedDemoJournal';
+import { seedWorldJournal } from '../demo/seedWorldJournal';
 import { applyOptions } from './applyOptions';
 import { createPreviewDependencies, type PreviewDependencies } from './previewDependencies';
 import { type PreviewOptions, readPreviewOptions, writePreviewOptions } from './previewOptions';
@@ -25,19 +26,20 @@ async function prepareJournal(
 ): Promise<void> {
     const context = await openServiceContext(dependencies);
     const isEmpty = (await context.database.runTransaction(countSpots)) === 0;
-    const shouldSeedDemo = options.demo === '1' && isEmpty;
+    const hasSeed = options.demo === '1' || options.world !== '';
+    const shouldSeed = hasSeed && isEmpty;
     if (options.language) {
         await context.settings.update({ language: options.language });
     }
-    if (options.demo === '1' || options.onboarded === '1') {
+    if (hasSeed || options.onboarded === '1') {
         await context.settings.update({ onboardingCompleted: true });
     }
-    if (shouldSeedDemo && options.premium === '') {
+    if (shouldSeed && options.premium === '') {
         await context.billing.grantPremium();
     }
     await refreshEntitlement(context);
-    if (shouldSeedDemo) {
-        await seedDemoJournal(context);
+    if (shouldSeed) {
+        await (options.world ? seedWorldJournal(context, options.world) : seedDemoJournal(context));
     }
 }
 

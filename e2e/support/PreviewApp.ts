@@ -13,6 +13,8 @@ const STARTUP_TIMEOUT_MS = 120_000;
 const DEFAULT_OPTIONS: Partial<PreviewOptions> = {
     onboarded: '1',
     date: '2026-10-17T09:41',
+    // Software WebGL is slow, so only the tests that look at the World enable it.
+    gl: 'failing',
     apiPort: String(API_PORT),
 };
 

@@ -14,13 +14,20 @@ const reuseExistingServer = !process.env.CI;
 
 export const WEB_SERVERS: PlaywrightTestConfig['webServer'] = [
     {
-        command: `sirv build/preview --host 127.0.0.1 --port ${PREVIEW_PORT} --quiet`,
+        command: `sirv dev/preview/dist --host 127.0.0.1 --port ${PREVIEW_PORT} --quiet`,
         url: PREVIEW_URL,
         reuseExistingServer,
     },
     {
         command: `maildev --ip 127.0.0.1 --web-ip 127.0.0.1 --smtp ${SMTP_PORT} --web ${INBOX_PORT}`,
         url: INBOX_URL,
+        reuseExistingServer,
+    },
+    {
+        command: `.venv/bin/python -m dev --port ${API_PORT}`,
+        cwd: 'api',
+        env: { SMTP_PORT: String(SMTP_PORT) },
+        url: `${API_URL}/health`,
         reuseExistingServer,
     },
 ];

@@ -62,6 +62,7 @@ export function createDeviceDependencies(config: AppConfig): Omit<AppDependencie
         },
         splashScreen: holdSplashScreen(),
 
+        loadGlSurface: async () => (await import('./glSurface.adapter')).glSurface,
         SafeAreaProvider,
         MapSurface: createMapSurface(nativeTileFiles),
         VideoPlayer,

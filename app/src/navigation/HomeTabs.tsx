@@ -7,6 +7,7 @@ import { useNotificationTaps } from '../components/Memories/useNotificationTaps'
 import { ProfileScreen } from '../components/Profile/ProfileScreen';
 import { useDraftReminder } from '../components/SpotEdit/useDraftReminder';
 import { SpotListScreen } from '../components/SpotList/SpotListScreen';
+import { WorldScreen } from '../components/World/WorldScreen';
 import { useGetUnseenMemoryCountQuery } from '../store/memory.queries';
 import type { HomeTabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -20,10 +21,10 @@ export function HomeTabs(): ReactElement {
 
     return (
         <Tab.Navigator
-            initialRouteName="Spots"
             tabBar={(props) => <TabBar {...props} />}
             screenOptions={{ headerShown: false }}
         >
+            <Tab.Screen name="World" component={WorldScreen} />
             <Tab.Screen name="Map" component={MapScreen} />
             <Tab.Screen name="Spots" component={SpotListScreen} />
             <Tab.Screen

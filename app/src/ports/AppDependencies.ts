@@ -7,6 +7,7 @@ import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { DocumentPicker } from './DocumentPicker';
 import type { FileStore } from './FileStore';
+import type { GlSurface } from './GlSurface';
 import type { Haptics } from './Haptics';
 import type { IdGenerator } from './IdGenerator';
 import type { KeyValueStore } from './KeyValueStore';
@@ -57,6 +58,8 @@ export interface AppDependencies {
     clipboard: Clipboard;
     splashScreen: SplashScreen;
 
+    /** Loaded on demand, so that the launch does not evaluate three.js. */
+    loadGlSurface: () => Promise<GlSurface>;
     SafeAreaProvider: ComponentType<PropsWithChildren>;
     MapSurface: ComponentType<MapSurfaceProps>;
     VideoPlayer: ComponentType<VideoPlayerProps>;
