@@ -179,6 +179,11 @@ export function compareTrophyTiers(left: Trophy, right: Trophy): number {
     return TROPHY_TIERS.indexOf(right.tier) - TROPHY_TIERS.indexOf(left.tier);
 }
 
+/** Returns the completed fraction after one more step, which is 1 for a threshold of 1. */
+function getNextCompletion({ progress, threshold }: TrophyStatus): number {
+    return (progress + 1) / threshold;
+}
+
 /**
  * Comparator for display: unlocked trophies from newest to oldest, then locked ones by descending
  * completion, with those that require Premium last.
@@ -187,7 +192,7 @@ export function compareTrophyStatuses(left: TrophyStatus, right: TrophyStatus): 
     return (
         (right.unlockedAt ?? 0) - (left.unlockedAt ?? 0) ||
         Number(left.requiresPremium) - Number(right.requiresPremium) ||
-        right.progress / right.threshold - left.progress / left.threshold ||
+        getNextCompletion(right) - getNextCompletion(left) ||
         (left.unlockedAt === null
             ? compareTrophyTiers(right, left)
             : compareTrophyTiers(left, right))

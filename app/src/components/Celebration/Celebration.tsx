@@ -105,9 +105,6 @@ export function Celebration({ achievements, onDismiss }: CelebrationProps): Reac
                 </View>
                 {isSummary && <AchievementList achievements={achievements} />}
                 {!isSummary && kinds.includes('trophy') && <CollectionProgress />}
-            </ScrollView>
-            <View style={[styles.actions, { paddingBottom: insets.bottom + spacing.sm }]}>
-                <Button variant="highlight" label={t('common.continue')} onPress={onDismiss} />
                 {kinds.includes('worldTier') ? (
                     <Button
                         variant="inverseText"
@@ -123,6 +120,10 @@ export function Celebration({ achievements, onDismiss }: CelebrationProps): Reac
                         />
                     )
                 )}
+            </ScrollView>
+            {/* The snackbar of the save clears a footer of one button, and would cover a second. */}
+            <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+                <Button variant="highlight" label={t('common.continue')} onPress={onDismiss} />
             </View>
         </Animated.View>
     );

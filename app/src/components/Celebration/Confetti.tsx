@@ -23,7 +23,7 @@ const PARTICLES = Array.from({ length: PARTICLE_COUNT }, (_, index) => {
     const angle = ((index + getRandomFraction()) / PARTICLE_COUNT - 0.5) * 1.35 * Math.PI;
     const distance = 0.62 + getRandomFraction() * 0.45;
     return {
-        x: Math.sin(angle) * distance,
+        x: Math.sin(angle) * Math.min(distance, 0.88),
         y: -Math.cos(angle) * distance,
         size: 5 + getRandomFraction() * 8,
         rotationDegrees: (getRandomFraction() - 0.5) * 1080,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../locales/useFormatters';
@@ -11,10 +11,10 @@ import {
 } from '../../store/progress.queries';
 import {
     Card,
-    Divider,
     ErrorState,
     IconButton,
     IconTile,
+    ListGroup,
     ListItem,
     LoadingState,
     Screen,
@@ -62,14 +62,11 @@ function ProfileContent(): ReactElement {
                 }))}
             />
             <SectionHeader title={t('challenges.title')} />
-            <Card padded={false}>
-                {challenges.map((challenge, index) => (
-                    <Fragment key={challenge.id}>
-                        {index > 0 && <Divider />}
-                        <ChallengeItem challenge={challenge} />
-                    </Fragment>
+            <ListGroup inset={false}>
+                {challenges.map((challenge) => (
+                    <ChallengeItem key={challenge.id} challenge={challenge} />
                 ))}
-            </Card>
+            </ListGroup>
             <TrophyPreview trophies={trophies} />
             <SectionHeader title={t('profile.chart.title')} detail={t('profile.chart.period')} />
             <VisitChart months={totals.recentMonths} />
@@ -97,7 +94,7 @@ export function ProfileScreen(): ReactElement {
             />
             <IconButton
                 icon="cog-outline"
-                label={t('profile.settings')}
+                label={t('settings.title')}
                 onPress={() => navigation.navigate('Settings')}
             />
         </ScreenHeader>

@@ -10,7 +10,7 @@ import { Card, IconTile, Text } from '../ui';
 import { CHART_HEIGHT, useStyles } from './styles';
 
 /** Leaves room for the value label above the tallest bar. */
-const DOMAIN_HEADROOM_FACTOR = 1.1;
+const DOMAIN_HEADROOM_FACTOR = 1.2;
 
 export function VisitChart({ months }: { months: MonthlyVisitCount[] }): ReactElement {
     const { t } = useTranslation();

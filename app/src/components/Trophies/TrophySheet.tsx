@@ -16,6 +16,7 @@ function TrophyDetails({ trophy }: { trophy: TrophyStatus }): ReactElement {
     const { formatDate } = useFormatters();
     const styles = useStyles();
     const { tier, icon, progress, threshold, unlockedAt, requiresPremium } = trophy;
+    const description = getTrophyDescription(t, trophy);
     return (
         <View style={styles.details}>
             <View style={styles.detailsHero}>
@@ -24,7 +25,7 @@ function TrophyDetails({ trophy }: { trophy: TrophyStatus }): ReactElement {
                     <Badge label={t(`trophies.tiers.${tier}`)} />
                 </View>
                 <Text variant="bodyLarge" align="center">
-                    {getTrophyDescription(t, trophy)}
+                    {unlockedAt === null ? t('trophies.goal', { description }) : description}
                 </Text>
             </View>
             {unlockedAt === null ? (

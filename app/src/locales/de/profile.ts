@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const profile: Translation<typeof source> = {
     title: 'Profil',
-    settings: 'Einstellungen',
     level: 'Level {{level}}',
     xpSummary: '{{xp, number}} XP · {{remainingXp, number}} bis Level {{nextLevel}}',
     levelProgress: 'Fortschritt bis Level {{nextLevel}}',

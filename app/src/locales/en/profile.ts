@@ -1,6 +1,5 @@
 export const profile = {
     title: 'Profile',
-    settings: 'Settings',
     level: 'Level {{level}}',
     xpSummary: '{{xp, number}} XP · {{remainingXp, number}} to level {{nextLevel}}',
     levelProgress: 'Progress to level {{nextLevel}}',

@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const profile: Translation<typeof source> = {
     title: 'Profil',
-    settings: 'Réglages',
     level: 'Niveau {{level}}',
     xpSummary: '{{xp, number}} XP · niveau {{nextLevel}} dans {{remainingXp, number}}',
     levelProgress: 'Progression vers le niveau {{nextLevel}}',

@@ -17,7 +17,8 @@ export const trophies: Translation<typeof source> = {
         locked: 'À obtenir',
     },
     progress: 'Progression',
-    lockedLabel: '{{name}}, verrouillé, {{progress}} sur {{threshold}}',
+    lockedLabel: '{{name}}, {{progress, number}} / {{threshold, number}}, verrouillé',
+    goal: 'Objectif\u00a0: {{description}}',
     unlockedOn: 'Obtenu le {{date}}',
     premiumHint:
         'Les trophées légendaires se débloquent avec Premium. Votre progression compte déjà.',

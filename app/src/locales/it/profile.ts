@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const profile: Translation<typeof source> = {
     title: 'Profilo',
-    settings: 'Impostazioni',
     level: 'Livello {{level}}',
     xpSummary: '{{xp, number}} XP · {{remainingXp, number}} al livello {{nextLevel}}',
     levelProgress: 'Progresso verso il livello {{nextLevel}}',
