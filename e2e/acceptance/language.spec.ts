@@ -49,7 +49,7 @@ test('acceptance 10: the interface is in German', async ({ app, page }) => {
     }
 
     await page.getByRole('searchbox', { name: 'Nach Namen suchen' }).fill('two heron');
-    await app.pressButton(/^Two Heron Cove, Kanu/);
+    await app.pressButton(/^Two Heron Cove See · Kanu/);
     await expect(app.getButton('Zurück')).toBeVisible();
     expect(await findEnglishTexts(page)).toEqual([]);
 });

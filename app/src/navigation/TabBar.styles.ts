@@ -30,8 +30,9 @@ export const useStyles = createUseStyles((theme) => ({
     label: { fontSize: 12, lineHeight: 16 },
     badge: {
         position: 'absolute',
-        top: -4,
-        right: -12,
+        top: 6,
+        left: '50%',
+        marginLeft: 6,
         alignItems: 'center',
         minWidth: 18,
         paddingHorizontal: theme.spacing.xs,

@@ -43,21 +43,7 @@ function TabBarItem({ name, selected, badge, onPress }: TabBarItemProps): ReactE
             style={styles.item}
         >
             {selected && <View style={styles.indicator} />}
-            <View>
-                <Icon name={TABS[name].icon} size={26} color={color} />
-                {badge ? (
-                    <View style={styles.badge}>
-                        <Text
-                            variant="labelSmall"
-                            color="onHighlight"
-                            numberOfLines={1}
-                            maxFontSizeMultiplier={MAX_FONT_SCALE}
-                        >
-                            {badge}
-                        </Text>
-                    </View>
-                ) : null}
-            </View>
+            <Icon name={TABS[name].icon} size={26} color={color} />
             <Text
                 variant={selected ? 'label' : 'caption'}
                 color={color}
@@ -67,6 +53,18 @@ function TabBarItem({ name, selected, badge, onPress }: TabBarItemProps): ReactE
             >
                 {label}
             </Text>
+            {badge ? (
+                <View style={styles.badge}>
+                    <Text
+                        variant="labelSmall"
+                        color="onHighlight"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    >
+                        {badge}
+                    </Text>
+                </View>
+            ) : null}
         </PressableScale>
     );
 }

@@ -8,6 +8,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/selectors';
 import { TileCacheSection } from '../Map/TileCacheSection';
 import { NotificationSetting } from '../Memories/NotificationSetting';
+import { TransferItems } from '../Transfer/TransferItems';
 import {
     Footnote,
     ListGroup,
@@ -49,6 +50,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
 
             <SectionHeader size="small" title={t('settings.yourData')} />
             <ListGroup>
+                <TransferItems />
                 <ListItem
                     icon="shield-lock-outline"
                     title={t('settings.privacy.title')}

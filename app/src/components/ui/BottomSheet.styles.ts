@@ -37,6 +37,5 @@ export const useStyles = createUseStyles((theme) => ({
         gap: theme.spacing.sm,
         paddingHorizontal: theme.spacing.lg,
         paddingTop: theme.spacing.sm,
-        paddingBottom: theme.spacing.md,
     },
 }));

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durations } from '../../theme';
+import { durations, useAppTheme } from '../../theme';
 import { useStyles } from './BottomSheet.styles';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -35,7 +35,10 @@ function SheetPanel({
 }: Omit<BottomSheetProps, 'visible'>): ReactElement {
     const styles = useStyles();
     const { t } = useTranslation();
+    const { spacing } = useAppTheme();
     const insets = useSafeAreaInsets();
+    const safeAreaPadding = { paddingBottom: insets.bottom + spacing.md };
+    const contentStyle = [styles.content, !footer && safeAreaPadding];
     const dragOffset = useSharedValue(0);
     const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
     const dragGesture = Gesture.Pan()
@@ -50,7 +53,7 @@ function SheetPanel({
         });
 
     return (
-        <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, dragStyle]}>
+        <Animated.View style={[styles.sheet, dragStyle]}>
             <GestureDetector gesture={dragGesture}>
                 <View collapsable={false}>
                     <View style={styles.handle} />
@@ -69,11 +72,11 @@ function SheetPanel({
                 </View>
             </GestureDetector>
             {scrollable ? (
-                <SheetScrollView style={styles.content}>{children}</SheetScrollView>
+                <SheetScrollView style={contentStyle}>{children}</SheetScrollView>
             ) : (
-                <View style={[styles.content, styles.staticContent]}>{children}</View>
+                <View style={[contentStyle, styles.staticContent]}>{children}</View>
             )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? <View style={[styles.footer, safeAreaPadding]}>{footer}</View> : null}
         </Animated.View>
     );
 }

@@ -52,6 +52,7 @@ export function Screen({
             {scrollable ? (
                 <KeyboardAwareScrollView
                     ref={scrollRef}
+                    tabIndex={0}
                     bottomOffset={spacing.xxl + (footer ? footerHeight : 0)}
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={[

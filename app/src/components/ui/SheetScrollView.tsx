@@ -32,6 +32,7 @@ export function SheetScrollView({
     return (
         <ScrollView
             ref={scrollRef}
+            tabIndex={0}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
         >

@@ -4,6 +4,7 @@ export const useStyles = createUseStyles((theme) => ({
     cover: { height: 148, backgroundColor: theme.colors.surfaceVariant, pointerEvents: 'none' },
     mediaBadge: { position: 'absolute', top: theme.spacing.md, left: theme.spacing.md },
     body: { paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.md },
+    heading: { flexDirection: 'column-reverse' },
     besideFavourite: { paddingRight: 32 },
     favouriteButton: { position: 'absolute', top: 150, right: 3 },
     statistics: {

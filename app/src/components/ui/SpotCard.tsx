@@ -1,8 +1,8 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityProps, View } from 'react-native';
 
-import { getActivity } from '../../domain/catalog';
 import type { SpotSummary } from '../../domain/types';
 import { useFormatters } from '../../locales/useFormatters';
 import { selectNow } from '../../store/device.slice';
@@ -28,28 +28,32 @@ interface SpotCardProps
     onToggleFavourite?: () => void;
 }
 
-interface SpotCardLabels {
-    distance: string | undefined;
-    visits: string;
-    accessibleName: string;
+function formatVisitCount(t: TFunction, count: number): string {
+    return count === 0 ? t('common.noVisits') : t('common.visitCount', { count });
 }
 
-function useSpotCardLabels({ spot, distanceM = null }: SpotCardProps): SpotCardLabels {
-    const { t } = useTranslation();
+/** The name precedes the activity for screen readers, and is displayed below it. */
+function SpotHeading({
+    spot,
+    variant,
+    distanceM = null,
+    onToggleFavourite,
+}: SpotCardProps): ReactElement {
+    const styles = useStyles();
     const { formatDistance } = useFormatters();
-    const distance = distanceM === null ? undefined : formatDistance(distanceM);
-    const visits =
-        spot.visitCount === 0
-            ? t('common.noVisits')
-            : t('common.visitCount', { count: spot.visitCount });
-    const nameParts = [
-        spot.name,
-        t(getActivity(spot.activityId).nameKey),
-        distance && t('common.distanceAway', { distance }),
-        spot.rating !== null && t('common.starCount', { count: spot.rating }),
-        visits,
-    ];
-    return { distance, visits, accessibleName: nameParts.filter(Boolean).join(', ') };
+    const isCompact = variant === 'compact';
+    return (
+        <View style={[styles.heading, onToggleFavourite && styles.besideFavourite]}>
+            <Text variant="title" numberOfLines={isCompact ? 1 : 2}>
+                {spot.name}
+            </Text>
+            <ActivityLabel
+                activityId={spot.activityId}
+                showFamily={!isCompact}
+                detail={distanceM === null ? undefined : formatDistance(distanceM)}
+            />
+        </View>
+    );
 }
 
 function FullSpotCard(props: SpotCardProps): ReactElement {
@@ -59,33 +63,29 @@ function FullSpotCard(props: SpotCardProps): ReactElement {
     const { t } = useTranslation();
     const { formatNumber, formatRelativeDate } = useFormatters();
     const now = useAppSelector(selectNow);
-    const { distance, visits, accessibleName } = useSpotCardLabels(props);
+    const visits = formatVisitCount(t, spot.visitCount);
 
     return (
         <View style={style}>
             <Card
                 padded={false}
-                aria-label={accessibleName}
+
                 accessibilityActions={accessibilityActions}
                 onAccessibilityAction={onAccessibilityAction}
                 onPress={onPress}
             >
                 <SpotCover spot={spot} style={styles.cover} />
                 {spot.mediaCount > 0 && (
-                    <Badge
-                        variant="overlay"
-                        icon="image-multiple"
-                        label={formatNumber(spot.mediaCount)}
-                        style={styles.mediaBadge}
-                    />
+                    <View aria-hidden style={styles.mediaBadge}>
+                        <Badge
+                            variant="overlay"
+                            icon="image-multiple"
+                            label={formatNumber(spot.mediaCount)}
+                        />
+                    </View>
                 )}
                 <View style={styles.body}>
-                    <View style={onToggleFavourite && styles.besideFavourite}>
-                        <ActivityLabel activityId={spot.activityId} detail={distance} />
-                        <Text variant="title" numberOfLines={2}>
-                            {spot.name}
-                        </Text>
-                    </View>
+                    <SpotHeading {...props} />
                     <View style={[styles.statistics, styles.spreadStatistics]}>
                         <Rating value={spot.rating} />
                         <Text variant="caption" color="textSecondary">
@@ -114,25 +114,22 @@ function FullSpotCard(props: SpotCardProps): ReactElement {
 function CompactSpotCard(props: SpotCardProps): ReactElement {
     const { spot, onPress, style } = props;
     const styles = useStyles();
-    const { distance, visits, accessibleName } = useSpotCardLabels(props);
+    const { t } = useTranslation();
 
     return (
         <Card
             padded={false}
-            aria-label={onPress && accessibleName}
+
             onPress={onPress}
             style={[styles.compactCard, style]}
         >
             <SpotCover spot={spot} style={styles.thumbnail} />
             <View style={styles.compactBody}>
-                <ActivityLabel activityId={spot.activityId} showFamily={false} detail={distance} />
-                <Text variant="title" numberOfLines={1}>
-                    {spot.name}
-                </Text>
+                <SpotHeading {...props} />
                 <View style={styles.statistics}>
                     <Rating value={spot.rating} size={16} />
                     <Text variant="caption" color="textSecondary">
-                        {visits}
+                        {formatVisitCount(t, spot.visitCount)}
                     </Text>
                 </View>
             </View>
