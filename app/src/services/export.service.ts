@@ -52,5 +52,7 @@ export async function exportJournal(
 ): Promise<void> {
     const path = getExportPath(context, format);
     await writeExport(context, format, path, options);
-    await context.shareSheet.shareFile(context.cache.getUri(path), MIME_TYPES[format]);
+    if (!options.signal?.aborted) {
+        await context.shareSheet.shareFile(context.cache.getUri(path), MIME_TYPES[format]);
+    }
 }

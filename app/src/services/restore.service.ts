@@ -148,10 +148,13 @@ export async function commitRestore(
         await installMedia(context, media);
         onProgress?.((index + 1) / snapshot.media.length);
     }
-    if (source === 'archive') {
-        // Before the switch, so that after a crash an automatic backup cannot upload the archive.
-        await context.settings.update({ automaticBackup: false, backupEtag: null });
-    }
+    // Cleared before the switch. Otherwise, after a crash, an automatic backup could replace the
+    // newest online snapshot with the restored journal without a conflict.
+    await context.settings.update({
+        backupEtag: null,
+        pendingBackupAt: null,
+        automaticBackup: source === 'backup' && context.settings.get().automaticBackup,
+    });
     await context.database.runTransaction((transaction) =>
         replaceJournalRows(transaction, snapshot, { backedUp: source === 'backup' }),
     );

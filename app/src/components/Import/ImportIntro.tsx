@@ -1,7 +1,7 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, EmptyState, Footnote, ListItem } from '../ui';
+import { EmptyState, Footnote, ListGroup, ListItem } from '../ui';
 
 const SOURCES = [
     { key: 'outdoor', icon: 'compass-outline', formats: 'GPX, GeoJSON' },
@@ -19,18 +19,16 @@ export function ImportIntro(): ReactElement {
                 title={t('transfer.import.introTitle')}
                 message={t('transfer.import.introMessage')}
             />
-            <Card padded={false}>
-                {SOURCES.map(({ key, icon, formats }, index) => (
-                    <Fragment key={key}>
-                        {index > 0 && <Divider inset />}
-                        <ListItem
-                            icon={icon}
-                            title={t(`transfer.import.sources.${key}`)}
-                            value={formats}
-                        />
-                    </Fragment>
+            <ListGroup>
+                {SOURCES.map(({ key, icon, formats }) => (
+                    <ListItem
+                        key={key}
+                        icon={icon}
+                        title={t(`transfer.import.sources.${key}`)}
+                        value={formats}
+                    />
                 ))}
-            </Card>
+            </ListGroup>
             <Footnote icon="lock-outline" text={t('transfer.import.privacy')} />
         </>
     );

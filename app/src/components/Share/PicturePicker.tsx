@@ -4,8 +4,7 @@ import { ScrollView } from 'react-native';
 
 import type { FamilyId } from '../../domain/catalog';
 import type { Media } from '../../domain/types';
-import { FamilyCover, MediaImage, PressableScale } from '../ui';
-import { useSelectionHandler } from '../ui/useSelectionHandler';
+import { FamilyCover, MediaImage, PressableScale, useSelectionHandler } from '../ui';
 import { useStyles } from './styles';
 
 interface PicturePickerProps {

@@ -5,19 +5,19 @@ const KNOWN_TAG =
     /<\/?(?:a|b|i|u|p|br|hr|em|strong|span|div|font|img|ul|ol|li|table|tr|td|h[1-6]|html|body|script|style)(?:\s[^<>]*)?\/?>/i;
 const HIDDEN_CONTENT = /<!--[\s\S]*?(?:-->|$)|<(script|style|head)\b[\s\S]*?(?:<\/\1>|$)/gi;
 const LINE_BREAK_TAG = /<br\b[^<>]*>/gi;
-const BLOCK_TAGS = /(?:<\/?(?:p|div|hr|ul|ol|li|table|tr|h[1-6])\b[^<>]*> ?)+/gi;
+const BLOCK_TAGS = /(?:<\/?(?:p|div|hr|ul|ol|li|table|tr|h[1-6])\b[^<>]*> *)+/gi;
 const CELL_END_TAG = /<\/t[dh]>/gi;
 const ANY_TAG = /<[/!?]?[a-z][^<>]*>/gi;
 
 function removeTags(html: string): string {
     return html
         .replace(HIDDEN_CONTENT, '')
-        .replace(/\s+/g, ' ')
+        .replace(/[\n\r\t]/g, ' ')
         .replace(LINE_BREAK_TAG, '\n')
         .replace(BLOCK_TAGS, '\n')
         .replace(CELL_END_TAG, ' ')
         .replace(ANY_TAG, '')
-        .replace(/ +/g, ' ')
+        .replace(/ {2,}/g, ' ')
         .replace(/ ?\n ?/g, '\n')
         .replace(/\n{3,}/g, '\n\n');
 }

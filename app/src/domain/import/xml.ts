@@ -42,7 +42,21 @@ export function getChildText(parent: Element, localName: string): string {
     return '';
 }
 
-/** Returns the descendants named `localName`, in any namespace. */
+function collectDescendants(parent: Node, localName: string, matches: Element[]): Element[] {
+    for (let child = parent.firstChild; child; child = child.nextSibling) {
+        if ((child as Element).localName === localName) {
+            matches.push(child as Element);
+        } else if (child.firstChild) {
+            collectDescendants(child, localName, matches);
+        }
+    }
+    return matches;
+}
+
+/**
+ * Returns the descendants named `localName`, in any namespace. xmldom's `getElementsByTagNameNS`
+ * builds a live list, which is too slow to call once per placemark.
+ */
 export function findDescendants(parent: Element, localName: string): Element[] {
-    return Array.from(parent.getElementsByTagNameNS('*', localName));
+    return collectDescendants(parent, localName, []);
 }
