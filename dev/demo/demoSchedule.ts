@@ -47,8 +47,12 @@ export function scheduleDemoSpots(now: number): ScheduledSpot[] {
 
     function chooseDay(spot: DemoSpot, visitIndex: number): Date {
         const { daysAgo, yearsAgo } = spot.visits[visitIndex];
-        if (daysAgo !== undefined) return subDays(today, daysAgo);
-        if (yearsAgo !== undefined) return subYears(today, yearsAgo);
+        if (daysAgo !== undefined) {
+            return subDays(today, daysAgo);
+        }
+        if (yearsAgo !== undefined) {
+            return subYears(today, yearsAgo);
+        }
         return reserveSeasonalDay(spot.activityId, (visitIndex + getRandom()) / spot.visits.length);
     }
 

@@ -46,7 +46,7 @@ export const DEMO_SPOTS: DemoSpot[] = [
                 media: ['gold', 'dusk', 'dawn', 'video'],
             },
             { note: 'Stayed late for the shooting stars.', media: ['night', 'dusk'] },
-            { note: 'Still icy. Had the whole lake to myself.' },
+            { note: 'Had the whole lake to myself.' },
             { note: 'Headwind all the way home.' },
             {},
             { note: 'First outing with the red canoe.', media: ['dawn'] },

@@ -60,11 +60,15 @@ export function normaliseCoordinateText(text: string): string {
 
 export function findTextComponents(normalisedText: string): ComponentPair | null {
     const point = WKT_POINT.exec(normalisedText);
-    if (point) return [point[2], point[1]];
+    if (point) {
+        return [point[2], point[1]];
+    }
 
     const latitude = LABELLED_LATITUDE.exec(normalisedText);
     const longitude = LABELLED_LONGITUDE.exec(normalisedText);
-    if (latitude && longitude) return [latitude[1], longitude[1]];
+    if (latitude && longitude) {
+        return [latitude[1], longitude[1]];
+    }
 
     return findFirstPair(SPLIT_PATTERNS, normalisedText);
 }
@@ -79,7 +83,9 @@ function replaceDecimalCommas(digitRun: string): string {
 function findFirstPair(patterns: readonly RegExp[], text: string): ComponentPair | null {
     for (const pattern of patterns) {
         const match = pattern.exec(text);
-        if (match) return [match[1], match[2]];
+        if (match) {
+            return [match[1], match[2]];
+        }
     }
     return null;
 }

@@ -50,9 +50,15 @@ const PROJECTED_GRID = /(?:^|[^\d.])\d[\d' ]{4,}\d(?:\.\d+)?[^\d.]+\d{1,4}[' ]?\
  * a map link. Latitude comes first unless hemisphere letters or labels state otherwise.
  */
 export function parseCoordinates(text: string): Coordinates | CoordinatesError {
-    if (text.length > MAX_TEXT_LENGTH) return { errorCode: 'unrecognised' };
-    if (text.trim() === '') return { errorCode: 'empty' };
-    if (!containsLink(text)) return parsePlainText(text);
+    if (text.length > MAX_TEXT_LENGTH) {
+        return { errorCode: 'unrecognised' };
+    }
+    if (text.trim() === '') {
+        return { errorCode: 'empty' };
+    }
+    if (!containsLink(text)) {
+        return parsePlainText(text);
+    }
 
     const components = findLinkComponents(text);
     return components ? parseComponents(components) : { errorCode: 'linkWithoutPosition' };
@@ -69,40 +75,62 @@ function formatDegrees(degrees: number): string {
 }
 
 function parsePlainText(text: string): Coordinates | CoordinatesError {
-    if (AMBIGUOUS_COMMAS.test(text)) return { errorCode: 'ambiguousCommas' };
+    if (AMBIGUOUS_COMMAS.test(text)) {
+        return { errorCode: 'ambiguousCommas' };
+    }
 
     const normalisedText = normaliseCoordinateText(text);
-    if (!/\d/.test(normalisedText)) return { errorCode: 'unrecognised' };
-    if (AMBIGUOUS_HEMISPHERE.test(normalisedText)) return { errorCode: 'ambiguousHemisphere' };
-    if (PROJECTED_GRID.test(normalisedText)) return { errorCode: 'projectedGrid' };
+    if (!/\d/.test(normalisedText)) {
+        return { errorCode: 'unrecognised' };
+    }
+    if (AMBIGUOUS_HEMISPHERE.test(normalisedText)) {
+        return { errorCode: 'ambiguousHemisphere' };
+    }
+    if (PROJECTED_GRID.test(normalisedText)) {
+        return { errorCode: 'projectedGrid' };
+    }
 
     const components = findTextComponents(normalisedText);
-    if (components) return parseComponents(components);
+    if (components) {
+        return parseComponents(components);
+    }
     return { errorCode: 'degrees' in parseAngle(normalisedText) ? 'incomplete' : 'unrecognised' };
 }
 
 function parseComponents(components: ComponentPair): Coordinates | CoordinatesError {
     const [first, second] = components.map(parseAngle);
-    if ('errorCode' in first) return first;
-    if ('errorCode' in second) return second;
+    if ('errorCode' in first) {
+        return first;
+    }
+    if ('errorCode' in second) {
+        return second;
+    }
     if (first.axis !== null && first.axis === second.axis) {
         return { errorCode: 'conflictingHemispheres' };
     }
 
     const isLongitudeFirst = first.axis === 'lon' || second.axis === 'lat';
     const [latitude, longitude] = isLongitudeFirst ? [second, first] : [first, second];
-    if (Math.abs(latitude.degrees) > MAX_LATITUDE) return { errorCode: 'latitudeRange' };
-    if (Math.abs(longitude.degrees) > MAX_LONGITUDE) return { errorCode: 'longitudeRange' };
+    if (Math.abs(latitude.degrees) > MAX_LATITUDE) {
+        return { errorCode: 'latitudeRange' };
+    }
+    if (Math.abs(longitude.degrees) > MAX_LONGITUDE) {
+        return { errorCode: 'longitudeRange' };
+    }
     return { lat: latitude.degrees, lon: longitude.degrees };
 }
 
 function parseAngle(component: string): Angle | CoordinatesError {
     const match = COMPONENT.exec(component);
-    if (!match) return { errorCode: 'unrecognised' };
+    if (!match) {
+        return { errorCode: 'unrecognised' };
+    }
     const [, prefix, sign, magnitudeText, suffix] = match;
 
     const magnitude = parseMagnitude(magnitudeText);
-    if (typeof magnitude !== 'number') return magnitude;
+    if (typeof magnitude !== 'number') {
+        return magnitude;
+    }
 
     const hemisphere = prefix + suffix;
     const isPositive = sign === '+' || /[NE]/.test(hemisphere);
@@ -116,19 +144,27 @@ function parseAngle(component: string): Angle | CoordinatesError {
 
 function parseMagnitude(text: string): number | CoordinatesError {
     const match = MAGNITUDE.exec(text.replace(/ ?([°'":]) ?/g, '$1'));
-    if (!match) return { errorCode: 'unrecognised' };
+    if (!match) {
+        return { errorCode: 'unrecognised' };
+    }
 
     const parts = match.slice(1).filter(Boolean);
     const hasInnerFraction = parts.slice(0, -1).some((part) => part.includes('.'));
-    if (hasInnerFraction) return { errorCode: 'unrecognised' };
+    if (hasInnerFraction) {
+        return { errorCode: 'unrecognised' };
+    }
 
     const [degrees, minutes = 0, seconds = 0] = parts.map(Number);
     // Map apps round 59.96 seconds up to 60.0 without carrying, so 60 seconds is accepted.
-    if (minutes >= 60 || seconds > 60) return { errorCode: 'minutesRange' };
+    if (minutes >= 60 || seconds > 60) {
+        return { errorCode: 'minutesRange' };
+    }
     return degrees + minutes / 60 + seconds / 3600;
 }
 
 function getAxis(hemisphere: string): Angle['axis'] {
-    if (hemisphere === '') return null;
+    if (hemisphere === '') {
+        return null;
+    }
     return /[NS]/.test(hemisphere) ? 'lat' : 'lon';
 }

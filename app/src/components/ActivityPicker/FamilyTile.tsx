@@ -5,8 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Family } from '../../domain/catalog';
 import { useAppTheme } from '../../theme';
-import { FamilyCover, Icon, PressableScale, Text } from '../ui';
-import { useSelectionHandler } from '../ui/useSelectionHandler';
+import { FamilyCover, Icon, PressableScale, Text, useSelectionHandler } from '../ui';
 import { useStyles } from './styles';
 
 /** On a shorter screen the covers shrink, to keep the activities in view. */

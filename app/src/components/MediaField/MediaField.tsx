@@ -68,13 +68,13 @@ export function MediaField({ attachments }: MediaFieldProps): ReactElement {
     const { files, copyProgress, freeSlotCount, rejections } = attachments;
     const hint =
         files.length > 0
-            ? `${MAX_MEDIA_PER_SPOT - freeSlotCount} / ${MAX_MEDIA_PER_SPOT}`
+            ? t('media.freeSlots', { freeSlotCount })
             : t('media.videoLimit', { minutes: MAX_VIDEO_DURATION_S / 60 });
 
     // The messages precede the grid, which can be 13 rows long.
     return (
         <View style={styles.field}>
-            <FieldLabel label={t('media.label')} hint={hint} />
+            <FieldLabel label={t('media.label')} hint={freeSlotCount > 0 ? hint : undefined} />
             {copyProgress && (
                 <View style={styles.progress}>
                     <ProgressBar

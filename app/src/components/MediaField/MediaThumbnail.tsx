@@ -3,12 +3,8 @@ import { View } from 'react-native';
 
 import type { MediaFile } from '../../domain/types';
 import { Badge, MediaImage } from '../ui';
+import { formatDuration } from './mediaLabel';
 import { useStyles } from './styles';
-
-function formatDuration(durationS: number): string {
-    const seconds = Math.round(durationS);
-    return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 /** A square that fills the width of its parent. */
 export function MediaThumbnail({ file }: { file: MediaFile }): ReactElement {
@@ -20,7 +16,7 @@ export function MediaThumbnail({ file }: { file: MediaFile }): ReactElement {
                 <Badge
                     variant="overlay"
                     icon="play"
-                    label={file.durationS === null ? '' : formatDuration(file.durationS)}
+                    label={formatDuration(file)}
                     style={styles.duration}
                 />
             )}

@@ -6,3 +6,12 @@ import type { MediaFile } from '../../domain/types';
 export function getMediaLabel(t: TFunction, files: readonly MediaFile[], index: number): string {
     return t(`media.itemLabel.${files[index].kind}`, { position: index + 1, total: files.length });
 }
+
+/** Gives "0:42", or an empty string for a file without a duration. */
+export function formatDuration({ durationS }: MediaFile): string {
+    if (durationS === null) {
+        return '';
+    }
+    const seconds = Math.round(durationS);
+    return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

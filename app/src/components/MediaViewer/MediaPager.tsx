@@ -36,6 +36,7 @@ export function MediaPager({
             {...listProps}
             horizontal
             pagingEnabled
+            tabIndex={0}
             showsHorizontalScrollIndicator={false}
             data={media}
             initialScrollIndex={initialIndex}

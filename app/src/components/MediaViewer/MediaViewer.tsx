@@ -39,10 +39,10 @@ function VideoPage({
             uri={documents.getUri(video.localUri)}
             label={label}
             isPlaying={isFocused}
-            style={styles.fill}
+            style={styles.video}
         />
     ) : (
-        <MediaImage mediaId={video.id} contentFit="contain" style={styles.fill} />
+        <MediaImage mediaId={video.id} contentFit="contain" style={styles.video} />
     );
 }
 

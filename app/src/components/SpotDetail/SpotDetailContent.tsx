@@ -73,7 +73,6 @@ export function SpotDetailContent({ detail, onDelete }: SpotDetailContentProps):
                 <View style={styles.sections}>
                     {visits.length > 0 && <VisitStats visits={visits} />}
                     <SpotLocationCard spot={spot} />
-                    <SunTimesCard position={spot} />
                     <SectionHeader title={t('spotDetail.visits')} />
                     <PhotoDaysCard spot={spot} />
                     <Timeline
@@ -81,6 +80,7 @@ export function SpotDetailContent({ detail, onDelete }: SpotDetailContentProps):
                         onEditVisit={(visit) => setVisitSheet({ visit })}
                         onOpenMedia={openMedia}
                     />
+                    <SunTimesCard position={spot} />
                     <Card padded={false}>
                         <ListItem
                             destructive

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Media, Visit } from '../../domain/types';
 import { useFormatters } from '../../locales/useFormatters';
-import { getMediaLabel } from '../MediaField/mediaLabel';
+import { formatDuration, getMediaLabel } from '../MediaField/mediaLabel';
 import { MediaThumbnail } from '../MediaField/MediaThumbnail';
 import { Badge, Icon, PressableScale, Text } from '../ui';
 import { useStyles } from './Timeline.styles';
@@ -28,23 +28,30 @@ function VisitThumbnails({ media, dateText, onOpenMedia }: VisitThumbnailsProps)
     const styles = useStyles();
     const { t } = useTranslation();
     const overflowIndex = media.length > MAX_THUMBNAIL_COUNT ? MAX_THUMBNAIL_COUNT - 1 : null;
+    const overflowText = `+${media.length - MAX_THUMBNAIL_COUNT + 1}`;
 
     return (
         <View style={styles.thumbnails}>
             {media.slice(0, MAX_THUMBNAIL_COUNT).map((item, index) => (
                 <PressableScale
                     key={item.id}
-                    aria-label={`${dateText}, ${getMediaLabel(t, media, index)}`}
+                    aria-label={[
+                        dateText,
+                        getMediaLabel(t, media, index),
+                        formatDuration(item),
+                        index === overflowIndex && overflowText,
+                    ]
+                        .filter(Boolean)
+                        .join(', ')}
                     onPress={() => onOpenMedia(item.id)}
                     style={styles.thumbnail}
                 >
                     <MediaThumbnail file={item} />
                     {index === overflowIndex && (
                         <View style={styles.overflow}>
-                            <Text
-                                variant="subtitle"
-                                color="onImage"
-                            >{`+${media.length - index}`}</Text>
+                            <Text variant="subtitle" color="onImage">
+                                {overflowText}
+                            </Text>
                         </View>
                     )}
                 </PressableScale>

@@ -12,6 +12,14 @@ export function useDraftReminder(): void {
     const { showSnackbar } = useSnackbar();
     const hasDraft = Boolean(useStoredDraft({ form: 'spot', spotId: null }));
 
+    function openDraft(): void {
+        // The snackbar outlives navigation, and navigating to an open form would replace its params.
+        const isFormOpen = navigation.getState()?.routes.some((route) => route.name === 'SpotEdit');
+        if (!isFormOpen) {
+            navigation.navigate('SpotEdit', {});
+        }
+    }
+
     const showReminder = useEffectEvent(() =>
         showSnackbar({
             variant: 'info',
@@ -19,7 +27,7 @@ export function useDraftReminder(): void {
             message: t('spotEdit.draft.title'),
             action: {
                 label: t('common.continue'),
-                onPress: () => navigation.navigate('SpotEdit', {}),
+                onPress: openDraft,
             },
         }),
     );

@@ -5,6 +5,7 @@ export const media: Translation<typeof source> = {
     label: 'Fotos und Videos',
     add: 'Fotos oder Videos hinzufügen',
     videoLimit: 'Videos bis {{minutes, number}} Min.',
+    freeSlots: 'Noch Platz für {{freeSlotCount, number}}',
     full: 'Dieser Spot enthält samt Besuchen {{limit, number}} Fotos und Videos. Entferne eines, um Platz zu schaffen.',
     itemLabel: {
         photo: 'Foto {{position, number}} von {{total, number}}',

@@ -57,7 +57,7 @@ export const spotEdit: Translation<typeof source> = {
             'In diesem Link wurden keine Koordinaten gefunden. Öffne ihn und kopiere sie aus der Karte',
         visitInFuture: 'Ein Besuch kann nicht in der Zukunft liegen',
         spotLimitReached:
-            'Gratis sind {{freeSpotLimit, number}} Spots möglich. Dieser bleibt als Entwurf erhalten.',
+            'Gratis sind {{freeSpotLimit, number}} Spots möglich. Für diesen brauchst du Premium.',
         mediaLimitReached:
             'Ein Spot fasst bis zu {{maxMediaCount, number}} Fotos und Videos. Entferne einige, um zu speichern.',
         saveFailed:

@@ -2,6 +2,7 @@ export const media = {
     label: 'Photos and videos',
     add: 'Add photos or videos',
     videoLimit: 'Videos up to {{minutes, number}} min',
+    freeSlots: 'Room for {{freeSlotCount, number}} more',
     full: 'This spot holds {{limit, number}} photos and videos, its visits included. Remove one to add another.',
     itemLabel: {
         photo: 'Photo {{position, number}} of {{total, number}}',

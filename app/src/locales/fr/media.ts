@@ -5,6 +5,7 @@ export const media: Translation<typeof source> = {
     label: 'Photos et vidéos',
     add: 'Ajouter des photos ou des vidéos',
     videoLimit: 'Vidéos de {{minutes, number}} min max.',
+    freeSlots: 'Encore {{freeSlotCount, number}} au maximum',
     full: 'Ce spot contient {{limit, number}} photos et vidéos, visites comprises. Retirez-en une pour en ajouter.',
     itemLabel: {
         photo: 'Photo {{position, number}} sur {{total, number}}',

@@ -5,6 +5,7 @@ export const media: Translation<typeof source> = {
     label: 'Foto e video',
     add: 'Aggiungi foto o video',
     videoLimit: 'Video fino a {{minutes, number}} min',
+    freeSlots: 'C’è ancora posto per {{freeSlotCount, number}}',
     full: 'Questo spot contiene {{limit, number}} foto e video, visite incluse. Rimuovine uno per aggiungerne altri.',
     itemLabel: {
         photo: 'Foto {{position, number}} di {{total, number}}',
