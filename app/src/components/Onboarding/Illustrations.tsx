@@ -99,5 +99,11 @@ export function DiscoveryIllustration({ width, height }: IllustrationProps): Rea
 }
 
 export function WorldIllustration(size: IllustrationProps): ReactElement {
-    return <Image source={require('../../../assets/onboarding/world.webp')} style={size} />;
+    return (
+        <Image
+            source={require('../../../assets/world/tier-4.webp')}
+            contentPosition={{ top: '30%', left: '50%' }}
+            style={size}
+        />
+    );
 }

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
 import { selectLanguage } from '../../store/settings.slice';
+import { ArchiveRestoreItem } from '../Restore/ArchiveRestoreItem';
 import { useLanguageOptions } from '../Settings/useLanguageOptions';
 import { useUpdateSettings } from '../Settings/useUpdateSettings';
-import { Button, Footnote, RadioCard, Screen, SectionHeader, Text } from '../ui';
+import { Button, Footnote, ListGroup, RadioCard, Screen, SectionHeader, Text } from '../ui';
 import { PermissionCard } from './PermissionCard';
 import { useStyles } from './styles';
 
@@ -53,6 +54,11 @@ export function SetupStep(): ReactElement {
             <PermissionCard portName="photoLibrary" />
             <PermissionCard portName="location" />
             <Footnote text={t('onboarding.permissions.optional')} />
+
+            <SectionHeader title={t('onboarding.restoreHeading')} />
+            <ListGroup>
+                <ArchiveRestoreItem />
+            </ListGroup>
         </Screen>
     );
 }

@@ -44,4 +44,5 @@ export const onboarding: Translation<typeof source> = {
             allow: 'Standortzugriff erlauben',
         },
     },
+    restoreHeading: 'Schon ein Tagebuch?',
 };

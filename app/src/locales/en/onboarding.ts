@@ -39,4 +39,5 @@ export const onboarding = {
             allow: 'Allow location access',
         },
     },
+    restoreHeading: 'Already have a journal?',
 };

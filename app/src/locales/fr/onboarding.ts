@@ -43,4 +43,5 @@ export const onboarding: Translation<typeof source> = {
             allow: 'Autoriser l’accès à la position',
         },
     },
+    restoreHeading: 'Vous avez déjà un journal\u00a0?',
 };

@@ -43,4 +43,5 @@ export const onboarding: Translation<typeof source> = {
             allow: 'Consenti l’accesso alla posizione',
         },
     },
+    restoreHeading: 'Hai già un diario?',
 };
