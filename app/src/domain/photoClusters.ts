@@ -6,6 +6,7 @@ import {
     type Grid,
     toCoordinates,
 } from './proximityGrid';
+import { sampleEvenly } from './sampling';
 import type { Coordinates, Suggestion } from './types';
 
 export interface LocatedPhoto extends Coordinates {
@@ -14,6 +15,8 @@ export interface LocatedPhoto extends Coordinates {
 }
 
 export type PhotoCluster = Omit<Suggestion, 'id' | 'status'>;
+
+const SEED_SAMPLE_SIZE = 64;
 
 /** Cameras without a fix, and systems that redact a location, write exactly (0, 0). */
 export function isUsablePhotoPosition(position: Coordinates): boolean {
@@ -36,14 +39,15 @@ function calculateMeanPoint({ xs, ys, zs }: Grid, indexes: readonly number[]): C
     return { x: x / count, y: y / count, z: z / count };
 }
 
-/** Returns the position of the photo in `cell` that is nearest to the cell's mean. */
+/** Returns the most central point of a sample of `cell`. */
 function findSeed(grid: Grid, cell: readonly number[]): CartesianPoint {
     const { xs, ys, zs } = grid;
-    const { x, y, z } = calculateMeanPoint(grid, cell);
-    let seedIndex = cell[0];
+    const sample = cell.length > SEED_SAMPLE_SIZE ? sampleEvenly(cell, SEED_SAMPLE_SIZE) : cell;
+    const { x, y, z } = calculateMeanPoint(grid, sample);
+    let seedIndex = sample[0];
     let minSquaredDistance = Infinity;
-    for (let offset = 0; offset < cell.length; offset += 1) {
-        const index = cell[offset];
+    for (let offset = 0; offset < sample.length; offset += 1) {
+        const index = sample[offset];
         const deltaX = xs[index] - x;
         const deltaY = ys[index] - y;
         const deltaZ = zs[index] - z;
@@ -61,12 +65,12 @@ function createCluster(
     grid: Grid,
     indexes: readonly number[],
 ): PhotoCluster {
-    const assetIds: string[] = [];
+    const assetIds = new Array<string>(indexes.length);
     let firstAt = Infinity;
     let lastAt = -Infinity;
     for (let offset = 0; offset < indexes.length; offset += 1) {
         const { assetId, takenAt } = photos[indexes[offset]];
-        assetIds.push(assetId);
+        assetIds[offset] = assetId;
         firstAt = takenAt < firstAt ? takenAt : firstAt;
         lastAt = takenAt > lastAt ? takenAt : lastAt;
     }

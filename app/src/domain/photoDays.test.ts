@@ -3,7 +3,6 @@ import {
     type DatedPhoto,
     estimatePhotoDate,
     groupPhotosByDay,
-    sampleEvenly,
     selectPhotosAcrossDays,
 } from './photoDays';
 
@@ -36,16 +35,6 @@ describe('groupPhotosByDay', () => {
             { localDate: '2020-07-01', photos: [{ assetId: 'p-0' }, { assetId: 'p-2' }] },
             { localDate: '2020-07-02', photos: [{ assetId: 'p-1' }] },
         ]);
-    });
-});
-
-describe('sampleEvenly', () => {
-    it('takes the middle item of each equal part', () => {
-        expect(sampleEvenly([1, 2, 3, 4, 5, 6, 7, 8, 9], 3)).toEqual([2, 5, 8]);
-    });
-
-    it('returns all items when there are fewer than maxCount', () => {
-        expect(sampleEvenly([1, 2], 5)).toEqual([1, 2]);
     });
 });
 

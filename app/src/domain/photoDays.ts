@@ -1,6 +1,7 @@
 import { millisecondsInHour, minutesInHour } from 'date-fns/constants';
 
 import type { LocatedPhoto } from './photoClusters';
+import { sampleEvenly } from './sampling';
 import type { LocalDate } from './types';
 
 export interface DatedPhoto extends LocatedPhoto {
@@ -42,15 +43,6 @@ export function groupPhotosByDay(photos: readonly DatedPhoto[]): PhotoDay[] {
         days.set(photo.localDate, day);
     }
     return [...days.values()];
-}
-
-/** Returns at most `maxCount` of `items`, evenly spaced and in their original order. */
-export function sampleEvenly<Item>(items: readonly Item[], maxCount: number): Item[] {
-    const count = Math.min(maxCount, items.length);
-    return Array.from(
-        { length: count },
-        (_, index) => items[Math.floor(((index + 0.5) * items.length) / count)],
-    );
 }
 
 /** Selects at most `maxCount` photos, oldest first, with as equal a share per day as possible. */

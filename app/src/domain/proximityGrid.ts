@@ -54,10 +54,11 @@ export function toCoordinates({ x, y, z }: CartesianPoint): Coordinates {
     };
 }
 
+/** `| 0` is faster than `Math.floor` in an interpreter, and only widens the cells at index 0. */
 function getCellKey({ x, y, z }: CartesianPoint): number {
-    const xIndex = Math.floor(x / SAME_LOCATION_RADIUS_M);
-    const yIndex = Math.floor(y / SAME_LOCATION_RADIUS_M);
-    const zIndex = Math.floor(z / SAME_LOCATION_RADIUS_M);
+    const xIndex = (x / SAME_LOCATION_RADIUS_M) | 0;
+    const yIndex = (y / SAME_LOCATION_RADIUS_M) | 0;
+    const zIndex = (z / SAME_LOCATION_RADIUS_M) | 0;
     return (xIndex * AXIS_STRIDE + yIndex) * AXIS_STRIDE + zIndex;
 }
 

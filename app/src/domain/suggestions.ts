@@ -52,10 +52,11 @@ function rankCandidates(candidates: readonly SuggestionCandidate[]): SuggestionC
 
 /** Clusters `photos` and returns the best candidates first. */
 export function findCandidates(photos: readonly DatedPhoto[]): SuggestionCandidate[] {
-    const datesByAssetId = new Map(photos.map(({ assetId, localDate }) => [assetId, localDate]));
+    const datesByAssetId = new Map<string, LocalDate>();
+    photos.forEach(({ assetId, localDate }) => datesByAssetId.set(assetId, localDate));
     const candidates = clusterPhotos(photos).map((cluster) => {
-        const dates = cluster.assetIds.flatMap((assetId) => datesByAssetId.get(assetId) ?? []);
-        return { ...cluster, localDates: [...new Set(dates)].sort() };
+        const dates = new Set(cluster.assetIds.map((assetId) => datesByAssetId.get(assetId)));
+        return { ...cluster, localDates: [...dates].filter((date) => date !== undefined).sort() };
     });
     return rankCandidates(candidates);
 }

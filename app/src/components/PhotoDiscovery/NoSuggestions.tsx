@@ -23,9 +23,13 @@ function getEmptyReason({ status, progress, candidates }: PhotoScan): EmptyReaso
     return candidates?.length === 0 ? 'noLocations' : 'nothingNew';
 }
 
-export function NoSuggestions({ scan }: { scan: PhotoScan }): ReactElement {
+export function NoSuggestions({ scan }: { scan: PhotoScan }): ReactElement | null {
     const { t } = useTranslation();
     const { createSpotByTyping } = useSpotCreation();
+    if (scan.status === 'locationDenied') {
+        // `AccessBanner` gives the cause and the remedy.
+        return null;
+    }
     const reason = getEmptyReason(scan);
     return (
         <EmptyState

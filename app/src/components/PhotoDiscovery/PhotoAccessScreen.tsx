@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { useSpotCreation } from '../SpotHere/useSpotCreation';
-import { Banner, Button, Card, Divider, EmptyState, ListItem, Screen } from '../ui';
+import { Banner, Button, EmptyState, ListGroup, ListItem, Screen } from '../ui';
 import { useStyles } from './PhotoAccessScreen.styles';
 import type { PhotoScan } from './usePhotoScan';
 
@@ -60,13 +60,11 @@ export function PhotoAccessScreen({ header, scan }: PhotoAccessScreenProps): Rea
                 icon={isDenied ? 'lock' : undefined}
                 style={styles.explanation}
             />
-            <Card padded={false}>
+            <ListGroup>
                 <ListItem icon="cellphone-lock" title={t('discovery.access.runsOnPhone')} />
-                <Divider inset />
                 <ListItem icon="cloud-off-outline" title={t('discovery.access.noUpload')} />
-                <Divider inset />
                 <ListItem icon="image-check-outline" title={t('discovery.access.partialAccess')} />
-            </Card>
+            </ListGroup>
         </Screen>
     );
 }

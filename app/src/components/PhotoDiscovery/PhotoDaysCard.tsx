@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import type { PhotoDay } from '../../domain/photoDays';
 import type { Spot } from '../../domain/types';
 import { useFormatters } from '../../locales/useFormatters';
-import { useDependencies } from '../../providers/DependenciesProvider';
 import { toPastVisit } from '../../services/suggestion.service';
 import { useGetUnvisitedPhotoDaysQuery } from '../../store/discovery.queries';
 import { useAppDispatch } from '../../store/hooks';
 import { addPastVisits } from '../../store/journal.thunks';
+import { useSaveFeedback } from '../JournalForm/useSaveFeedback';
 import { Button, Card, IconButton, ListItem, Text, useSnackbar } from '../ui';
 import { LibraryImage } from './LibraryImage';
 import { useStyles } from './PhotoDaysCard.styles';
@@ -24,7 +24,7 @@ export function PhotoDaysCard({ spot }: { spot: Pick<Spot, 'id'> }): ReactElemen
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
     const dispatch = useAppDispatch();
-    const { haptics } = useDependencies();
+    const showSaveFeedback = useSaveFeedback();
     const { showSnackbar } = useSnackbar();
     const { currentData: days = [] } = useGetUnvisitedPhotoDaysQuery(spot.id);
     const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
@@ -34,11 +34,7 @@ export function PhotoDaysCard({ spot }: { spot: Pick<Spot, 'id'> }): ReactElemen
         setIsSaving(true);
         try {
             const { rewards } = await dispatch(addPastVisits(spot.id, addedDays.map(toPastVisit)));
-            haptics.playEffect('success');
-            showSnackbar({
-                message: t('discovery.photoDays.added', { count: addedDays.length }),
-                badge: t('common.xpGain', { xp: rewards.xp }),
-            });
+            showSaveFeedback(t('discovery.photoDays.added', { count: addedDays.length }), rewards);
         } catch {
             showSnackbar({ message: t('common.saveFailed'), variant: 'error' });
         } finally {

@@ -11,6 +11,6 @@ export const useStyles = createUseStyles((theme) => ({
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: theme.radii.sm,
-        backgroundColor: theme.colors.imageOverlay,
+        backgroundColor: theme.colors.scrim,
     },
 }));

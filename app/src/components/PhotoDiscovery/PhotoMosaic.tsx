@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { sampleEvenly } from '../../domain/photoDays';
+import { sampleEvenly } from '../../domain/sampling';
 import { useFormatters } from '../../locales/useFormatters';
 import { Text } from '../ui';
 import { LibraryImage } from './LibraryImage';
@@ -23,7 +23,7 @@ export function PhotoMosaic({ assetIds }: { assetIds: readonly string[] }): Reac
     const overflowCount = assetIds.length - MAX_TILE_COUNT + 1;
 
     return (
-        <View style={styles.mosaic}>
+        <View aria-hidden style={styles.mosaic}>
             <LibraryImage assetId={largeId} style={styles.tile} />
             {rows.length > 0 && (
                 <View style={styles.grid}>

@@ -5,8 +5,16 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { DatedPhoto } from '../../domain/photoDays';
 import { useFormatters } from '../../locales/useFormatters';
-import { useDependencies } from '../../providers/DependenciesProvider';
-import { BottomSheet, Button, Footnote, Icon, PressableScale, Text, TextLink } from '../ui';
+import {
+    BottomSheet,
+    Button,
+    Footnote,
+    Icon,
+    PressableScale,
+    Text,
+    TextLink,
+    useSelectionHandler,
+} from '../ui';
 import { LibraryImage } from './LibraryImage';
 import { useStyles } from './PhotoSelectionSheet.styles';
 
@@ -33,15 +41,14 @@ export function PhotoSelectionSheet({
     const styles = useStyles();
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
-    const { haptics } = useDependencies();
+    const changeSelection = useSelectionHandler(onChange);
     const { width, height } = useWindowDimensions();
     const isFull = selectedIds.length >= maxCount && selectedIds.length < photos.length;
     const rowCount = Math.ceil(photos.length / COLUMN_COUNT);
     const gridHeight = Math.min((rowCount * width) / COLUMN_COUNT, height * MAX_GRID_HEIGHT_RATIO);
 
     function togglePhoto(assetId: string): void {
-        haptics.playEffect('selection');
-        onChange(
+        changeSelection(
             selectedIds.includes(assetId)
                 ? selectedIds.filter((selectedId) => selectedId !== assetId)
                 : [...selectedIds, assetId],
@@ -99,7 +106,7 @@ export function PhotoSelectionSheet({
                 {selectedIds.length > 0 && (
                     <TextLink
                         label={t('discovery.form.deselectAll')}
-                        onPress={() => onChange([])}
+                        onPress={() => changeSelection([])}
                     />
                 )}
             </View>

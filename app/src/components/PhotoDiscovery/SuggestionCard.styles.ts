@@ -2,7 +2,13 @@ import { createUseStyles } from '../../theme';
 
 export const useStyles = createUseStyles((theme) => ({
     card: { padding: theme.spacing.md, gap: theme.spacing.md },
-    mapBadge: { position: 'absolute', left: theme.spacing.sm, bottom: theme.spacing.sm },
+    mapButton: {
+        position: 'absolute',
+        inset: 0,
+        alignItems: 'flex-start',
+        justifyContent: 'flex-end',
+        padding: theme.spacing.sm,
+    },
     footer: {
         flexDirection: 'row',
         flexWrap: 'wrap',

@@ -34,15 +34,20 @@ export function SuggestionCard({
 
     return (
         <Card style={styles.card}>
-            <PressableScale aria-label={getAccessibleName('map')} onPress={onShowMap}>
+            <View>
                 <PhotoMosaic assetIds={candidate.assetIds} />
-                <Badge
-                    label={t('discovery.suggestions.map')}
-                    icon="map-marker"
-                    variant="overlay"
-                    style={styles.mapBadge}
-                />
-            </PressableScale>
+                <PressableScale
+                    aria-label={getAccessibleName('map')}
+                    onPress={onShowMap}
+                    style={styles.mapButton}
+                >
+                    <Badge
+                        label={t('discovery.suggestions.map')}
+                        icon="map-marker"
+                        variant="overlay"
+                    />
+                </PressableScale>
+            </View>
             <View style={styles.footer}>
                 <View style={styles.texts}>
                     <Text variant="subtitle">{title}</Text>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -34,6 +35,7 @@ const INITIAL_STATE: ScanState = {
 export function usePhotoScan(): PhotoScan {
     const dispatch = useAppDispatch();
     const { photoLibrary } = useDependencies();
+    const isFocused = useIsFocused();
     const [state, setState] = useState(INITIAL_STATE);
     const controllerRef = useRef<AbortController | null>(null);
 
@@ -77,7 +79,8 @@ export function usePhotoScan(): PhotoScan {
     }, [cancelScan, startScan]);
 
     // The user may have taken photos, or changed the permission in the system settings.
-    const scansOnForeground = state.status !== 'scanning' && state.status !== 'cancelled';
+    const scansOnForeground =
+        isFocused && state.status !== 'scanning' && state.status !== 'cancelled';
     useEffect(() => {
         const subscription = AppState.addEventListener('change', (appState) => {
             if (appState === 'active' && scansOnForeground) {

@@ -43,7 +43,7 @@ export function useSuggestionActions(): SuggestionActions {
                 return;
             }
             dispatch(openSuggestion(candidate)).then(
-                (suggestionId) => navigation.navigate('SpotEdit', { mode: 'accept', suggestionId }),
+                (suggestionId) => navigation.navigate('SpotEdit', { suggestionId }),
                 showFailure,
             );
         }

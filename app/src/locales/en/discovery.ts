@@ -13,14 +13,14 @@ export const discovery = {
         partialAccess: 'You can allow only some photos',
     },
     limited: {
-        title: 'Only some of your photos are shared',
-        message: 'Share more to find more spots.',
+        title: 'Only some photos are allowed',
+        message: 'Allow more to find more spots.',
         chooseMore: 'Choose more photos',
     },
     locationDenied: {
         title: 'Photo locations are hidden',
         message:
-            'Your phone shares your photos but not where they were taken. Allow access to all photos in Settings.',
+            'Fernmark can see your photos, but not where they were taken. Allow access to all photos in Settings.',
     },
     scan: {
         scanning: 'Scanning your library',

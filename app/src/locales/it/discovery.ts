@@ -24,7 +24,7 @@ export const discovery: Translation<typeof source> = {
     locationDenied: {
         title: 'La posizione delle foto è nascosta',
         message:
-            'Il telefono condivide le foto, ma non dove sono state scattate. Consenti l’accesso a tutte le foto nelle impostazioni.',
+            'Fernmark vede le tue foto, ma non dove sono state scattate. Consenti l’accesso a tutte le foto nelle impostazioni.',
     },
     scan: {
         scanning: 'Analisi delle foto',

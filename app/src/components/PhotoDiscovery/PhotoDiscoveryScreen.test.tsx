@@ -1,0 +1,84 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { addSpot } from '../../../../dev/testing/builders';
+import { createTestContext, type TestContext } from '../../../../dev/testing/createTestContext';
+import { buildPhotos, ORIGIN, toFakePhoto } from '../../../../dev/testing/photoLibraries';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { runScan } from '../../../../dev/testing/runScan';
+import { loadSpotDetail } from '../../services/spot.service';
+
+let context: TestContext;
+
+beforeEach(async () => {
+    context = await createTestContext();
+    context.photoLibrary.setPhotos(buildPhotos('lake', ORIGIN, 5, 2).map(toFakePhoto));
+});
+
+async function pressButton(name: string | RegExp) {
+    await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openSpotList() {
+    await renderApp(context);
+    await userEvent.press(await screen.findByRole('tab', { name: 'Spots' }));
+}
+
+async function openDiscovery() {
+    await openSpotList();
+    await pressButton('Scan my photos');
+}
+
+describe('PhotoDiscoveryScreen', () => {
+    it('scans after the user has granted access from the explanation', async () => {
+        context.photoLibrary.permission = 'undetermined';
+        await openDiscovery();
+        await pressButton('Continue');
+        expect(await screen.findByText('1–2 July 2020')).toBeOnTheScreen();
+    });
+
+    it('scans the photos that the user adds to a limited selection', async () => {
+        context.photoLibrary.permission = 'limited';
+        context.photoLibrary.selectedCount = 2;
+        await openDiscovery();
+        await screen.findByRole('button', { name: /^Accept, 2 photos/ });
+        await pressButton('Choose more photos');
+        expect(await screen.findByRole('button', { name: /^Accept, 5 photos/ })).toBeOnTheScreen();
+    });
+
+    it('brings a dismissed suggestion back on undo', async () => {
+        await openDiscovery();
+        await pressButton(/^Dismiss, /);
+        await screen.findByText('You’re all caught up');
+        await pressButton('Undo');
+        expect(await screen.findByText('1–2 July 2020')).toBeOnTheScreen();
+    });
+
+    it('retries a failed scan', async () => {
+        jest.spyOn(context.photoLibrary, 'listAssets').mockRejectedValueOnce(
+            new Error('Query failed'),
+        );
+        await openDiscovery();
+        await screen.findByText('The scan could not finish');
+        await pressButton('Try again');
+        expect(await screen.findByText('Library scanned')).toBeOnTheScreen();
+    });
+
+    it('opens Premium instead of the form when the free journal is full', async () => {
+        await Promise.all(Array.from({ length: 30 }, () => addSpot(context)));
+        await openDiscovery();
+        await pressButton(/^Accept, /);
+        expect(await screen.findByText('Room for every spot')).toBeOnTheScreen();
+    });
+});
+
+describe('PhotoDaysCard', () => {
+    it('adds every photo day as a visit in one tap', async () => {
+        const spotId = await addSpot(context, ORIGIN);
+        await runScan(context);
+        await openSpotList();
+        await pressButton(/^Two Heron Cove/);
+        await pressButton('Add as 2 visits');
+        await waitFor(() => expect(screen.queryByText('You were here on these days')).toBeNull());
+        expect((await loadSpotDetail(context, spotId))?.visits).toHaveLength(2);
+    });
+});
