@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../locales/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings.slice';
-import { Card, Divider, IconTile, ListItem } from '../ui';
+import { Card, IconTile, ListItem } from '../ui';
 
 export function ActivePremiumCard(): ReactElement {
     const { t } = useTranslation();
@@ -21,8 +21,6 @@ export function ActivePremiumCard(): ReactElement {
                         : t('premium.active.until', { date: formatDate(premiumExpiresAt) })
                 }
             />
-            <Divider />
-            <ListItem icon="heart-outline" title={t('premium.active.thanks')} />
         </Card>
     );
 }

@@ -9,7 +9,7 @@ import { FREE_SPOT_LIMIT } from '../../domain/premium';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectCanAddSpot, selectIsPremium } from '../../store/selectors';
-import { Banner, Button, useBottomInset } from '../ui';
+import { Banner, Button, Footnote, useBottomInset } from '../ui';
 import { ActivePremiumCard } from './ActivePremiumCard';
 import { BenefitTable } from './BenefitTable';
 import { PremiumHero } from './PremiumHero';
@@ -51,7 +51,10 @@ export function PremiumScreen({ navigation, route }: RootScreenProps<'Premium'>)
                     {isPremium && <ActivePremiumCard />}
                     <BenefitTable />
                     {isPremium ? (
-                        <Button label={t('common.continue')} onPress={navigation.goBack} />
+                        <>
+                            <Button label={t('common.continue')} onPress={navigation.goBack} />
+                            <Footnote text={t('premium.active.thanks')} />
+                        </>
                     ) : (
                         <PremiumOffer />
                     )}

@@ -19,7 +19,7 @@ export const useStyles = createUseStyles((theme) => ({
         alignItems: 'flex-start',
         alignSelf: 'stretch',
         gap: theme.spacing.xs,
-        marginTop: theme.spacing.sm,
+        marginTop: 40,
     },
     content: { gap: theme.spacing.md, padding: theme.spacing.lg, paddingBottom: theme.spacing.sm },
     plans: {

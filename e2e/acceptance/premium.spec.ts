@@ -1,0 +1,12 @@
+import { expect, test } from '../support/fixtures';
+import { startSpot } from '../support/journalSteps';
+
+test('acceptance 3: spot 31 of a free user opens Premium and is not saved', async ({ app }) => {
+    await app.open({ spotCount: '30' });
+
+    await startSpot(app);
+
+    await expect(app.getText('Room for every spot')).toBeVisible();
+    await expect(app.getText(/^The free journal holds 30 spots/)).toBeVisible();
+    expect(await app.queryRows('SELECT id FROM spots')).toHaveLength(30);
+});

@@ -1,0 +1,25 @@
+import { expect, test } from './support/fixtures';
+import { createSpot, startSpot } from './support/journalSteps';
+import { openPremium, purchaseYearlyPlan } from './support/premiumSteps';
+
+test('a purchase lifts the spot limit, also after a restart', async ({ app }) => {
+    await app.open({ spotCount: '30' });
+    await startSpot(app);
+
+    await purchaseYearlyPlan(app);
+    await expect(app.getText('Until 17 October 2027')).toBeVisible();
+    await app.restart();
+    await createSpot(app, { name: 'Hollin Veil Falls' });
+
+    expect(await app.queryRows('SELECT id FROM spots')).toHaveLength(31);
+});
+
+test('Premium ends when the app returns to the foreground after the expiry', async ({ app }) => {
+    await openPremium(app);
+    await purchaseYearlyPlan(app);
+    await expect(app.getText('Premium is active')).toBeVisible();
+
+    await app.setOptions({ date: '2027-10-18T09:00' });
+
+    await expect(app.getButton('Subscribe for €24.99 a year')).toBeVisible();
+});
