@@ -9,7 +9,7 @@ export const useStyles = createUseStyles((theme) => ({
         borderTopRightRadius: theme.radii.md,
         backgroundColor: theme.colors.inverseSurface,
     },
-    // Items are equally wide, except that a label wider than `minWidth` widens its own item.
+    // Unlike `flex: 1`, `flexGrow` gives a long label a wider item instead of truncating it.
     item: {
         flexGrow: 1,
         alignItems: 'center',

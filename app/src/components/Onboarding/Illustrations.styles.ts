@@ -4,7 +4,8 @@ export const useStyles = createUseStyles((theme) => ({
     pin: { position: 'absolute', top: '54%', left: '62%' },
     spotCard: {
         position: 'absolute',
-        bottom: 2 * theme.spacing.xxl,
+        bottom: theme.radii.lg + theme.spacing.lg,
+        transformOrigin: 'bottom',
         width: '88%',
         maxWidth: 326,
         ...theme.shadows.lg,

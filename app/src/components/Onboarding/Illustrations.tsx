@@ -18,7 +18,8 @@ const SAMPLE_SPOT = {
     lastVisitDate: null,
 } as const;
 
-const IMAGE_SIZE_AT_UNIT_PIN_SCALE = 400;
+/** The illustration size at which the pin and the card are unscaled. */
+const JOURNAL_REFERENCE_SIZE = 400;
 
 /** The photo collage is laid out at this size and then scaled to fit. */
 const COLLAGE_SIZE = { width: 390, height: 540 };
@@ -48,13 +49,16 @@ export function JournalIllustration({ width, height }: IllustrationProps): React
                     style={StyleSheet.absoluteFill}
                 />
                 <View style={styles.pin}>
-                    <CenteredPin familyId="lake" scale={imageSize / IMAGE_SIZE_AT_UNIT_PIN_SCALE} />
+                    <CenteredPin familyId="lake" scale={imageSize / JOURNAL_REFERENCE_SIZE} />
                 </View>
             </View>
             <SpotCard
                 variant="compact"
                 spot={{ ...SAMPLE_SPOT, name: t('onboarding.journal.sampleSpotName') }}
-                style={styles.spotCard}
+                style={[
+                    styles.spotCard,
+                    { transform: [{ scale: Math.min(height / JOURNAL_REFERENCE_SIZE, 1) }] },
+                ]}
             />
         </>
     );

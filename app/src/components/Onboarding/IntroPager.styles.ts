@@ -13,6 +13,7 @@ export const useStyles = createUseStyles((theme) => ({
         backgroundColor: theme.colors.surface,
     },
     indicator: { margin: theme.spacing.xxl, marginBottom: theme.spacing.lg },
+    textScroller: { flexGrow: 0 },
     texts: { flex: 1, gap: 10, paddingHorizontal: theme.spacing.xxl },
     nextButton: { margin: theme.spacing.xxl, marginBottom: theme.spacing.md },
 }));

@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Chip, PageIndicator, Text } from '../ui';
+import { Button, Chip, PageIndicator, Text, useIsShortScreen } from '../ui';
 import { DiscoveryIllustration, JournalIllustration, WorldIllustration } from './Illustrations';
 import { useStyles } from './IntroPager.styles';
 import { usePagerGesture } from './usePagerGesture';
@@ -16,9 +16,6 @@ export const INTRO_PANELS = [
     { key: 'discovery', Illustration: DiscoveryIllustration, statusBarStyle: 'dark' },
     { key: 'world', Illustration: WorldIllustration, statusBarStyle: 'dark' },
 ] as const;
-
-/** Below this screen height the text uses smaller variants, to leave room for the illustration. */
-const COMPACT_HEIGHT = 700;
 
 interface IntroPagerProps {
     panelIndex: number;
@@ -30,7 +27,7 @@ export function IntroPager({ panelIndex, onChangeIndex }: IntroPagerProps): Reac
     const styles = useStyles();
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
-    const { width, height } = useSafeAreaFrame();
+    const { width } = useSafeAreaFrame();
     const [illustrationHeight, setIllustrationHeight] = useState(0);
     const pageCount = INTRO_PANELS.length;
     const { gesture, position } = usePagerGesture({
@@ -44,7 +41,7 @@ export function IntroPager({ panelIndex, onChangeIndex }: IntroPagerProps): Reac
     }));
     const trackStyle = [styles.track, { width: width * pageCount }, translationStyle];
     const isLastPanel = panelIndex === pageCount - 1;
-    const isCompact = height < COMPACT_HEIGHT;
+    const isCompact = useIsShortScreen();
 
     return (
         <GestureDetector gesture={gesture}>
@@ -77,7 +74,11 @@ export function IntroPager({ panelIndex, onChangeIndex }: IntroPagerProps): Reac
                         activeIndex={panelIndex}
                         style={styles.indicator}
                     />
-                    <ScrollView tabIndex={0} alwaysBounceVertical={false}>
+                    <ScrollView
+                        tabIndex={0}
+                        alwaysBounceVertical={false}
+                        style={styles.textScroller}
+                    >
                         <Animated.View style={trackStyle}>
                             {INTRO_PANELS.map(({ key }, index) => (
                                 <View

@@ -9,7 +9,7 @@ import { durations, useAppTheme } from '../../theme';
 import { useStyles } from './BottomSheet.styles';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { SheetScrollView } from './SheetScrollView';
+import { OverlayScrollView } from './OverlayScrollView';
 import { Text } from './Text';
 
 const CLOSE_DISTANCE = 100;
@@ -72,7 +72,7 @@ function SheetPanel({
                 </View>
             </GestureDetector>
             {scrollable ? (
-                <SheetScrollView style={contentStyle}>{children}</SheetScrollView>
+                <OverlayScrollView style={contentStyle}>{children}</OverlayScrollView>
             ) : (
                 <View style={[contentStyle, styles.staticContent]}>{children}</View>
             )}

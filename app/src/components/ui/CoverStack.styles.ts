@@ -1,7 +1,14 @@
 import { createUseStyles } from '../../theme';
 
+const HEIGHT = 204;
+const SMALL_SCALE = 0.6;
+
 export const useStyles = createUseStyles((theme) => ({
-    stack: { alignSelf: 'center', alignItems: 'center', width: 288, height: 204 },
+    stack: { alignSelf: 'center', alignItems: 'center', width: 288, height: HEIGHT },
+    smallStack: {
+        marginVertical: (HEIGHT * (SMALL_SCALE - 1)) / 2,
+        transform: [{ scale: SMALL_SCALE }],
+    },
     frame: {
         position: 'absolute',
         padding: 6,

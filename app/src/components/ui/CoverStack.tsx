@@ -6,6 +6,7 @@ import { useStyles } from './CoverStack.styles';
 import { FamilyCover } from './FamilyCover';
 import { Icon, type IconName } from './Icon';
 import { Logo } from './Logo';
+import { useIsShortScreen } from './useIsShortScreen';
 
 export interface CoverStackProps {
     families?: readonly [left: FamilyId, center: FamilyId, right: FamilyId];
@@ -19,9 +20,10 @@ export function CoverStack({
     icon,
 }: CoverStackProps): ReactElement {
     const styles = useStyles();
+    const isShortScreen = useIsShortScreen();
     const coverStyle = [styles.cover, icon && styles.fadedCover];
     return (
-        <View aria-hidden style={styles.stack}>
+        <View aria-hidden style={[styles.stack, isShortScreen && styles.smallStack]}>
             <View style={[styles.frame, styles.sideFrame, styles.leftFrame]}>
                 <FamilyCover familyId={left} style={coverStyle} />
             </View>

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
 import { useStyles } from './Dialog.styles';
 import { Overlay } from './Overlay';
+import { OverlayScrollView } from './OverlayScrollView';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -48,11 +49,7 @@ export function Dialog({
     return (
         <Overlay visible={visible} onClose={requestClose} label={title} placement="center">
             <View style={[styles.dialog, { marginBottom: insets.bottom }]}>
-                <ScrollView
-                    alwaysBounceVertical={false}
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.content}
-                >
+                <OverlayScrollView style={styles.content}>
                     <Text role="heading" variant="title">
                         {title}
                     </Text>
@@ -76,7 +73,7 @@ export function Dialog({
                             />
                         )}
                     </View>
-                </ScrollView>
+                </OverlayScrollView>
             </View>
         </Overlay>
     );

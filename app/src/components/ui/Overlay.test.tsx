@@ -78,3 +78,17 @@ test('a closing dialog keeps its last content during the exit animation', async 
 
     expect(screen.getByRole('heading')).toHaveTextContent('Delete Two Heron Cove?');
 });
+
+test('a dialog inside a closing sheet unmounts before the sheet', async () => {
+    const renderSheet = (visible: boolean) => (
+        <BottomSheet visible={visible} title="Sheet" onClose={jest.fn()}>
+            <Dialog visible={visible} title="Dialog" onClose={jest.fn()} />
+        </BottomSheet>
+    );
+    renderComponent(renderSheet(true));
+    await screen.findByText('Dialog');
+
+    screen.rerender(renderSheet(false));
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Sheet');
+});

@@ -1,4 +1,11 @@
-import { memo, type ReactElement, type ReactNode, useEffect } from 'react';
+import {
+    createContext,
+    memo,
+    type ReactElement,
+    type ReactNode,
+    useContext,
+    useEffect,
+} from 'react';
 import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -23,6 +30,8 @@ interface OverlayProps {
     placement: 'bottom' | 'center';
     children: ReactNode;
 }
+
+const ParentVisibilityContext = createContext(true);
 
 /** Keeps the last visible children during the exit animation, when the caller's data may be gone. */
 const RetainedContent = memo(
@@ -92,6 +101,7 @@ function OverlayModal({
 
 /** The modal layer under `BottomSheet` and `Dialog`. */
 export function Overlay(props: OverlayProps): ReactElement | null {
+    const isParentVisible = useContext(ParentVisibilityContext);
     const isMounted = useOverlayPresence(props.visible);
 
     useEffect(() => {
@@ -100,5 +110,13 @@ export function Overlay(props: OverlayProps): ReactElement | null {
         }
     }, [props.visible]);
 
-    return isMounted ? <OverlayModal {...props} /> : null;
+    // A nested overlay unmounts before its parent. If both are dismissed at once, iOS keeps one.
+    if (!isMounted || !isParentVisible) {
+        return null;
+    }
+    return (
+        <ParentVisibilityContext value={props.visible}>
+            <OverlayModal {...props} />
+        </ParentVisibilityContext>
+    );
 }

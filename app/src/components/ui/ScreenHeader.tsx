@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
@@ -29,7 +29,9 @@ export function ScreenHeader({
     const styles = useStyles();
     const { t } = useTranslation();
     const { width } = useSafeAreaFrame();
-    const variant = title.length * MIN_WIDTH_PER_CHARACTER > width ? 'headline' : 'display';
+    const { fontScale } = useWindowDimensions();
+    const variant =
+        title.length * fontScale * MIN_WIDTH_PER_CHARACTER > width ? 'headline' : 'display';
 
     return (
         <View style={[styles.header, style]}>

@@ -43,5 +43,6 @@ export { TextLink } from './TextLink';
 export { CheckboxItem, SwitchItem } from './ToggleItem';
 export type { LabeledAction, StyleProps } from './types';
 export { useBottomInset } from './useBottomInset';
+export { useIsShortScreen } from './useIsShortScreen';
 export { waitForOverlayDismissal } from './useOverlayPresence';
 export { useSelectionHandler } from './useSelectionHandler';

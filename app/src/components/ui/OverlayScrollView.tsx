@@ -1,16 +1,17 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 
+import { styles } from './OverlayScrollView.styles';
 import type { StyleProps } from './types';
 
 /** Space kept above the focused input, for its label. */
 const LABEL_HEIGHT = 32;
 
 /**
- * Scrolls the focused input into view after the keyboard has shrunk the sheet.
+ * Scrolls the focused input into view after the keyboard has shrunk the overlay.
  * `KeyboardAwareScrollView` does not apply here: it assumes that its own frame stays still.
  */
-export function SheetScrollView({
+export function OverlayScrollView({
     children,
     style,
 }: StyleProps & { children: ReactNode }): ReactElement {
@@ -35,6 +36,7 @@ export function SheetScrollView({
             tabIndex={0}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
         >
             <View ref={contentRef} collapsable={false} style={style}>
                 {children}
