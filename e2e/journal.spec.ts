@@ -19,7 +19,7 @@ test('a new user saves a spot with media and a visit, and finds it after a resta
 }) => {
     await app.open({ onboarded: '0', gl: 'working' });
     await app.pressButton('Skip');
-    await app.pressButton('Get started');
+    await app.pressButton('Continue');
     await createSpot(app, {
         name: 'Zürichsee jetty',
         activityId: 'lakeSwimming',

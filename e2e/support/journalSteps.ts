@@ -29,7 +29,7 @@ async function submitForm(app: PreviewApp, saveLabel: string): Promise<void> {
     await app.pressButton(saveLabel);
     await expect(app.getButton(saveLabel)).toBeHidden();
     const celebration = app.page.getByTestId('celebration');
-    while (await celebration.isVisible()) {
+    if ((await celebration.count()) > 0) {
         await celebration.getByRole('button', { name: app.t('common.continue') }).click();
     }
 }

@@ -24,6 +24,7 @@ export function MediaPager({
 }: MediaPagerProps): ReactElement {
     const styles = useStyles();
     const { width } = useSafeAreaFrame();
+    const [height, setHeight] = useState<number>();
     const [initialIndex] = useState(activeIndex);
 
     function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -43,10 +44,11 @@ export function MediaPager({
             initialNumToRender={1}
             windowSize={3}
             getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
+            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
             onScroll={handleScroll}
             scrollEventThrottle={32}
             renderItem={({ item, index }) => (
-                <View style={[styles.page, { width }]}>{renderPage(item, index)}</View>
+                <View style={[styles.page, { width, height }]}>{renderPage(item, index)}</View>
             )}
             style={styles.fill}
         />

@@ -3,7 +3,7 @@ import { createUseStyles } from '../../theme';
 export const useStyles = createUseStyles((theme) => ({
     fill: { flex: 1 },
     video: { width: '100%', height: '100%' },
-    page: { height: '100%', overflow: 'hidden' },
+    page: { overflow: 'hidden' },
     unreadable: {
         flex: 1,
         alignItems: 'center',

@@ -33,11 +33,16 @@ export function SpotDetailContent({ detail, onDelete }: SpotDetailContentProps):
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
     const [isCollapsed, setIsCollapsed] = useState(false);
-    const [visitSheet, setVisitSheet] = useState<{ visit: Visit | null } | null>(null);
+    const [visitSheet, setVisitSheet] = useState<{ key: number; visit: Visit | null } | null>(null);
 
     const { spot, visits } = detail;
     const coverMediaId = getCoverMediaId(detail);
     const headerHeight = insets.top + spacing.sm + sizes.control + spacing.md;
+
+    /** A new key replaces a sheet that is still in its exit animation. */
+    function openVisitSheet(visit: Visit | null): void {
+        setVisitSheet({ key: (visitSheet?.key ?? 0) + 1, visit });
+    }
 
     function openMedia(mediaId: string): void {
         navigation.navigate('MediaViewer', { spotId: spot.id, mediaId });
@@ -77,7 +82,7 @@ export function SpotDetailContent({ detail, onDelete }: SpotDetailContentProps):
                     <PhotoDaysCard spot={spot} />
                     <Timeline
                         detail={detail}
-                        onEditVisit={(visit) => setVisitSheet({ visit })}
+                        onEditVisit={openVisitSheet}
                         onOpenMedia={openMedia}
                     />
                     <SunTimesCard position={spot} />
@@ -92,12 +97,15 @@ export function SpotDetailContent({ detail, onDelete }: SpotDetailContentProps):
                     </Card>
                 </View>
             </ScrollView>
-            <SpotActions spotId={spot.id} onLogVisit={() => setVisitSheet({ visit: null })} />
+            <SpotActions spotId={spot.id} onLogVisit={() => openVisitSheet(null)} />
             {visitSheet && (
                 <VisitSheet
+                    key={visitSheet.key}
                     detail={detail}
                     visit={visitSheet.visit}
-                    onDismissed={() => setVisitSheet(null)}
+                    onDismissed={() =>
+                        setVisitSheet((current) => (current === visitSheet ? null : current))
+                    }
                 />
             )}
         </View>

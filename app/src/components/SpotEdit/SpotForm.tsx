@@ -140,13 +140,13 @@ export function SpotForm({
                     <Banner variant="info" icon="history" message={t('spotEdit.draft.restored')} />
                 )}
                 <SpotFields />
-                <MediaField attachments={attachments} />
                 {initialValues.suggestionId !== null && (
                     <SuggestionSection
                         suggestionId={initialValues.suggestionId}
                         attachments={attachments}
                     />
                 )}
+                <MediaField attachments={attachments} />
             </Screen>
             <DiscardDialog
                 visible={blockedAction !== null && !exitAction}
