@@ -1,0 +1,125 @@
+import asyncio
+import logging
+from collections.abc import AsyncIterator
+from datetime import UTC, datetime
+from pathlib import Path
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fernmark_api.account.models import User
+from fernmark_api.account.service import lock_active_user
+from fernmark_api.auth.models import AuthSession
+from fernmark_api.backup.file_writer import Checksum, write_durable_file
+from fernmark_api.backup.models import Media
+from fernmark_api.body_limits import SizeLimit
+from fernmark_api.context import Context
+from fernmark_api.errors import ApiError, ErrorCode
+
+logger = logging.getLogger(__name__)
+
+
+async def read_stored_checksums(
+    context: Context, transaction: AsyncSession, user_id: UUID
+) -> dict[str, Checksum]:
+    """Map media ids to checksums. A row whose file is lost is omitted, so the app resends it."""
+    rows = await transaction.execute(
+        select(Media.id, Media.byte_count, Media.md5).where(Media.user_id == user_id)
+    )
+    ids_on_disk = await asyncio.to_thread(context.media_storage.list_media_ids, user_id)
+    return {
+        media_id: Checksum(byte_count, md5)
+        for media_id, byte_count, md5 in rows
+        if media_id in ids_on_disk
+    }
+
+
+async def set_backup_start(
+    transaction: AsyncSession, session_id: UUID, started_at: datetime | None
+) -> None:
+    await transaction.execute(
+        update(AuthSession).where(AuthSession.id == session_id).values(backup_started_at=started_at)
+    )
+
+
+async def start_backup(context: Context, session: AuthSession) -> dict[str, Checksum]:
+    """Return the stored media, and exempt it from cleanup until `session` commits a snapshot."""
+    async with context.database.begin() as transaction:
+        await lock_active_user(transaction, session.user_id)
+        await set_backup_start(transaction, session.id, datetime.now(UTC))
+        return await read_stored_checksums(context, transaction, session.user_id)
+
+
+async def find_media(context: Context, user_id: UUID, media_id: str) -> Media | None:
+    async with context.database.begin() as transaction:
+        return await transaction.get(Media, (user_id, media_id))
+
+
+async def get_upload_limit(context: Context, user: User, media_id: str) -> SizeLimit:
+    """Return the lower of the file size limit and the account's remaining quota."""
+    settings = context.settings
+    remaining_byte_count = max(0, settings.max_account_bytes - user.media_byte_count)
+    if remaining_byte_count >= settings.max_media_bytes:
+        return SizeLimit(settings.max_media_bytes, ErrorCode.MEDIA_TOO_LARGE)
+    # A repeated upload replaces its own file and needs no further quota.
+    media = await find_media(context, user.id, media_id)
+    return SizeLimit(
+        max(remaining_byte_count, media.byte_count if media else 0), ErrorCode.QUOTA_EXCEEDED
+    )
+
+
+async def register_media(
+    context: Context, user_id: UUID, media_id: str, checksum: Checksum, temporary_path: Path
+) -> None:
+    async with context.database.begin() as transaction:
+        user = await lock_active_user(transaction, user_id)
+        media = await transaction.get(Media, (user_id, media_id))
+        if media is None:
+            user.media_byte_count += checksum.byte_count
+            quota = SizeLimit(context.settings.max_account_bytes, ErrorCode.QUOTA_EXCEEDED)
+            quota.check_size(user.media_byte_count)
+            media = Media(
+                user_id=user_id, id=media_id, byte_count=checksum.byte_count, md5=checksum.md5
+            )
+            transaction.add(media)
+        elif Checksum(media.byte_count, media.md5) != checksum:
+            message = f"Media {media_id} is stored with md5 {media.md5}, received {checksum.md5}"
+            raise ApiError(ErrorCode.MEDIA_CONFLICT, message)
+        media.uploaded_at = datetime.now(UTC)
+        # Before the commit: a crash here leaves a file without a row, which cleanup removes.
+        await asyncio.to_thread(
+            context.media_storage.install_file, temporary_path, user_id, media_id
+        )
+
+
+async def store_media(
+    context: Context,
+    user_id: UUID,
+    media_id: str,
+    chunks: AsyncIterator[bytes],
+    expected_md5: str | None,
+) -> Checksum:
+    """Store a file completely or not at all. No database connection is held while it arrives."""
+    temporary_path = context.media_storage.create_temporary_path()
+    try:
+        checksum = await write_durable_file(temporary_path, chunks)
+        if expected_md5 not in (None, checksum.md5):
+            message = f"Expected md5 {expected_md5}, received {checksum.md5}"
+            raise ApiError(ErrorCode.CHECKSUM_MISMATCH, message)
+        await register_media(context, user_id, media_id, checksum, temporary_path)
+    except OSError as error:
+        logger.error("Writing to MEDIA_DIRECTORY failed: %s", error)
+        raise ApiError(
+            ErrorCode.STORAGE_UNAVAILABLE, "The media volume is full or not writable"
+        ) from error
+    finally:
+        await asyncio.to_thread(temporary_path.unlink, missing_ok=True)
+    return checksum
+
+
+async def get_media_path(context: Context, user_id: UUID, media_id: str) -> Path:
+    path = context.media_storage.get_path(user_id, media_id)
+    if not await asyncio.to_thread(path.is_file):
+        raise ApiError(ErrorCode.NOT_FOUND, f"Media {media_id} does not exist")
+    return path

@@ -1,0 +1,62 @@
+from datetime import datetime
+from typing import Any, ClassVar
+
+from sqlalchemy import URL, DateTime, MetaData, Text, func, make_url, select
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_SIZE = 10
+
+Database = async_sessionmaker[AsyncSession]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Select psycopg 3 for a `postgres://` or `postgresql://` address."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        parse_database_url(database_url),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_pre_ping=True,
+        # Parameters contain email addresses and snapshots, which must not reach a log.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+def bind_database(engine: AsyncEngine) -> Database:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def acquire_advisory_lock(transaction: AsyncSession, lock_name: str) -> None:
+    """Wait for the lock `lock_name`, which all instances share, and hold it until commit."""
+    await transaction.execute(
+        select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0)))
+    )
+
+
+async def try_advisory_lock(transaction: AsyncSession, lock_name: str) -> bool:
+    """Like `acquire_advisory_lock`, but return False instead of waiting."""
+    statement = select(func.pg_try_advisory_xact_lock(func.hashtextextended(lock_name, 0)))
+    return bool(await transaction.scalar(statement))
