@@ -24,7 +24,8 @@ export const WEB_SERVERS: PlaywrightTestConfig['webServer'] = [
         reuseExistingServer,
     },
     {
-        command: `.venv/bin/python -m dev --port ${API_PORT}`,
+        command: `.venv/bin/python -m dev --port ${API_PORT} --temporary`,
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
         cwd: 'api',
         env: { SMTP_PORT: String(SMTP_PORT) },
         url: `${API_URL}/health`,
