@@ -37,9 +37,6 @@ const GROWTH = { delaySeconds: 0.35, durationSeconds: 0.9, overshoot: 2.2 };
 /** Shader time restarts after this long, before 32-bit floats make the motion uneven. */
 const TIME_PERIOD_SECONDS = 3600;
 
-/** Above this count, landmarks are too small for their shadows to show beside the contact shade. */
-const MAX_SHADOW_CASTING_LANDMARKS = 120;
-
 /** The first tier's islet takes the theme of the oldest spot. */
 function getTheme({ tier, slots }: WorldState): FamilyId | null {
     if (tier > 1) {
@@ -218,7 +215,7 @@ export class WorldScene {
                 growingInstances,
             ),
         );
-        mesh.castShadow = landmarks.length <= MAX_SHADOW_CASTING_LANDMARKS;
+
         this.setGrowthTime(added.length > 0 ? 0 : Infinity);
         this.landmarks = landmarks;
     }

@@ -72,6 +72,7 @@ export function createLayers(uniforms: WorldUniforms): Layers {
     replaceGeometry(meshes.sky, new PlaneGeometry(2, 2));
     replaceGeometry(meshes.clouds, buildCloudGeometry());
     meshes.ground.castShadow = true;
+    meshes.landmarks.castShadow = true;
     meshes.landmarks.customDepthMaterial = createMaterial(LANDMARK_DEPTH_SHADER, uniforms);
     return {
         meshes,

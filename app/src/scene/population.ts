@@ -1,10 +1,14 @@
+import { MathUtils } from 'three';
+
+import { findMinimum, getGroundDistance } from '../domain/world/island';
 import { getLandmarkId } from '../domain/world/landmarks';
-import { getSlot, rankSlots } from '../domain/world/slots';
+import { getCentroid, getSlot, isOnGround } from '../domain/world/slots';
 import type { Point, WorldSlot } from '../domain/world/types';
 import type { Occluder } from './appearance/groundLight';
 import { createList } from './geometry/math';
 import { placeFirstMarker, placeLandmark, type PlacedLandmark } from './landmarks/placement';
-import { clearSightlines, type SceneryItem } from './scenery/scatter';
+import type { SceneryItem } from './scenery/scatter';
+import { clearSightlines } from './scenery/sightlines';
 import { getSceneryType } from './scenery/sceneryModels';
 import type { Terrain } from './terrain/terrain';
 
@@ -25,24 +29,28 @@ export interface Population {
 
 /** The camera makes room for this many floating rocks at a time, not for each new one. */
 const ROCK_BATCH_SIZE = 8;
-const ROCK_MARGIN = { x: 0.6, y: 1 };
+const ROCK_MARGIN = { x: 0.3, y: 0.7 };
 const TREE_SHADE_RATIO = 1.6;
 const LANDMARK_SHADE_RADIUS = 0.85;
 
+function getLandmarkScale({ slots, style }: Terrain, landmarkCount: number): number {
+    const { sparse, dense } = style.landmarkScales;
+    return MathUtils.lerp(sparse, dense, Math.sqrt(Math.min(1, landmarkCount / slots.length)));
+}
+
 function placeLandmarks(
-    { island, slots, style }: Terrain,
+    { island, slots }: Terrain,
     worldSlots: readonly WorldSlot[],
+    scale: number,
 ): SpotLandmark[] {
     if (worldSlots.length === 0) {
-        const [centralSlot] = rankSlots(slots.filter((slot) => slot.surface === 'land'));
+        const landSlots = slots.filter(({ surface }) => surface === 'land');
+        const center = getCentroid(landSlots);
+        const centralSlot = findMinimum(landSlots, (slot) => getGroundDistance(slot, center));
         return [{ ...placeFirstMarker(centralSlot), spotId: null }];
     }
     return worldSlots.map(({ spotId, activityId, slotIndex }) => ({
-        ...placeLandmark(
-            getLandmarkId(activityId),
-            getSlot(island, slots, slotIndex),
-            style.landmarkScale,
-        ),
+        ...placeLandmark(getLandmarkId(activityId), getSlot(island, slots, slotIndex), scale),
         spotId,
     }));
 }
@@ -57,11 +65,9 @@ function getRockOutline({ island, slots }: Terrain, worldSlots: readonly WorldSl
 }
 
 export function populateTerrain(terrain: Terrain, worldSlots: readonly WorldSlot[]): Population {
-    const { landmarkScale } = terrain.style;
-    const landmarks = placeLandmarks(terrain, worldSlots);
-    const groundSlots = landmarks
-        .map(({ slot }) => slot)
-        .filter(({ surface }) => surface === 'land' || surface === 'water');
+    const landmarkScale = getLandmarkScale(terrain, worldSlots.length);
+    const landmarks = placeLandmarks(terrain, worldSlots, landmarkScale);
+    const groundSlots = landmarks.map(({ slot }) => slot).filter(isOnGround);
     const scenery = clearSightlines(terrain.scenery, groundSlots, landmarkScale);
     const occluders = [
         ...groundSlots.map(({ x, y, z }) => ({

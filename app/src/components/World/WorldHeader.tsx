@@ -49,7 +49,7 @@ export function WorldHeader({
                 </Text>
                 {spotCount > 0 && (
                     <PressableScale
-                        aria-label={`${t('world.spotList')}: ${caption}`}
+                        accessibilityHint={t('world.spotList')}
                         hitSlop={12}
                         onPress={onOpenSpotList}
                     >

@@ -33,6 +33,8 @@ export const ROW_SPACING = Math.sqrt(3) / 2;
 export const VIEW_PITCH = (31 * Math.PI) / 180;
 
 const CHARACTERS_PER_COLUMN = 2;
+const WATER_SYMBOL = /[~=-]/;
+const GROVE_SYMBOL = /[a-z-]/;
 const WATER_HEIGHT_OFFSET = -0.13;
 const MOUNTAIN_COVER_RATIO = 0.92;
 
@@ -48,6 +50,7 @@ const REGION_BY_SYMBOL: Record<string, FamilyId> = {
     M: 'meadow',
     '~': 'lake',
     '=': 'water',
+    '-': 'water',
 };
 
 /** Separates adjacent regions of one terrace level by a low step. */
@@ -65,7 +68,7 @@ function parseCells(grid: string, levelHeight: number): Cell[] {
             const [, symbol, level] = match;
             const column = match.index / CHARACTERS_PER_COLUMN;
             const region = REGION_BY_SYMBOL[symbol.toUpperCase()];
-            const isWater = symbol === '~' || symbol === '=';
+            const isWater = WATER_SYMBOL.test(symbol);
             const offset = isWater ? WATER_HEIGHT_OFFSET : (REGION_HEIGHT_OFFSETS[region] ?? 0);
             return {
                 x: (column - lastColumn / 2) / 2,
@@ -75,7 +78,7 @@ function parseCells(grid: string, levelHeight: number): Cell[] {
                 row,
                 region,
                 isWater,
-                isGrove: symbol !== symbol.toUpperCase(),
+                isGrove: GROVE_SYMBOL.test(symbol),
             };
         }),
     );

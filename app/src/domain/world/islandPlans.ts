@@ -25,31 +25,42 @@ export interface IslandPlan {
     /** The height of one terrace level, in cells. */
     levelHeight: number;
     airSlotCount: number;
+    /** How far above the island's base the ring of floating rocks is centred, in cells. */
+    rockRingLift: number;
     /** The highest mountain comes first. */
     mountains: MountainPlan[];
 }
 
 export const ISLAND_PLANS: Record<WorldTier, IslandPlan> = {
-    1: { grid: FIRST_MARKER_GRID, levelHeight: 0.3, airSlotCount: 0, mountains: [] },
+    1: {
+        grid: FIRST_MARKER_GRID,
+        levelHeight: 0.3,
+        airSlotCount: 0,
+        rockRingLift: 0,
+        mountains: [],
+    },
     2: {
         grid: LITTLE_ISLE_GRID,
         levelHeight: 0.23,
-        airSlotCount: 4,
+        airSlotCount: 3,
+        rockRingLift: 0.4,
         mountains: [
-            { x: 0.6, row: 0.7, radius: 1.1, height: 2 },
-            { x: -0.7, row: 0.7, radius: 0.95, height: 1.5 },
+            { x: 0.6, row: 0.7, radius: 1.15, height: 2.2 },
+            { x: -0.7, row: 0.7, radius: 1, height: 1.65 },
         ],
     },
     3: {
         grid: LONE_SUMMIT_GRID,
         levelHeight: 0.33,
         airSlotCount: 6,
+        rockRingLift: 1,
         mountains: [{ x: 0, row: 1.3, radius: 2, height: 4.1 }],
     },
     4: {
         grid: WILD_VALLEY_GRID,
         levelHeight: 0.4,
         airSlotCount: 8,
+        rockRingLift: 0.8,
         mountains: [
             { x: 0.6, row: 1.1, radius: 1.75, height: 3.7 },
             { x: -1.4, row: 1.1, radius: 1.4, height: 2.7 },
@@ -61,6 +72,7 @@ export const ISLAND_PLANS: Record<WorldTier, IslandPlan> = {
         grid: HIGHLANDS_GRID,
         levelHeight: 0.58,
         airSlotCount: 12,
+        rockRingLift: 1.6,
         mountains: [
             { x: -2.4, row: 1.5, radius: 2.3, height: 5.8 },
             { x: -0.1, row: 1.3, radius: 1.55, height: 3.7 },
@@ -70,10 +82,11 @@ export const ISLAND_PLANS: Record<WorldTier, IslandPlan> = {
     6: {
         grid: ENCHANTED_FOREST_GRID,
         levelHeight: 0.52,
-        airSlotCount: 16,
+        airSlotCount: 14,
+        rockRingLift: 3.2,
         mountains: [
-            { x: 5.1, row: 2.4, radius: 1.7, height: 3.3 },
-            { x: -5.2, row: 2.4, radius: 1.6, height: 3 },
+            { x: 5.3, row: 2.7, radius: 1.6, height: 2.9 },
+            { x: -5.3, row: 2.7, radius: 1.6, height: 2.9 },
         ],
     },
 };

@@ -1,71 +1,99 @@
 import { getActivity, getFamily, type ActivityId, type FamilyId } from '../catalog';
 import type { Spot, WorldTier } from '../types';
-import { createIsland } from './island';
+import { createIsland, findMinimum } from './island';
 import { getLandmarkId, getPreferredSurface } from './landmarks';
-import { MAX_SLOT_COUNT, getCentroid, getIslandSlots, getViewDistance, rankSlots } from './slots';
-import type { Slot, Surface, WorldSlot } from './types';
+import { MAX_SLOT_COUNT, getCentroid, getIslandSlots, getViewDistance, isOnGround } from './slots';
+import type { Point, Slot, Surface, WorldSlot } from './types';
 
 export type WorldSpot = Pick<Spot, 'id' | 'activityId'>;
+
+interface FreeSlot {
+    slot: Slot;
+    /** The distance on screen, in cells, to the nearest taken slot. */
+    clearance: number;
+}
+
+const AMPLE_CLEARANCE = 1.6;
+const CLEARANCE_WEIGHT = 3;
 
 export function getRegion(activityId: ActivityId): FamilyId {
     return getFamily(getActivity(activityId).familyId).worldTheme;
 }
 
-/**
- * Lists the slots that a landmark may take, best first: its preferred surface in `regionSlots`,
- * then every land or water slot by distance from that region.
- */
-function listCandidates(
-    slots: readonly Slot[],
-    regionSlots: readonly Slot[],
-    surface: Surface,
-): Slot[] {
-    const isOnGround = (slot: Slot): boolean => slot.surface === 'land' || slot.surface === 'water';
-    const preferred = regionSlots.filter((slot) => slot.surface === surface);
-    const centroid = getCentroid(regionSlots.filter(isOnGround));
-    const nearest = slots
-        .filter(isOnGround)
-        .map((slot) => ({ slot, distance: getViewDistance(slot, centroid) }))
-        .sort((first, second) => first.distance - second.distance)
-        .map(({ slot }) => slot);
-    return [...(preferred.every(isOnGround) ? rankSlots(preferred) : preferred), ...nearest];
+/** The first tier is a single region that every family shares. */
+function isInRegion(tier: WorldTier, slot: Slot, region: FamilyId): boolean {
+    return tier === 1 || slot.region === region;
 }
 
-/** Returns a function that takes the best free slot for an activity, or null if none is left. */
-function createSlotAllocator(
-    tier: WorldTier,
-    takenIndexes: Set<number>,
-): (activityId: ActivityId) => number | null {
-    const slots = getIslandSlots(createIsland(tier));
-    const candidatesByKey = new Map<string, Slot[]>();
-    let rockIndex = slots.length;
+/** Hands out the free slots of one tier. */
+class SlotAllocator {
+    private readonly slots: Slot[];
+    private readonly takenIndexes = new Set<number>();
+    private readonly regionCenters = new Map<FamilyId, Point>();
+    private freeSlots: FreeSlot[];
+    private rockIndex: number;
 
-    function getCandidates(region: FamilyId, surface: Surface): Slot[] {
-        const key = `${region}/${surface}`;
-        // The first tier is a single region that every family shares.
-        const isInRegion = (slot: Slot): boolean => tier === 1 || slot.region === region;
-        const candidates =
-            candidatesByKey.get(key) ?? listCandidates(slots, slots.filter(isInRegion), surface);
-        candidatesByKey.set(key, candidates);
-        return candidates;
+    constructor(private readonly tier: WorldTier) {
+        this.slots = getIslandSlots(createIsland(tier));
+        this.freeSlots = this.slots.map((slot) => ({ slot, clearance: AMPLE_CLEARANCE }));
+        this.rockIndex = this.slots.length;
     }
 
-    return (activityId) => {
+    reserveSlot(slotIndex: number): void {
+        this.takenIndexes.add(slotIndex);
+        if (slotIndex >= this.slots.length) {
+            return;
+        }
+        const takenSlot = this.slots[slotIndex];
+        this.freeSlots = this.freeSlots.filter(({ slot }) => slot !== takenSlot);
+        for (const freeSlot of this.freeSlots) {
+            if (Math.abs(freeSlot.slot.x - takenSlot.x) < freeSlot.clearance) {
+                const distance = getViewDistance(freeSlot.slot, takenSlot);
+                freeSlot.clearance = Math.min(freeSlot.clearance, distance);
+            }
+        }
+    }
+
+    /** Returns the best free slot on the island, else the first free floating rock. */
+    findSlotIndex(activityId: ActivityId): number {
+        while (this.takenIndexes.has(this.rockIndex)) {
+            this.rockIndex += 1;
+        }
         const surface = getPreferredSurface(getLandmarkId(activityId));
-        const candidates = getCandidates(getRegion(activityId), surface);
-        while (candidates.length > 0 && takenIndexes.has(candidates[0].index)) {
-            candidates.shift();
+        return this.findIslandSlot(getRegion(activityId), surface)?.slot.index ?? this.rockIndex;
+    }
+
+    /** Prefers an uncrowded slot near the middle of `region`, then the nearest one outside it. */
+    private findIslandSlot(region: FamilyId, surface: Surface): FreeSlot | undefined {
+        const preferred = this.freeSlots.filter(
+            ({ slot }) => slot.surface === surface && isInRegion(this.tier, slot, region),
+        );
+        if (preferred.length > 0 && !isOnGround(preferred[0].slot)) {
+            return preferred[0];
         }
-        while (takenIndexes.has(rockIndex)) {
-            rockIndex += 1;
-        }
-        const slotIndex = candidates[0]?.index ?? rockIndex;
-        if (slotIndex >= MAX_SLOT_COUNT) {
-            return null;
-        }
-        takenIndexes.add(slotIndex);
-        return slotIndex;
-    };
+        const center = this.getRegionCenter(region);
+        const candidates =
+            preferred.length > 0
+                ? preferred
+                : this.freeSlots.filter(({ slot }) => isOnGround(slot));
+        const clearanceWeight = preferred.length > 0 ? CLEARANCE_WEIGHT : 1;
+        return findMinimum(
+            candidates,
+            ({ slot, clearance }) => getViewDistance(slot, center) - clearance * clearanceWeight,
+        );
+    }
+
+    private getRegionCenter(region: FamilyId): Point {
+        const center =
+            this.regionCenters.get(region) ??
+            getCentroid(
+                this.slots.filter(
+                    (slot) => isOnGround(slot) && isInRegion(this.tier, slot, region),
+                ),
+            );
+        this.regionCenters.set(region, center);
+        return center;
+    }
 }
 
 /**
@@ -78,17 +106,19 @@ export function assignSlots(
     storedSlots: readonly WorldSlot[],
 ): WorldSlot[] {
     const storedSlotBySpotId = new Map(storedSlots.map((slot) => [slot.spotId, slot]));
-    const allocateSlot = createSlotAllocator(
-        tier,
-        new Set(storedSlots.map((slot) => slot.slotIndex)),
-    );
+    const allocator = new SlotAllocator(tier);
+    storedSlots.forEach(({ slotIndex }) => allocator.reserveSlot(slotIndex));
 
     return spots.flatMap(({ id: spotId, activityId }) => {
         const storedSlot = storedSlotBySpotId.get(spotId);
         if (storedSlot) {
             return [storedSlot];
         }
-        const slotIndex = allocateSlot(activityId);
-        return slotIndex === null ? [] : [{ spotId, tier, slotIndex, activityId }];
+        const slotIndex = allocator.findSlotIndex(activityId);
+        if (slotIndex >= MAX_SLOT_COUNT) {
+            return [];
+        }
+        allocator.reserveSlot(slotIndex);
+        return [{ spotId, tier, slotIndex, activityId }];
     });
 }

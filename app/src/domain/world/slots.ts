@@ -1,4 +1,4 @@
-import { VIEW_PITCH, findMinimum, getViewHeight, isUnderMountain, type Island } from './island';
+import { VIEW_PITCH, getViewHeight, isUnderMountain, type Island } from './island';
 import { ISLAND_PLANS } from './islandPlans';
 import type { Point, Slot } from './types';
 
@@ -7,27 +7,25 @@ export const MAX_SLOT_COUNT = 1200;
 
 /** Air slots in order of use, in island radii: from the centre, and above the highest cell. */
 const AIR_OFFSETS = [
-    { right: 0.68, up: 0.3 },
-    { right: -0.82, up: 0.4 },
-    { right: 0.9, up: 0.1 },
-    { right: -0.55, up: 0.62 },
-    { right: 0.55, up: 0.66 },
-    { right: 0.88, up: 0.52 },
-    { right: -0.88, up: 0.72 },
-    { right: -0.98, up: 0.14 },
-    { right: 0.8, up: 0.78 },
-    { right: 1, up: 0.32 },
-    { right: -1, up: 0.54 },
+    { right: 0.7, up: 0.3 },
+    { right: -0.86, up: 0.34 },
+    { right: 0.92, up: 0.08 },
+    { right: 0.88, up: 0.6 },
+    { right: -0.88, up: 0.68 },
+    { right: 0.6, up: 0.72 },
+    { right: -0.96, up: 0.08 },
+    { right: 0.96, up: 0.35 },
     { right: 0.72, up: 0.52 },
-    { right: -0.72, up: 0.86 },
-    { right: 0.98, up: 0.7 },
-    { right: -0.98, up: 0.32 },
-    { right: 0.64, up: 0.9 },
+    { right: 0.78, up: 0.82 },
+    { right: -0.97, up: 0.52 },
+    { right: -0.74, up: 0.46 },
+    { right: 0.97, up: 0.8 },
+    { right: 0.82, up: 0.2 },
 ];
 const AIR_DEPTH_RATIO = -0.35;
 
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-const ROCK_RING = { margin: 0.7, radiusRatio: 1.06, heightRatio: 1.32, areaPerRock: 1.9 };
+const ROCK_RING = { margin: 0.2, radiusRatio: 1.08, heightRatio: 1.34, areaPerRock: 1 };
 
 type SlotPosition = Omit<Slot, 'index'>;
 
@@ -67,11 +65,12 @@ export function getIslandSlots(island: Island): Slot[] {
 }
 
 /** Floating rocks spiral outward around the island, in the plane that faces the default camera. */
-function getRockPoint(islandRadius: number, rockIndex: number): Point {
-    const innerRadius = islandRadius * ROCK_RING.radiusRatio + ROCK_RING.margin;
+function getRockPoint(island: Island, rockIndex: number): Point {
+    const innerRadius = island.radius * ROCK_RING.radiusRatio + ROCK_RING.margin;
     const radius = Math.sqrt(innerRadius ** 2 + (rockIndex * ROCK_RING.areaPerRock) / Math.PI);
     const angle = rockIndex * GOLDEN_ANGLE - Math.PI / 4;
-    const viewHeight = Math.sin(angle) * radius * ROCK_RING.heightRatio;
+    const viewHeight =
+        Math.sin(angle) * radius * ROCK_RING.heightRatio + ISLAND_PLANS[island.tier].rockRingLift;
     return {
         x: Math.cos(angle) * radius,
         y: viewHeight * Math.cos(VIEW_PITCH),
@@ -84,7 +83,7 @@ export function getSlot(island: Island, islandSlots: readonly Slot[], index: num
     if (index < islandSlots.length) {
         return islandSlots[index];
     }
-    const point = getRockPoint(island.radius, index - islandSlots.length);
+    const point = getRockPoint(island, index - islandSlots.length);
     return { ...point, index, surface: 'rock', region: null };
 }
 
@@ -102,21 +101,6 @@ export function getViewDistance(first: Point, second: Point): number {
     return Math.hypot(first.x - second.x, getViewHeight(first) - getViewHeight(second));
 }
 
-/** Orders `slots` from the most central one, each next slot being the farthest on screen. */
-export function rankSlots(slots: readonly Slot[]): Slot[] {
-    const centroid = getCentroid(slots);
-    let candidates = slots.map((slot) => ({ slot, clearance: Infinity }));
-    const ranked: Slot[] = [];
-    while (candidates.length > 0) {
-        const best = findMinimum(candidates, ({ slot, clearance }) =>
-            ranked.length === 0 ? getViewDistance(slot, centroid) : -clearance,
-        );
-        ranked.push(best.slot);
-        candidates = candidates.filter((candidate) => candidate !== best);
-        for (const candidate of candidates) {
-            const distance = getViewDistance(candidate.slot, best.slot);
-            candidate.clearance = Math.min(candidate.clearance, distance);
-        }
-    }
-    return ranked;
+export function isOnGround({ surface }: Slot): boolean {
+    return surface === 'land' || surface === 'water';
 }

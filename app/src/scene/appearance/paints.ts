@@ -15,7 +15,9 @@ export interface Paint extends Partial<Record<Season, ColorRamp>> {
 }
 
 const SNOW_RAMP = [0xdce9f4, 0xf7fbfd];
-const LANDMARK_LIGHT = { unlit: 0.14, glow: 0.42 };
+const MOUNTAIN_RAMP = [0x908ab8, 0xc8c2e0];
+const ROCK_RAMP = [0x44589a, 0x946cac, 0xdc9484, 0xe8bc9c, 0xa9a6c8];
+const LANDMARK_LIGHT = { unlit: 0.2, glow: 0.42 };
 
 const GROUND_PAINTS = {
     grass: {
@@ -25,7 +27,7 @@ const GROUND_PAINTS = {
         winter: SNOW_RAMP,
     },
     moss: {
-        ramp: [0x2f9468, 0x74bd68],
+        ramp: [0x35a06c, 0x84c868],
         spring: [0x4fae78, 0x93d47e],
         autumn: [0x8a8c46, 0xc9a24e],
         winter: SNOW_RAMP,
@@ -51,11 +53,16 @@ const GROUND_PAINTS = {
     sand: { ramp: [0xe6c88e, 0xf6e2b2], winter: [0xe4e2e6, 0xfaf8f4] },
     caveFloor: { ramp: [0x7a6cb4, 0xa092d2], winter: [0xb4aedc, 0xdcdaf2] },
     snow: { ramp: [0xe2ecf8, 0xffffff], unlit: 0.06 },
-    rock: { ramp: [0x44589a, 0x9070ac, 0xdfa080, 0xeec496, 0xa9a6c8], unlit: 0.1 },
-    underside: { ramp: [0x44589a, 0x9070ac, 0xdfa080, 0xeec496, 0xa9a6c8], unlit: 0.24 },
+    rock: { ramp: ROCK_RAMP, unlit: 0.08 },
+    underside: {
+        ramp: ROCK_RAMP,
+        unlit: 0.16,
+        glow: 0.36,
+        glowRamp: [0x5058e0, 0x6050c0, 0x303060],
+    },
     caveRock: { ramp: [0x584c9c, 0x8478b8, 0xc49ca4], unlit: 0.1 },
-    mountain: { ramp: [0x8a84b4, 0xb6b0d4] },
-    winterSnow: { ramp: [0x8a84b4, 0xb6b0d4], winter: SNOW_RAMP },
+    mountain: { ramp: MOUNTAIN_RAMP },
+    winterSnow: { ramp: MOUNTAIN_RAMP, winter: SNOW_RAMP },
     masonry: { ramp: [0xdcbc9c, 0xf6e4c8], unlit: 0.08 },
     water: {
         ramp: [0x78dbc8, 0x1e9db4],
@@ -106,14 +113,14 @@ const PLANT_PAINTS = {
     },
     wheat: { ramp: [0xdca038, 0xffd868], spring: [0xd8d048, 0xfff07c], winter: SNOW_RAMP },
     petal: { ramp: [0xffffff], spring: [0xffd4e6], autumn: [0xf08c34], unlit: 0.3 },
-    ancientBark: { ramp: [0x5e4468, 0x9a7078, 0xc49c8c], unlit: 0.08, glow: 0.18 },
+    ancientBark: { ramp: [0x6e4c6c, 0xb08480, 0xd4ac94], unlit: 0.22, glow: 0.45 },
     enchantedLeaf: {
         ramp: [0x0f5c86, 0x2fd4ac, 0xe0fba4],
         spring: [0x9a4cb0, 0xf79cc8, 0xfff0f4],
         autumn: [0xa8383c, 0xf89034, 0xffec8c],
         winter: [0x4c74c0, 0xa4dcf4, 0xffffff],
-        unlit: 0.12,
-        glow: 0.62,
+        unlit: 0.16,
+        glow: 0.74,
     },
     tealLeaf: {
         ramp: [0x0c5470, 0x1ca490, 0x7ce0a0],

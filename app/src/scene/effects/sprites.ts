@@ -19,7 +19,7 @@ interface Sprite extends Point {
 
 const SPRITE_SEED = 3;
 
-const LANDMARK_HALO = { radius: 0.75, color: 0x7c4818, wander: 0 };
+const LANDMARK_HALO = { radius: 0.7, color: 0x704414, wander: 0 };
 const LANTERN_HALO = { radius: 0.7, color: 0xc89c48, wander: 0 };
 const FIREFLY = { radius: 0.17, wander: 0.45 };
 const FIREFLY_COLORS = [0xf4ffa8, 0x8cf5cc];
@@ -75,13 +75,9 @@ export function buildHaloGeometry(
     landmarkCenters: readonly Point[],
     scenery: readonly SceneryItem[],
 ): BufferGeometry {
-    const landmarkHalo = {
-        ...LANDMARK_HALO,
-        radius: LANDMARK_HALO.radius * terrain.style.landmarkScale,
-    };
     return buildSpriteGeometry(
         [
-            ...landmarkCenters.map((center) => ({ ...center, ...landmarkHalo })),
+            ...landmarkCenters.map((center) => ({ ...center, ...LANDMARK_HALO })),
             ...terrain.lanterns.map((lantern) => ({ ...lantern, ...LANTERN_HALO })),
             ...createSceneryHalos(scenery),
             ...createFireflies(terrain),

@@ -28,6 +28,26 @@ const POND: Model = [
     },
 ];
 
+const CAIRN: Model = [
+    ...PAD,
+    {
+        shape: 'sphere',
+        radius: 0.28,
+        roughness: 0.15,
+        scale: [1, 0.6, 1],
+        at: [0, 0.12, 0],
+        paint: 'stone',
+    },
+    {
+        shape: 'sphere',
+        radius: 0.17,
+        roughness: 0.15,
+        scale: [1, 0.7, 1],
+        at: [0, 0.32, 0],
+        paint: 'stone',
+    },
+];
+
 const DECK: Model = [
     { shape: 'cylinder', radius: 0.46, height: BASE_HEIGHT, sides: 8, paint: 'wood' },
 ];
@@ -55,6 +75,8 @@ const FLOATING_ROCK: Model = [
     },
 ];
 
+const LAND_BASES: Partial<Record<Surface, Model>> = { water: POND, summit: CAIRN };
+
 /** The pin that stands on the island while the journal has no spot. */
 export const FIRST_MARKER: Model = [
     {
@@ -72,12 +94,13 @@ export const FIRST_MARKER: Model = [
         paint: 'raspberry',
     },
     {
-        shape: 'sphere',
-        radius: 0.15,
-        isRound: true,
-        scale: [1, 1, 0.5],
-        at: [0, 0.8, 0.21],
-        paint: 'wall',
+        shape: 'cylinder',
+        radius: 0.14,
+        height: 0.1,
+        sides: 12,
+        at: [0, 0.82, 0.16],
+        rotation: [78, 0, 0],
+        paint: 'foam',
     },
 ];
 
@@ -89,6 +112,6 @@ export function getBaseModels(preferredSurface: Surface, slotSurface: Surface): 
     if (slotSurface === 'water') {
         return preferredSurface === 'water' ? [] : [DECK];
     }
-    const base = preferredSurface === 'water' ? POND : PAD;
+    const base = LAND_BASES[preferredSurface] ?? PAD;
     return slotSurface === 'rock' ? [FLOATING_ROCK, base] : [base];
 }

@@ -4,24 +4,8 @@ import type { Model, Primitive } from '../geometry/primitives';
 import { createDoor, createFlag, createPerson, createWindow } from './parts';
 
 const SUMMIT_FLAG: Model = [
-    {
-        shape: 'sphere',
-        radius: 0.17,
-        roughness: 0.15,
-        scale: [1, 0.7, 1],
-        at: [0, 0.03, 0],
-        paint: 'stone',
-    },
-    {
-        shape: 'sphere',
-        radius: 0.11,
-        roughness: 0.15,
-        scale: [1, 0.8, 1],
-        at: [0, 0.17, 0],
-        paint: 'snow',
-    },
-    ...createFlag([0, 0.15, 0], 0.78),
-    { shape: 'octahedron', radius: 0.05, at: [0, 0.96, 0], paint: 'lantern' },
+    ...createFlag([0, 0, 0], 0.85),
+    { shape: 'octahedron', radius: 0.05, at: [0, 0.88, 0], paint: 'lantern' },
 ];
 
 const HUT: Model = [

@@ -2,7 +2,8 @@ import { Vector3 } from 'three';
 
 import { createRandomGenerator } from '../../domain/random';
 import { getPreferredSurface, type LandmarkId } from '../../domain/world/landmarks';
-import type { Point, Slot } from '../../domain/world/types';
+import { isOnGround } from '../../domain/world/slots';
+import type { Point, Slot, Surface } from '../../domain/world/types';
 import type { Model } from '../geometry/primitives';
 import { BASE_HEIGHT, FIRST_MARKER, getBaseModels } from './bases';
 import { CAVE_LANDMARKS } from './cave';
@@ -49,16 +50,17 @@ export interface PlacedLandmark {
 const UP = new Vector3(0, 1, 0);
 const CENTER_HEIGHT = 0.42;
 const HOVER_HEIGHT = 0.55;
-const SUMMIT_SINK = 0.16;
+const SUMMIT_SINK = 0.06;
+const MARKER_SCALE = 1.15;
 const YAW = { min: 0.25, range: 0.3 };
-const AIRCRAFT_MIN_SCALE = 1.05;
+const SCALE_BY_SURFACE: Partial<Record<Surface, number>> = { air: 1.15, summit: 1.1, rock: 0.75 };
 
 function getLift(isAircraft: boolean, hasBase: boolean, slot: Slot): number {
     if (slot.surface === 'summit') {
         return -SUMMIT_SINK;
     }
     if (isAircraft) {
-        return slot.surface === 'land' || slot.surface === 'water' ? HOVER_HEIGHT : 0;
+        return isOnGround(slot) ? HOVER_HEIGHT : 0;
     }
     return hasBase ? BASE_HEIGHT : 0;
 }
@@ -72,12 +74,12 @@ function getYaw(slotIndex: number): number {
 export function placeLandmark(
     landmarkId: LandmarkId,
     slot: Slot,
-    tierScale: number,
+    groundScale: number,
 ): PlacedLandmark {
     const { model, rotor } = LANDMARKS[landmarkId];
     const preferredSurface = getPreferredSurface(landmarkId);
     const isAircraft = preferredSurface === 'air';
-    const scale = slot.surface === 'air' ? Math.max(tierScale, AIRCRAFT_MIN_SCALE) : tierScale;
+    const scale = SCALE_BY_SURFACE[slot.surface] ?? groundScale;
     const yaw = getYaw(slot.index);
     const bases = getBaseModels(preferredSurface, slot.surface);
     const { x, z } = slot;
@@ -126,11 +128,11 @@ export function placeFirstMarker(slot: Slot): PlacedLandmark {
             {
                 model: FIRST_MARKER,
                 x,
-                y: y + HOVER_HEIGHT / 2,
+                y: y + BASE_HEIGHT,
                 z,
                 yaw: 0,
-                scale: 1.15,
-                motion: 'fly',
+                scale: MARKER_SCALE,
+                motion: 'float',
             },
         ],
     };

@@ -13,19 +13,21 @@ export const NATURAL_FLORA: Flora = {
     cave: { mintCrystals: 0.2, violetCrystals: 0.16, boulder: 0.18 },
     sky: { lightBroadleaf: 0.14, broadleaf: 0.08, sheep: 0.18, flowers: 0.35 },
     snow: { snowyPine: 0.4, boulder: 0.1 },
-    water: { boulder: 0.12, shrub: 0.12 },
+    water: { palm: 0.16, boulder: 0.12, shrub: 0.08 },
     heritage: { cypress: 0.32, lightBroadleaf: 0.1, shrub: 0.12, flowers: 0.3 },
     meadow: { broadleaf: 0.08, lightBroadleaf: 0.1, shrub: 0.08, flowers: 0.55 },
 };
 
 export const ENCHANTED_FLORA: Flora = {
-    forest: { tealTree: 0.2, pine: 0.14, glowingTree: 0.07, violetTree: 0.05, toadstools: 0.1 },
-    lake: { glowingTree: 0.12, violetTree: 0.1, toadstools: 0.2 },
+    forest: { tealTree: 0.17, pine: 0.2, glowingTree: 0.06, violetTree: 0.04, toadstools: 0.1 },
+    lake: { glowingTree: 0.08, violetTree: 0.06, toadstools: 0.2 },
     peaks: { pine: 0.3, tealTree: 0.12, toadstools: 0.05 },
     cave: { violetTree: 0.14, mintCrystals: 0.16, violetCrystals: 0.16 },
-    sky: { tealTree: 0.2, glowingTree: 0.14, violetTree: 0.08, toadstools: 0.05 },
+    sky: { tealTree: 0.2, pine: 0.1, glowingTree: 0.08, violetTree: 0.06, toadstools: 0.05 },
     snow: { snowyPine: 0.4 },
     water: { glowingTree: 0.1, toadstools: 0.15 },
     heritage: { violetTree: 0.18, tealTree: 0.16, pine: 0.08, toadstools: 0.08 },
     meadow: { glowingTree: 0.14, tealTree: 0.14, violetTree: 0.08, toadstools: 0.12 },
 };
+
+export const WATER_FLORA: Partial<Flora> = { lake: { lilyPads: 0.13 } };

@@ -108,6 +108,45 @@ const VINE: Model = createList(6, (index) => ({
     paint: 'shrub',
 }));
 
+const PALM: Model = [
+    {
+        shape: 'tube',
+        path: [
+            [0, 0, 0],
+            [0.04, 0.45, 0],
+            [0.16, 0.85, 0],
+        ],
+        radius: 0.05,
+        endRadius: 0.03,
+        sides: 4,
+        paint: 'wood',
+    },
+    ...createList(6, (index): Primitive => ({
+        shape: 'tube',
+        path: [
+            [0, 0, 0],
+            [0.2, 0.16, 0],
+            [0.42, -0.26, 0],
+        ],
+        radius: 0.15,
+        endRadius: 0.01,
+        sides: 3,
+        scale: [1, 0.4, 1],
+        at: [0.16, 0.85, 0],
+        rotation: [0, index * 60, 0],
+        paint: 'shrub',
+    })),
+];
+
+const LILY_PADS: Model = createList(3, (index) => ({
+    shape: 'cone',
+    radius: 0.1 - index * 0.02,
+    height: 0.004,
+    at: getCirclePoint(index * 2.2, 0.12, 0.012),
+    paint: 'shrub',
+    tones: [0.7, 1],
+}));
+
 function createBroadleaf(paint: PaintName): Model {
     return [
         TRUNK,
@@ -205,8 +244,10 @@ export const SCENERY_TYPES = {
     broadleaf: { ...TREE, model: createBroadleaf('leaf') },
     lightBroadleaf: { ...TREE, model: createBroadleaf('lightLeaf') },
     cypress: { ...TREE, radius: 0.16, model: CYPRESS },
+    palm: { ...TREE, model: PALM },
+    lilyPads: { height: 0.02, radius: 0.2, model: LILY_PADS },
     tealTree: { ...TREE, model: createEnchantedTree('tealLeaf') },
-    glowingTree: { ...TREE, model: createEnchantedTree('enchantedLeaf'), haloColor: 0x0c5c50 },
+    glowingTree: { ...TREE, model: createEnchantedTree('enchantedLeaf') },
     violetTree: { ...TREE, model: createEnchantedTree('violetLeaf') },
     mintCrystals: { ...CRYSTALS, model: createCrystals('mintCrystal'), haloColor: 0x1c8c78 },
     violetCrystals: { ...CRYSTALS, model: createCrystals('violetCrystal'), haloColor: 0x6440b0 },

@@ -67,6 +67,7 @@ export const LIGHTING_GLSL = /* glsl */ `
     #include <shadowmap_pars_fragment>
     uniform mat4 directionalShadowMatrix[1];
 
+    const float TOP_LIGHT_GAIN = 0.16;
     const vec3 LAMP_COLOR = vec3(1.0, 0.46, 0.08);
     const vec3 OCCLUSION_TINT = vec3(0.34, 0.4, 0.62);
     const vec3 NIGHT_TINT = vec3(0.42, 0.72, 1.5);
@@ -97,6 +98,7 @@ export const LIGHTING_GLSL = /* glsl */ `
         vec3 light = mix(groundAmbientColor, skyAmbientColor, normal.y * 0.5 + 0.5)
             + keyColor * max(dot(normal, keyDirection), 0.0) * keyVisibility
             + fillColor * max(dot(normal, fillDirection), 0.0);
+        light *= 1.0 + TOP_LIGHT_GAIN * normal.y;
         return light * mix(vec3(1), OCCLUSION_TINT, occlusion);
     }
 
@@ -104,6 +106,6 @@ export const LIGHTING_GLSL = /* glsl */ `
         vec3 color = albedo * mix(light, vec3(1.0 - 0.8 * darkness), unlit);
         float brightness = dot(color, vec3(0.3, 0.55, 0.15));
         color = mix(color, brightness * NIGHT_TINT, 0.3 * darkness);
-        return color + (albedo + 0.12) * LAMP_COLOR * lampLight * glowGain * glowGain * 0.8;
+        return color + (albedo * 0.4 + 0.16) * LAMP_COLOR * lampLight * glowGain * glowGain;
     }
 `;

@@ -27,7 +27,7 @@ const CELESTIAL_GLSL = /* glsl */ `
         float rays = getNoise(vec2(point.x * 0.085 + point.y * 0.012 + phase * 9.0, time * 0.25));
         float height = (edge - point.y) / (80.0 + rays * 50.0);
         vec3 color = mix(vec3(0.3, 0.96, 0.7), vec3(0.69, 0.35, 0.85), smoothstep(0.1, 0.7, height));
-        return color * smoothstep(-0.05, 0.08, height) * fadeOut(-0.2, 1.0, height) * (0.7 + rays * 0.3);
+        return color * smoothstep(-0.12, 0.12, height) * fadeOut(-0.2, 1.0, height) * (0.7 + rays * 0.3);
     }
 `;
 
@@ -39,7 +39,7 @@ const LANDSCAPE_GLSL = /* glsl */ `
     }
 
     float getFlock(vec2 point) {
-        vec2 local = point - vec2(-48.0 + sin(time * 0.07) * 30.0, 166.0 + sin(time * 0.19) * 5.0);
+        vec2 local = point - vec2(-40.0 + sin(time * 0.07) * 30.0, 160.0 + sin(time * 0.19) * 5.0);
         if (length(local) > 32.0) return 0.0;
         return getBird(local + vec2(14, 0), 6.0, 0.0) + getBird(local + vec2(-3, 11), 5.0, 2.0)
             + getBird(local - vec2(12, 9), 4.0, 4.0);

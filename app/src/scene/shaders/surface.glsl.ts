@@ -6,7 +6,7 @@ import { COMMON_GLSL, LIGHTING_GLSL } from './common.glsl';
 /** Each variant defines `getWorldPosition`, and `getShadeGains` for cast and contact shade. */
 const TERRAIN_POSITION = /* glsl */ `
     vec3 getWorldPosition() { return position; }
-    vec2 getShadeGains() { return vec2(1, 1); }
+    vec2 getShadeGains() { return vec2(0.85, 1); }
 `;
 
 const SCENERY_POSITION = /* glsl */ `
@@ -15,7 +15,7 @@ const SCENERY_POSITION = /* glsl */ `
         float wind = sin(time * 1.3 + instanceMatrix[3].x * 0.9 + instanceMatrix[3].z * 0.6);
         return point + vec3(wind * 0.022 * position.y * position.y, 0, 0);
     }
-    vec2 getShadeGains() { return vec2(0.75, 0); }
+    vec2 getShadeGains() { return vec2(0.55, 0); }
 `;
 
 const LANDMARK_POSITION = /* glsl */ `
@@ -40,7 +40,7 @@ const LANDMARK_POSITION = /* glsl */ `
     }
 
     // The shadow map is not redrawn per frame, so a moving part would cross its own shadow.
-    vec2 getShadeGains() { return vec2(int(pose.z) == ${MOTIONS.none} ? 0.7 : 0.0, 0); }
+    vec2 getShadeGains() { return vec2(int(pose.z) == ${MOTIONS.none} ? 0.5 : 0.0, 0); }
 `;
 
 const VARYINGS = /* glsl */ `
@@ -85,7 +85,7 @@ const fragmentShader = /* glsl */ `
     void main() {
         vec3 normal = normalize(cross(dFdx(vPosition), dFdy(vPosition)));
         vec2 ground = sampleGroundLight(vPosition);
-        float contactShade = ground.y * vShadeGains.y * step(0.95, normal.y) * 0.55;
+        float contactShade = ground.y * vShadeGains.y * step(0.95, normal.y) * 0.42;
         float keyVisibility = mix(1.0, getKeyVisibility(vPosition, normal), vShadeGains.x);
         vec3 light = getLight(normal, keyVisibility, max(vOcclusion, contactShade));
         vec3 glow = vGlow * (0.85 + 0.25 * dot(normal, keyDirection));

@@ -66,7 +66,10 @@ export const WATERFALL_SHADER = {
             // The square root stretches the pattern as the water accelerates.
             float travel = sqrt(drop + 0.1) * 3.2 - time * 1.5;
             float ribbon = hashPoint(vec2(floor(across * 7.0), 3));
-            float streak = smoothstep(0.76, 0.82, getNoise(vec2(across * 19.0, travel * 1.5 + ribbon * 9.0)));
+            float lane = floor(across * 11.0);
+            float dash = travel * 0.8 + hashPoint(vec2(lane, 5)) * 9.0;
+            float dashWidth = fract(dash) * fadeOut(0.85, 1.0, fract(dash)) * step(0.62, hashPoint(vec2(lane, floor(dash))));
+            float streak = smoothstep(0.0, 0.14, dashWidth * 0.42 - abs(fract(across * 11.0) - 0.5) - 0.05);
             float lip = smoothstep(0.0, 0.03, drop) * fadeOut(0.06, 0.2 + 0.2 * getNoise(vec2(across * 12.0, time)), drop);
             float mist = smoothstep(0.35, 1.0, progress) * 0.6;
             float foam = (0.08 + ribbon * 0.36 + mist) * smoothstep(0.0, 0.05, drop) + streak * 0.6 + lip * 0.75;

@@ -4,21 +4,20 @@ import { createRandomGenerator } from '../../domain/random';
 import { FULL_TURN, createList, getCirclePoint, getJitter } from '../geometry/math';
 import type { Primitive } from '../geometry/primitives';
 
-export const GIANT_TREE_HEIGHT = 9.6;
-
 const TREE_SEED = 11;
 const STRAND_COUNT = 7;
+const TRUNK_HEIGHT = 5;
 
 /** One strand from root to branch tip: its distance from the axis, height and twist in radians. */
 const STRAND_PATH = [
-    { radius: 2.9, y: -0.3, twist: -0.35 },
-    { radius: 1.6, y: 0.25, twist: -0.1 },
-    { radius: 0.9, y: 1.2, twist: 0.25 },
-    { radius: 0.62, y: 2.5, twist: 0.8 },
-    { radius: 0.7, y: 3.8, twist: 1.35 },
-    { radius: 1.5, y: 5, twist: 1.75 },
-    { radius: 3, y: 5.8, twist: 1.95 },
-    { radius: 4.3, y: 6.5, twist: 2 },
+    { radius: 3, y: -0.3, twist: -0.35 },
+    { radius: 1.7, y: 0.3, twist: -0.1 },
+    { radius: 0.95, y: 1.4, twist: 0.3 },
+    { radius: 0.66, y: 2.9, twist: 0.95 },
+    { radius: 0.75, y: 4.3, twist: 1.55 },
+    { radius: 1.6, y: 5.5, twist: 1.95 },
+    { radius: 3, y: 6.3, twist: 2.15 },
+    { radius: 4.2, y: 7.3, twist: 2.2 },
 ];
 
 /** The crown is a dome of leaf clusters in rings, darker toward its lower edge. */
@@ -29,19 +28,21 @@ const CROWN_RINGS: {
     clusterRadius: number;
     tones: [number, number];
 }[] = [
-    { count: 14, radius: 5.2, y: 6.2, clusterRadius: 1.3, tones: [0, 0.66] },
-    { count: 10, radius: 3.8, y: 7.2, clusterRadius: 1.55, tones: [0.1, 0.82] },
-    { count: 6, radius: 2, y: 8.1, clusterRadius: 1.6, tones: [0.22, 0.95] },
-    { count: 1, radius: 0, y: 8.7, clusterRadius: 1.6, tones: [0.35, 1] },
+    { count: 15, radius: 4.9, y: 7.3, clusterRadius: 1.1, tones: [0, 0.78] },
+    { count: 12, radius: 3.8, y: 8.3, clusterRadius: 1.25, tones: [0, 0.9] },
+    { count: 7, radius: 2.3, y: 9.3, clusterRadius: 1.3, tones: [0.08, 1] },
+    { count: 2, radius: 0.7, y: 10.1, clusterRadius: 1.3, tones: [0.2, 1] },
 ];
 /** The crown is shallower than it is wide, so that it leaves the trunk in view. */
 const CROWN_DEPTH_RATIO = 0.52;
 
+const ROOT_CRYSTALS = { count: 20, radii: [1.5, 2.7, 2.1] };
+
 const LANTERNS = {
     count: 22,
-    ringRadius: 5.1,
-    topY: 5.8,
-    minDrop: 0.6,
+    ringRadius: 4.7,
+    topY: 7,
+    minDrop: 0.8,
     dropRange: 1.5,
     radius: 0.15,
 };
@@ -56,13 +57,30 @@ function createTrunk(): Primitive[] {
         shape: 'tube',
         path: STRAND_PATH.map(({ radius, y, twist }) => {
             const angle = (index / STRAND_COUNT) * FULL_TURN + twist;
-            return y > 4 ? getCrownPoint(angle, radius, y) : getCirclePoint(angle, radius, y);
+            return y > TRUNK_HEIGHT
+                ? getCrownPoint(angle, radius, y)
+                : getCirclePoint(angle, radius, y);
         }),
         radius: 0.52,
         endRadius: 0.2,
         sides: 5,
         paint: 'ancientBark',
     }));
+}
+
+/** The crystals also keep other trees from growing in front of the roots. */
+function createRootCrystals(): Primitive[] {
+    return createList(ROOT_CRYSTALS.count, (index) => {
+        const angle = (index / (ROOT_CRYSTALS.count - 1) - 0.5) * Math.PI;
+        const radius = ROOT_CRYSTALS.radii[index % ROOT_CRYSTALS.radii.length];
+        return {
+            shape: 'crystal',
+            radius: 0.1,
+            height: radius / 5,
+            at: getCirclePoint(angle, radius, -0.1),
+            paint: index % 2 === 0 ? 'mintCrystal' : 'violetCrystal',
+        };
+    });
 }
 
 export function createGiantTree(): Primitive[] {
@@ -73,11 +91,11 @@ export function createGiantTree(): Primitive[] {
             radius: clusterRadius * (1 + getJitter(random, 0.18)),
             roughness: 0.08,
             isRound: true,
-            scale: [1, 0.62, 0.9],
+            scale: [1, 0.7, 0.9],
             at: getCrownPoint(
                 ((index + getJitter(random, 0.25)) / count) * FULL_TURN,
                 radius,
-                y + getJitter(random, 0.3),
+                y + getJitter(random, 0.4),
             ),
             paint: 'enchantedLeaf',
             tones,
@@ -103,5 +121,5 @@ export function createGiantTree(): Primitive[] {
             },
         ];
     });
-    return [...createTrunk(), ...crown, ...lanterns.flat()];
+    return [...createTrunk(), ...createRootCrystals(), ...crown, ...lanterns.flat()];
 }

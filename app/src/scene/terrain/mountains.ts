@@ -16,20 +16,24 @@ const RIDGE_COUNT = 5;
  * above the ring. `relief` lowers the gullies between ridges, which makes the snow line zigzag.
  */
 const RINGS: { height: number; radius: number; relief: number; paint: PaintName }[] = [
-    { height: 0.78, radius: 0.22, relief: 0.03, paint: 'snow' },
-    { height: 0.6, radius: 0.47, relief: 0.13, paint: 'snow' },
-    { height: 0.33, radius: 0.74, relief: 0.1, paint: 'winterSnow' },
-    { height: 0, radius: 1.04, relief: 0, paint: 'mountain' },
+    { height: 0.8, radius: 0.19, relief: 0.03, paint: 'snow' },
+    { height: 0.56, radius: 0.42, relief: 0.14, paint: 'snow' },
+    { height: 0.33, radius: 0.64, relief: 0.11, paint: 'winterSnow' },
+    { height: 0.15, radius: 0.9, relief: 0.06, paint: 'mountain' },
+    { height: -0.01, radius: 1.12, relief: 0, paint: 'mountain' },
     { height: -0.25, radius: 0.6, relief: 0, paint: 'mountain' },
 ];
-const GULLY_RADIUS_RATIO = 0.84;
+const GULLY_RADIUS_RATIO = 0.86;
+
+/** Lower peaks that lean on the main one, as shares of its radius and height. */
+const SHOULDERS = [
+    { x: -0.55, z: 0.16, radius: 0.5, height: 0.58 },
+    { x: 0.68, z: 0.22, radius: 0.42, height: 0.46 },
+];
+const MIN_RADIUS_FOR_SHOULDERS = 1.7;
 const JITTER = { angle: 0.13, radius: 0.12, height: 0.04, brightness: 0.04 };
 
-export function addMountain(
-    builder: MeshBuilder,
-    mountain: Mountain,
-    random: RandomGenerator,
-): void {
+function addPeak(builder: MeshBuilder, mountain: Mountain, random: RandomGenerator): void {
     const firstAngle = random() * FULL_TURN;
     let upperRing: Vertex[] = [
         { x: mountain.x, y: mountain.y + mountain.height, z: mountain.z, tone: 1, occlusion: 0 },
@@ -60,5 +64,22 @@ export function addMountain(
             builder.addFace(triangle, paint, 1 + getJitter(random, JITTER.brightness));
         }
         upperRing = lowerRing;
+    }
+}
+
+export function addMountain(
+    builder: MeshBuilder,
+    mountain: Mountain,
+    random: RandomGenerator,
+): void {
+    const { x, y, z, radius, height } = mountain;
+    addPeak(builder, mountain, random);
+    for (const shoulder of radius >= MIN_RADIUS_FOR_SHOULDERS ? SHOULDERS : []) {
+        const center = { x: x + shoulder.x * radius, y, z: z + shoulder.z * radius };
+        addPeak(
+            builder,
+            { ...center, radius: radius * shoulder.radius, height: height * shoulder.height },
+            random,
+        );
     }
 }

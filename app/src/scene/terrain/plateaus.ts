@@ -18,7 +18,7 @@ const BRIGHTNESS_JITTER = 0.014;
 
 /** Returns a tone from 0 to 1 that varies smoothly over a few cells. */
 function getGroundTone(x: number, z: number): number {
-    return 0.5 + 0.28 * Math.sin(x * 1.3 + z * 0.7 + 1) + 0.22 * Math.sin(z * 1.9 - x * 0.8);
+    return 0.58 + 0.24 * Math.sin(x * 1.3 + z * 0.7 + 1) + 0.18 * Math.sin(z * 1.9 - x * 0.8);
 }
 
 function getCornerVertex({ x, z, cells }: Corner, { y }: Cell): Vertex {

@@ -47,6 +47,76 @@ export const CLOUD: Model = [
     },
 ];
 
+export const HANGING_CRYSTALS: Model = [
+    {
+        shape: 'crystal',
+        radius: 0.3,
+        height: 2,
+        rotation: [160, 0, 0],
+        paint: 'mintCrystal',
+        tones: [1, 0],
+    },
+    {
+        shape: 'crystal',
+        radius: 0.22,
+        height: 1.4,
+        rotation: [150, 0, 28],
+        paint: 'violetCrystal',
+        tones: [1, 0],
+    },
+    {
+        shape: 'crystal',
+        radius: 0.2,
+        height: 1.2,
+        rotation: [150, 0, -32],
+        paint: 'mintCrystal',
+        tones: [1, 0],
+    },
+];
+
+export const TREE_ISLET: Model = [
+    {
+        shape: 'lathe',
+        profile: [
+            [0, -1.9],
+            [0.55, -0.9],
+            [0.95, -0.15],
+        ],
+        sides: 7,
+        paint: 'underside',
+        tones: [0.05, 0.6],
+    },
+    {
+        shape: 'lathe',
+        profile: [
+            [1.05, -0.18],
+            [1, 0],
+        ],
+        sides: 7,
+        paint: 'enchantedMoss',
+    },
+    { shape: 'cone', radius: 0.14, height: 1.5, sides: 5, paint: 'ancientBark' },
+    {
+        shape: 'sphere',
+        radius: 0.72,
+        roughness: 0.1,
+        scale: [1, 0.65, 1],
+        at: [0, 1.25, 0],
+        paint: 'violetLeaf',
+        tones: [0.2, 0.8],
+    },
+    {
+        shape: 'sphere',
+        radius: 0.46,
+        roughness: 0.1,
+        scale: [1, 0.75, 1],
+        at: [0.1, 1.7, 0],
+        paint: 'violetLeaf',
+        tones: [0.5, 1],
+    },
+    { shape: 'octahedron', radius: 0.12, at: [0.45, 0.65, 0.3], paint: 'lantern' },
+];
+
 export function placeModel(model: Model, point: Point, scale = 1): Primitive[] {
     return translateModel(scaleModel(model, scale), toTuple(point));
 }

@@ -38,12 +38,21 @@ const RIM_FALL_LENGTH_RATIO = 0.95;
 
 /** Boulders that float beside the underside, in island radii. */
 const DEBRIS = [
-    { x: -0.82, y: -0.62, radius: 0.05 },
+    { x: -0.82, y: -0.58, radius: 0.05 },
     { x: -0.68, y: -0.86, radius: 0.038 },
     { x: -0.5, y: -1.04, radius: 0.026 },
     { x: 0.8, y: -0.64, radius: 0.03 },
     { x: 0.66, y: -0.88, radius: 0.046 },
 ];
+
+const DEBRIS_DEPTH = 0.45;
+
+/** Themes that borrow another region for the islet's rear terraces or for its clearing. */
+const ISLET_TERRACE_REGIONS: Partial<Record<FamilyId, FamilyId>> = {
+    water: 'lake',
+    meadow: 'lake',
+};
+const ISLET_CLEARING_REGIONS: Partial<Record<FamilyId, FamilyId>> = { forest: 'lake' };
 
 const ISLET_MOUNTAINS = [
     { x: -0.35, row: 0.5, radius: 0.8, height: 1.7 },
@@ -52,10 +61,9 @@ const ISLET_MOUNTAINS = [
 
 /** Dresses the first tier's islet as one region. Its shape and slots stay the same. */
 function applyTheme(island: Island, theme: FamilyId): Island {
-    const groveRegion = theme === 'water' ? 'lake' : theme;
     const cells = island.cells.map((cell) => ({
         ...cell,
-        region: cell.isGrove && cell.y > 0 ? groveRegion : theme,
+        region: (cell.y > 0 ? ISLET_TERRACE_REGIONS : ISLET_CLEARING_REGIONS)[theme] ?? theme,
     }));
     const mountains = (theme === 'peaks' || theme === 'snow' ? ISLET_MOUNTAINS : []).map(
         ({ radius, height, ...position }) => ({
@@ -72,7 +80,7 @@ function createDebris(islandRadius: number): Primitive[] {
         shape: 'sphere',
         radius: radius * islandRadius,
         roughness: 0.22,
-        at: [x * islandRadius, y * islandRadius, 0],
+        at: [x * islandRadius, y * islandRadius, DEBRIS_DEPTH * islandRadius],
         paint: 'underside',
         tones: [0.15, 0.6],
     }));

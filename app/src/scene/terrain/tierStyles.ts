@@ -7,6 +7,8 @@ import type { GroundPaints } from './plateaus';
 import {
     CAVE_MOUTH,
     CLOUD,
+    HANGING_CRYSTALS,
+    TREE_ISLET,
     createRopeBridge,
     createStairs,
     createStoneBridge,
@@ -21,9 +23,12 @@ export interface TierStyle {
     widthShare: number;
     /** The depth of the underside in island radii. */
     depthRatio: number;
-    landmarkScale: number;
+    /** Landmarks shrink from `sparse` to `dense` as the island's slots fill up. */
+    landmarkScales: { sparse: number; dense: number };
+    /** The size of trees outside groves; 0 leaves those cells open. */
     treeScale: number;
     groveTreeScale: number;
+    cropProbability: number;
     fireflyCount: number;
     hasAurora: boolean;
     groundPaints: GroundPaints;
@@ -54,11 +59,12 @@ const ENCHANTED_GROUND: GroundPaints = {
 };
 
 const DEFAULT_STYLE: TierStyle = {
-    widthShare: 0.97,
+    widthShare: 0.94,
     depthRatio: 1.35,
-    landmarkScale: 1.06,
-    treeScale: 0.92,
-    groveTreeScale: 1.12,
+    landmarkScales: { sparse: 1.3, dense: 0.92 },
+    treeScale: 0.85,
+    groveTreeScale: 1.05,
+    cropProbability: 0.6,
     fireflyCount: 0,
     hasAurora: false,
     groundPaints: NATURAL_GROUND,
@@ -69,24 +75,25 @@ const DEFAULT_STYLE: TierStyle = {
 export const TIER_STYLES: Record<WorldTier, TierStyle> = {
     1: {
         ...DEFAULT_STYLE,
-        widthShare: 0.92,
+        widthShare: 0.86,
         depthRatio: 1.1,
-        landmarkScale: 1,
-        treeScale: 0.6,
-        groveTreeScale: 0.95,
+        landmarkScales: { sparse: 1.45, dense: 0.85 },
+        treeScale: 0,
+        groveTreeScale: 0.9,
+        cropProbability: 0.25,
     },
     2: {
         ...DEFAULT_STYLE,
         widthShare: 0.88,
         depthRatio: 1.15,
-        landmarkScale: 1,
+        landmarkScales: { sparse: 1.15, dense: 0.85 },
         treeScale: 0.8,
         groveTreeScale: 1,
         createStructures: (locate) => placeModel(CAVE_MOUTH, locate({ x: -1.5, row: 6.62 }), 0.7),
     },
     3: {
         ...DEFAULT_STYLE,
-        depthRatio: 1.45,
+        depthRatio: 1.25,
         createStructures: (locate) => [
             ...placeModel(CAVE_MOUTH, locate({ x: -2, row: 9.62 }), 0.9),
             ...createStoneBridge(locate({ x: -0.75, row: 7.9 }), locate({ x: 0.75, row: 7.9 })),
@@ -103,10 +110,9 @@ export const TIER_STYLES: Record<WorldTier, TierStyle> = {
     },
     5: {
         ...DEFAULT_STYLE,
-        widthShare: 0.99,
-        depthRatio: 1.6,
-        landmarkScale: 1.1,
-        groveTreeScale: 1.3,
+        widthShare: 0.96,
+        depthRatio: 1.75,
+        groveTreeScale: 1.2,
         fireflyCount: 30,
         createStructures: (locate) => [
             ...placeModel(CAVE_MOUTH, locate({ x: -6.5, row: 16.62 }), 1.1),
@@ -118,17 +124,23 @@ export const TIER_STYLES: Record<WorldTier, TierStyle> = {
         ],
     },
     6: {
-        widthShare: 1,
-        depthRatio: 1.15,
-        landmarkScale: 0.85,
-        treeScale: 1.35,
-        groveTreeScale: 1.9,
+        widthShare: 0.96,
+        depthRatio: 1.2,
+        landmarkScales: { sparse: 1.6, dense: 0.75 },
+        treeScale: 1.45,
+        groveTreeScale: 2,
+        cropProbability: 0,
         fireflyCount: 110,
         hasAurora: true,
         groundPaints: ENCHANTED_GROUND,
         flora: ENCHANTED_FLORA,
         createStructures: (locate) => [
-            ...placeModel(createGiantTree(), locate({ x: 0, row: 2.4 })),
+            ...placeModel(createGiantTree(), locate({ x: 0, row: 2.8 })),
+            ...placeModel(TREE_ISLET, { x: -7.9, y: -4.4, z: 6 }, 1.15),
+            ...placeModel(TREE_ISLET, { x: 7.9, y: -3.8, z: 6 }),
+            ...placeModel(HANGING_CRYSTALS, { x: -4, y: -1.6, z: 7.7 }, 1.1),
+            ...placeModel(HANGING_CRYSTALS, { x: -1.2, y: -3.2, z: 7.4 }, 1.3),
+            ...placeModel(HANGING_CRYSTALS, { x: 4.9, y: -0.9, z: 6.9 }),
             ...placeModel(CAVE_MOUTH, locate({ x: -5, row: 17.62 }), 1.15),
             ...createStoneBridge(locate({ x: 0.15, row: 14.1 }), locate({ x: 1.8, row: 14.1 })),
         ],

@@ -16,27 +16,31 @@ import type { Corner } from './topology';
 /** The tone of the rock ramp where the cliffs meet the underside. */
 export const RIM_BASE_TONE = 0.54;
 
-const RIM_BASE = { drop: 0.55, heightShare: 0.45, jitter: 0.1 };
+const RIM_BASE = { drop: 0.45, heightShare: 0.45, jitter: 0.1 };
 
-/** Each ring as shares of the rim's width and vertex count, and of the total depth. */
+/** `width` and `depth` are shares of the whole cone; `density` scales the ring's vertex count. */
 const RINGS = [
-    { width: 0.95, depth: 0.1, vertexShare: 0.62, tone: 0.62 },
-    { width: 0.86, depth: 0.21, vertexShare: 0.5, tone: 0.44 },
-    { width: 0.72, depth: 0.3, vertexShare: 0.4, tone: 0.4 },
-    { width: 0.6, depth: 0.46, vertexShare: 0.3, tone: 0.28 },
-    { width: 0.4, depth: 0.6, vertexShare: 0.2, tone: 0.2 },
-    { width: 0.22, depth: 0.78, vertexShare: 0.12, tone: 0.1 },
+    { width: 0.95, depth: 0.08, density: 4.2, tone: 0.5 },
+    { width: 0.82, depth: 0.17, density: 3.2, tone: 0.38 },
+    { width: 0.72, depth: 0.29, density: 2.5, tone: 0.32 },
+    { width: 0.54, depth: 0.42, density: 1.9, tone: 0.24 },
+    { width: 0.38, depth: 0.57, density: 1.3, tone: 0.16 },
+    { width: 0.19, depth: 0.75, density: 0.7, tone: 0.08 },
 ];
+const RING_OCCLUSION = 0.22;
 const MIN_RING_VERTEX_COUNT = 5;
-const RING_JITTER_RATIO = 0.04;
-const BRIGHTNESS_JITTER = 0.06;
+const RING_JITTER_RATIO = 0.05;
+
+/** The cone leans toward the viewer by this share of the radius, which shows more of it. */
+const LEAN_RATIO = 0.3;
+const BRIGHTNESS_JITTER = 0.09;
 
 const SPIRE = {
     ringIndex: 3,
     vertexStep: 2,
     inset: 0.16,
-    radiusRatio: 0.19,
-    lengthRatio: 0.3,
+    radiusRatio: 0.16,
+    lengthRatio: 0.24,
     sideCount: 5,
 };
 
@@ -112,12 +116,13 @@ export function addUnderside(
     const radius =
         rimBase.reduce((sum, vertex) => sum + getGroundDistance(vertex, center), 0) / rim.length;
     const totalDepth = radius * depthRatio;
+    const tip = { x: center.x, y: center.y - totalDepth, z: center.z + radius * LEAN_RATIO };
     const jitter = radius * RING_JITTER_RATIO;
 
-    const rings = RINGS.map(({ width, depth, vertexShare, tone }) => {
+    const rings = RINGS.map(({ width, depth, density, tone }) => {
         const vertexCount = Math.max(
             MIN_RING_VERTEX_COUNT,
-            Math.round(Math.sqrt(rim.length) * 7 * vertexShare),
+            Math.round(Math.sqrt(rim.length) * density),
         );
         return createList(vertexCount, (index): Vertex => {
             const source = rimBase[Math.round((index * rim.length) / vertexCount) % rim.length];
@@ -127,13 +132,13 @@ export function addUnderside(
                     MathUtils.lerp(center.y, source.y, width) -
                     depth * totalDepth +
                     getJitter(random, jitter),
-                z: MathUtils.lerp(center.z, source.z, width) + getJitter(random, jitter),
+                z: MathUtils.lerp(tip.z, source.z, width) + getJitter(random, jitter),
                 tone,
-                occlusion: 0,
+                occlusion: RING_OCCLUSION,
             };
         });
     });
-    const tip = { ...center, y: center.y - totalDepth };
+
     addTaper(builder, [rimBase, ...rings], tip, random);
 
     for (const vertex of rings[SPIRE.ringIndex].filter(

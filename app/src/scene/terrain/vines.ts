@@ -8,8 +8,8 @@ import { isDropEdge, type Edge } from './topology';
 
 const BARE_REGIONS: readonly FamilyId[] = ['snow', 'cave'];
 const MIN_WALL_HEIGHT = 0.9;
-const VINE_PROBABILITY = 0.27;
-const STRAND = { count: 3, wallOffset: 0.11, minScale: 0.55, scaleRange: 0.6 };
+const VINE_PROBABILITY = 0.2;
+const STRAND = { count: 3, wallOffset: 0.11, minScale: 0.45, scaleRange: 0.75 };
 
 function canCarryVines(edge: Edge): boolean {
     const { cell, neighbor, start, end } = edge;

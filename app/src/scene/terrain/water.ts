@@ -14,12 +14,16 @@ const FALL_CURVE = [
     { reach: 0.2, drop: 0.2 },
 ];
 const FALL_REACH = 0.26;
+
+/** An edge faces the viewer if its width is at least this share of its depth. */
+const MIN_FALL_SLOPE = 0.6;
+const SHORE_SEARCH_RADIUS = 1.6;
 const SPRAY = { puffsPerEdge: 3, minRadius: 0.09, radiusRange: 0.08 };
 
 /** Water falls toward the viewer only: into lower water, or off the island. */
 function isFallEdge(edge: Edge): boolean {
     const { cell, neighbor, start, end } = edge;
-    const facesViewer = end.x - start.x > Math.abs(end.z - start.z) * 0.6;
+    const facesViewer = end.x - start.x > Math.abs(end.z - start.z) * MIN_FALL_SLOPE;
     return cell.isWater && isDropEdge(edge) && (neighbor?.isWater ?? facesViewer);
 }
 
@@ -47,7 +51,8 @@ export function buildWaterGeometry(edges: readonly Edge[]): BufferGeometry {
         const shore =
             nearbyShores.get(cell) ??
             shoreEdges.filter(
-                (edge) => edge.cell.y === cell.y && getEdgeDistance(cell, edge) < 1.6,
+                (edge) =>
+                    edge.cell.y === cell.y && getEdgeDistance(cell, edge) < SHORE_SEARCH_RADIUS,
             );
         nearbyShores.set(cell, shore);
         const middle = { x: (start.x + end.x) / 2, z: (start.z + end.z) / 2 };
