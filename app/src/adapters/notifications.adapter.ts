@@ -8,7 +8,9 @@ function toPermission({
     granted,
     status,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
-    if (granted) return 'granted';
+    if (granted) {
+        return 'granted';
+    }
     return status === Notifications.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
 }
 
@@ -56,11 +58,15 @@ export function createNotificationService(): NotificationService {
         subscribeToTaps(listener) {
             function handleResponse(response: Notifications.NotificationResponse | null): void {
                 const request = response?.notification.request;
-                if (request === undefined || request.identifier === lastTappedId) return;
+                if (request === undefined || request.identifier === lastTappedId) {
+                    return;
+                }
                 lastTappedId = request.identifier;
                 Notifications.clearLastNotificationResponse();
                 const spotId = request.content.data?.spotId;
-                if (typeof spotId === 'string') listener(spotId);
+                if (typeof spotId === 'string') {
+                    listener(spotId);
+                }
             }
 
             const subscription =

@@ -21,9 +21,17 @@ export function listAchievements({
         compareTrophyTiers,
     );
     const achievements: Achievement[] = [];
-    if (worldTier !== null) achievements.push({ kind: 'worldTier', worldTier });
-    if (level !== null) achievements.push({ kind: 'level', level });
-    for (const trophy of trophies) achievements.push({ kind: 'trophy', trophy });
-    for (const challenge of challenges) achievements.push({ kind: 'challenge', challenge });
+    if (worldTier !== null) {
+        achievements.push({ kind: 'worldTier', worldTier });
+    }
+    if (level !== null) {
+        achievements.push({ kind: 'level', level });
+    }
+    for (const trophy of trophies) {
+        achievements.push({ kind: 'trophy', trophy });
+    }
+    for (const challenge of challenges) {
+        achievements.push({ kind: 'challenge', challenge });
+    }
     return achievements;
 }

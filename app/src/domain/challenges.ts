@@ -81,7 +81,9 @@ export interface ChallengeStatus extends CurrentChallenge {
 }
 
 function getPeriodIndex(period: ChallengePeriod, periodStart: LocalDate): number {
-    if (period === 'week') return getWeekIndex(periodStart);
+    if (period === 'week') {
+        return getWeekIndex(periodStart);
+    }
     const monthIndex = getYear(periodStart) * 12 + getMonth(periodStart);
     return period === 'month' ? monthIndex : monthIndex / 3;
 }
@@ -121,6 +123,8 @@ export function resolveChallenge(
     selected: CurrentChallenge,
     stored: Challenge | null,
 ): CurrentChallenge {
-    if (stored !== null && stored.progress > 0 && hasKnownRule(stored)) return stored;
+    if (stored !== null && stored.progress > 0 && hasKnownRule(stored)) {
+        return stored;
+    }
     return { ...selected, completedAt: stored?.completedAt ?? null };
 }

@@ -22,7 +22,9 @@ export function getUpcomingRange(today: LocalDate): DateRange {
 }
 
 function compareMemories(left: DatedMemory, right: DatedMemory): number {
-    if (left.date !== right.date) return left.date < right.date ? -1 : 1;
+    if (left.date !== right.date) {
+        return left.date < right.date ? -1 : 1;
+    }
     return MEMORY_KINDS.indexOf(left.kind) - MEMORY_KINDS.indexOf(right.kind);
 }
 

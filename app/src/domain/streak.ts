@@ -46,9 +46,13 @@ export function calculateLongestStreakWeeks(localDates: readonly LocalDate[]): n
 
 function getStreakStatus(weekIndexes: number[], currentWeekIndex: number): Streak['status'] {
     const latestWeekIndex = weekIndexes.at(-1);
-    if (latestWeekIndex === undefined) return 'notStarted';
+    if (latestWeekIndex === undefined) {
+        return 'notStarted';
+    }
     // The latest visit is in a later week after the device crosses the date line eastwards.
-    if (latestWeekIndex >= currentWeekIndex) return 'extended';
+    if (latestWeekIndex >= currentWeekIndex) {
+        return 'extended';
+    }
     return latestWeekIndex === currentWeekIndex - 1 ? 'pending' : 'ended';
 }
 

@@ -9,7 +9,11 @@ export type SunPhase = 'sunrise' | 'day' | 'sunset' | 'night';
 
 export function getSunPhase(instant: number, { lat, lon }: Coordinates): SunPhase {
     const { altitude, azimuth } = getPosition(new Date(instant), lat, lon);
-    if (altitude < -TWILIGHT_ALTITUDE_DEGREES) return 'night';
-    if (altitude > TWILIGHT_ALTITUDE_DEGREES) return 'day';
+    if (altitude < -TWILIGHT_ALTITUDE_DEGREES) {
+        return 'night';
+    }
+    if (altitude > TWILIGHT_ALTITUDE_DEGREES) {
+        return 'day';
+    }
     return azimuth < 180 ? 'sunrise' : 'sunset';
 }

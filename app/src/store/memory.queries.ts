@@ -14,8 +14,9 @@ export const memoryApi = journalApi
                 query: () => countUnseenMemories,
                 providesTags: ['Journal', 'Memories'],
             }),
-            markMemoriesSeen: builder.mutation<void, string[]>({
-                query: (memoryIds) => (context) => markMemoriesSeen(context, memoryIds),
+            markMemoriesSeen: builder.mutation<null, string[]>({
+                query: (memoryIds) => (context) =>
+                    markMemoriesSeen(context, memoryIds).then(() => null),
                 invalidatesTags: ['Memories'],
             }),
         }),

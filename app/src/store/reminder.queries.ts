@@ -10,8 +10,9 @@ export const reminderApi = journalApi
                 query: () => (context) => context.notifications.getPermission(),
                 providesTags: ['NotificationPermission'],
             }),
-            setRemindersEnabled: builder.mutation<void, boolean>({
-                query: (isEnabled) => (context) => setRemindersEnabled(context, isEnabled),
+            setRemindersEnabled: builder.mutation<null, boolean>({
+                query: (isEnabled) => (context) =>
+                    setRemindersEnabled(context, isEnabled).then(() => null),
                 invalidatesTags: ['NotificationPermission'],
             }),
         }),

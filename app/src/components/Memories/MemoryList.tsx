@@ -26,8 +26,12 @@ export function MemoryList({
     useMarkSeenOnBlur(memories);
 
     function getSectionTitle({ date }: MemoryDetail): string {
-        if (date === today) return t('memories.today');
-        if (date < today && date >= getMonthStart(today)) return t('memories.earlierThisMonth');
+        if (date === today) {
+            return t('memories.today');
+        }
+        if (date < today && date >= getMonthStart(today)) {
+            return t('memories.earlierThisMonth');
+        }
         return capitalizeFirstLetter(formatDate(date, 'monthYear'));
     }
 

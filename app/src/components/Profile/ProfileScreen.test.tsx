@@ -28,10 +28,10 @@ test('shows the XP and the streak', async () => {
 });
 
 test('a lapse locks the monthly challenge without a restart', async () => {
-    await context.settings.update({ premium: true });
+    await context.billing.grantPremium();
     await openProfile();
     expect(screen.getByRole('progressbar', { name: 'Save 5 new spots' })).toBeOnTheScreen();
-    await act(() => context.settings.update({ premium: false }));
+    await act(() => context.billing.lapsePremium());
     expect(await screen.findByRole('button', { name: /Save 5 new spots/ })).toHaveTextContent(
         /Premium/,
     );
@@ -52,7 +52,7 @@ describe('after an upgrade that unlocks a legendary trophy', () => {
         ]);
         await grantEarnedRewards(context);
         await openProfile();
-        await act(() => context.settings.update({ premium: true }));
+        await act(() => context.billing.grantPremium());
         await screen.findByRole('heading', { name: 'Ends of the Earth' });
     });
 

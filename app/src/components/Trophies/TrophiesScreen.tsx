@@ -16,7 +16,9 @@ export function TrophiesScreen(): ReactElement {
     const { data: trophies, isError, refetch } = useGetTrophiesQuery();
 
     function renderContent(): ReactElement {
-        if (isError) return <ErrorState onRetry={refetch} />;
+        if (isError) {
+            return <ErrorState onRetry={refetch} />;
+        }
         return trophies ? <TrophyCollection trophies={trophies} /> : <LoadingState />;
     }
 
