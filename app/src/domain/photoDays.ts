@@ -2,7 +2,7 @@ import { millisecondsInHour, minutesInHour } from 'date-fns/constants';
 
 import type { LocatedPhoto } from './photoClusters';
 import { sampleEvenly } from './sampling';
-import type { LocalDate } from './types';
+import type { LocalDate, Visit } from './types';
 
 export interface DatedPhoto extends LocatedPhoto {
     localDate: LocalDate;
@@ -58,4 +58,11 @@ export function selectPhotosAcrossDays(days: readonly PhotoDay[], maxCount: numb
         unfilledQuotas = unfilledQuotas.filter(({ photos, count }) => count < photos.length);
     }
     return quotas.flatMap(({ photos, count }) => sampleEvenly(photos, count));
+}
+
+export function toPastVisit({
+    localDate,
+    photos,
+}: PhotoDay): Pick<Visit, 'localDate' | 'visitedAt'> {
+    return { localDate, visitedAt: photos[0].takenAt };
 }

@@ -1,4 +1,8 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+import type { DatedPhoto } from '../domain/photoDays';
 import type { Coordinates } from '../domain/types';
+import type { MediaSource } from './MediaPicker';
 
 /** `limited` means that the user permitted a selection of photos only. */
 export type PhotoPermission = 'undetermined' | 'granted' | 'limited' | 'denied';
@@ -37,4 +41,19 @@ export interface PhotoLibrary {
     getImageUri(assetId: string): string;
     /** Reports changes to the library or the permitted selection. Returns the unsubscriber. */
     subscribeToChanges(listener: () => void): () => void;
+}
+
+export function toMediaSource(
+    photoLibrary: PhotoLibrary,
+    { assetId, takenAt }: DatedPhoto,
+): MediaSource {
+    return {
+        uri: photoLibrary.getImageUri(assetId),
+        kind: 'photo',
+        // Gallery apps identify a photo by its time rather than its file name.
+        fileName: lightFormat(takenAt, 'yyyy-MM-dd HH:mm'),
+        assetId,
+        takenAt,
+        durationS: null,
+    };
 }

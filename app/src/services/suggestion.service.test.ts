@@ -7,12 +7,11 @@ import {
     toFakePhoto,
 } from '../../../dev/testing/photoLibraries';
 import { runScan } from '../../../dev/testing/runScan';
-import type { DatedPhoto } from '../domain/photoDays';
+import { type DatedPhoto, toPastVisit } from '../domain/photoDays';
 import {
     loadSuggestionDetails,
     loadUnvisitedPhotoDays,
     openSuggestion,
-    toPastVisit,
 } from './suggestion.service';
 import { addPastVisits } from './visit.service';
 

@@ -1,17 +1,10 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
 import { getCentroid, type PhotoCluster } from '../domain/photoClusters';
-import {
-    type DatedPhoto,
-    groupPhotosByDay,
-    type PhotoDay,
-    selectPhotosAcrossDays,
-} from '../domain/photoDays';
+import { groupPhotosByDay, type PhotoDay, selectPhotosAcrossDays } from '../domain/photoDays';
 import { isFrequentLocation } from '../domain/suggestions';
 import type { Coordinates, SuggestionStatus } from '../domain/types';
 import { isVisitInFuture, MAX_MEDIA_PER_SPOT } from '../domain/validation';
 import type { MediaSource } from '../ports/MediaPicker';
-import type { PhotoLibrary } from '../ports/PhotoLibrary';
+import { toMediaSource } from '../ports/PhotoLibrary';
 import { listPhotosByAssetId, listPhotosNear } from '../storage/scanIndex.repository';
 import { findSpot } from '../storage/spot.repository';
 import {
@@ -23,7 +16,6 @@ import {
 } from '../storage/suggestion.repository';
 import { listSpotVisits } from '../storage/visit.repository';
 import type { ServiceContext } from './context';
-import type { PastVisit } from './visit.service';
 
 /** What the spot form needs in order to accept a suggestion. */
 export interface SuggestionDetails {
@@ -31,25 +23,6 @@ export interface SuggestionDetails {
     days: PhotoDay[];
     defaultPhotos: MediaSource[];
     addsPastVisitsByDefault: boolean;
-}
-
-export function toMediaSource(
-    photoLibrary: PhotoLibrary,
-    { assetId, takenAt }: DatedPhoto,
-): MediaSource {
-    return {
-        uri: photoLibrary.getImageUri(assetId),
-        kind: 'photo',
-        // Gallery apps identify a photo by its time rather than its file name.
-        fileName: lightFormat(takenAt, 'yyyy-MM-dd HH:mm'),
-        assetId,
-        takenAt,
-        durationS: null,
-    };
-}
-
-export function toPastVisit({ localDate, photos }: PhotoDay): PastVisit {
-    return { localDate, visitedAt: photos[0].takenAt };
 }
 
 /** A cluster that is stored again keeps its id, to which a draft of the spot form may refer. */

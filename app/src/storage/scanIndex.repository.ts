@@ -13,13 +13,13 @@ export async function insertScannedPhotos(
     locatedPhotos: readonly DatedPhoto[],
     unlocatedAssets: readonly Pick<DatedPhoto, 'assetId'>[],
 ): Promise<void> {
-    await insertRows(transaction, 'scanned_photos', PHOTO_COLUMNS, locatedPhotos);
-    await insertRows(transaction, 'scanned_photos', ['assetId'], unlocatedAssets);
+    await insertRows(transaction, 'scannedPhotos', PHOTO_COLUMNS, locatedPhotos);
+    await insertRows(transaction, 'scannedPhotos', ['assetId'], unlocatedAssets);
 }
 
 export async function listScannedAssetIds(transaction: Transaction): Promise<string[]> {
     const rows = await transaction.queryRows<{ assetId: string }>(
-        'SELECT assetId FROM scanned_photos',
+        'SELECT assetId FROM scannedPhotos',
     );
     return rows.map(({ assetId }) => assetId);
 }
@@ -27,7 +27,7 @@ export async function listScannedAssetIds(transaction: Transaction): Promise<str
 /** Returns every indexed photo that has a position, newest first. */
 export function listLocatedPhotos(transaction: Transaction): Promise<DatedPhoto[]> {
     return transaction.queryRows<DatedPhoto>(
-        'SELECT * FROM scanned_photos WHERE lat IS NOT NULL ORDER BY takenAt DESC',
+        'SELECT * FROM scannedPhotos WHERE lat IS NOT NULL ORDER BY takenAt DESC',
     );
 }
 
@@ -36,7 +36,7 @@ export function listPhotosByAssetId(
     assetIds: readonly string[],
 ): Promise<DatedPhoto[]> {
     return transaction.queryRows<DatedPhoto>(
-        `SELECT * FROM scanned_photos
+        `SELECT * FROM scannedPhotos
         WHERE assetId IN (SELECT value FROM json_each(?)) AND lat IS NOT NULL`,
         [JSON.stringify(assetIds)],
     );
@@ -47,7 +47,7 @@ export async function listPhotosNear(
     position: Coordinates,
 ): Promise<DatedPhoto[]> {
     const photos = await transaction.queryRows<DatedPhoto>(
-        'SELECT * FROM scanned_photos WHERE lat BETWEEN ? AND ?',
+        'SELECT * FROM scannedPhotos WHERE lat BETWEEN ? AND ?',
         [position.lat - RADIUS_DEGREES, position.lat + RADIUS_DEGREES],
     );
     return photos.filter((photo) => calculateDistanceM(position, photo) <= SAME_LOCATION_RADIUS_M);
@@ -58,11 +58,11 @@ export function deleteScannedPhotos(
     assetIds: readonly string[],
 ): Promise<void> {
     return transaction.runStatement(
-        'DELETE FROM scanned_photos WHERE assetId IN (SELECT value FROM json_each(?))',
+        'DELETE FROM scannedPhotos WHERE assetId IN (SELECT value FROM json_each(?))',
         [JSON.stringify(assetIds)],
     );
 }
 
 export function clearScanIndex(transaction: Transaction): Promise<void> {
-    return transaction.runStatement('DELETE FROM scanned_photos');
+    return transaction.runStatement('DELETE FROM scannedPhotos');
 }

@@ -1,4 +1,5 @@
 import type { PhotoCluster } from '../domain/photoClusters';
+import { toPastVisit } from '../domain/photoDays';
 import * as photoScanService from '../services/photoScan.service';
 import type { NewSpotInput } from '../services/spot.service';
 import type { SpotChange } from '../services/spotAction';
@@ -24,7 +25,7 @@ export function acceptSuggestion({
         const details = addsPastVisits
             ? await suggestionService.loadSuggestionDetails(context, input.suggestionId)
             : null;
-        const pastVisits = details?.days.map(suggestionService.toPastVisit);
+        const pastVisits = details?.days.map(toPastVisit);
         return dispatch(createSpot({ ...input, source: 'photo', pastVisits }));
     };
 }

@@ -2,10 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { PhotoDay } from '../../domain/photoDays';
+import { type PhotoDay, toPastVisit } from '../../domain/photoDays';
 import type { Spot } from '../../domain/types';
 import { useFormatters } from '../../locales/useFormatters';
-import { toPastVisit } from '../../services/suggestion.service';
 import { useGetUnvisitedPhotoDaysQuery } from '../../store/discovery.queries';
 import { useAppDispatch } from '../../store/hooks';
 import { addPastVisits } from '../../store/journal.thunks';

@@ -2,8 +2,8 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MediaSource } from '../../ports/MediaPicker';
+import { toMediaSource } from '../../ports/PhotoLibrary';
 import { useDependencies } from '../../providers/DependenciesProvider';
-import { toMediaSource } from '../../services/suggestion.service';
 import { useGetSuggestionDetailsQuery } from '../../store/discovery.queries';
 import { Card, Divider, IconTile, ListItem, SwitchItem } from '../ui';
 import { PhotoSelectionSheet } from './PhotoSelectionSheet';

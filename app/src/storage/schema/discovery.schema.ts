@@ -1,10 +1,10 @@
 /**
- * `scanned_photos` is the scan index: one row per asset whose location was read, with NULL in the
+ * `scannedPhotos` is the scan index: one row per asset whose location was read, with NULL in the
  * other columns if it has none. `suggestions` holds only those that the user opened, accepted or
  * dismissed; the others are derived from the index. `assetIds` is a JSON array.
  */
 export const DISCOVERY_SCHEMA = `
-    CREATE TABLE scanned_photos (
+    CREATE TABLE scannedPhotos (
         assetId TEXT PRIMARY KEY ON CONFLICT REPLACE,
         takenAt INTEGER,
         localDate TEXT,
@@ -12,7 +12,7 @@ export const DISCOVERY_SCHEMA = `
         lon REAL
     ) WITHOUT ROWID;
 
-    CREATE INDEX scanned_photos_by_lat ON scanned_photos (lat) WHERE lat IS NOT NULL;
+    CREATE INDEX scannedPhotos_by_lat ON scannedPhotos (lat) WHERE lat IS NOT NULL;
 
     CREATE TABLE suggestions (
         id TEXT PRIMARY KEY NOT NULL,
