@@ -5,7 +5,9 @@ import { FakeBilling } from '../FakeBilling';
 import { FakeClock } from './FakeClock';
 import { FakeDisk } from './FakeDisk';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
+import { FakeEventSocket } from './FakeEventSocket';
 import { FakeFileStore } from './FakeFileStore';
+import { FakeFileTransfer } from './FakeFileTransfer';
 import { loadUnavailableGlSurface } from './FakeGlSurface';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeLocationService } from './FakeLocationService';
@@ -14,9 +16,11 @@ import { FakeMediaProcessor } from './FakeMediaProcessor';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakeNotificationService } from './FakeNotificationService';
 import { FakePhotoLibrary } from './FakePhotoLibrary';
+import { FAKE_API_URL, FakeServer } from './FakeServer';
 import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSystem } from './FakeSystem';
 import { FakeTileCache } from './FakeTileCache';
+import { FakeTokenStore } from './FakeTokenStore';
 import { FakeViewCapture } from './FakeViewCapture';
 import { FakeZipArchiver } from './FakeZipArchiver';
 
@@ -24,6 +28,8 @@ import { FakeZipArchiver } from './FakeZipArchiver';
 export interface FakeDependencies extends AppDependencies {
     disk: FakeDisk;
     system: FakeSystem;
+    server: FakeServer;
+    eventSocket: FakeEventSocket;
     billing: FakeBilling;
     clock: FakeClock;
     keyValueStore: FakeKeyValueStore;
@@ -46,14 +52,16 @@ export function createFakeDependencies(): Omit<FakeDependencies, 'openSqlDriver'
     const clock = new FakeClock();
     const disk = new FakeDisk();
     const keyValueStore = new FakeKeyValueStore();
+    const server = new FakeServer();
     const system = new FakeSystem();
     return {
         disk,
         system,
+        server,
 
         config: {
             version: '1.0.0',
-            apiUrl: null,
+            apiUrl: FAKE_API_URL,
             sentryDsn: null,
             isMapAvailable: true,
             tileSources: {},
@@ -67,6 +75,11 @@ export function createFakeDependencies(): Omit<FakeDependencies, 'openSqlDriver'
         documents: new FakeFileStore(disk, 'documents'),
         cache: new FakeFileStore(disk, 'cache'),
         tileCache: new FakeTileCache(),
+
+        httpAdapter: server.httpAdapter,
+        fileTransfer: new FakeFileTransfer(disk, server.httpAdapter),
+        eventSocket: new FakeEventSocket(),
+        tokenStore: new FakeTokenStore(),
 
         mediaPicker: new FakeMediaPicker(),
         mediaProcessor: new FakeMediaProcessor(disk),

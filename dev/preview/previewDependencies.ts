@@ -4,6 +4,7 @@ import { version } from '../../app/package.json';
 import { openSqlDriver } from '../../app/src/adapters/sqlDriver.adapter';
 import { VideoPlayer } from '../../app/src/adapters/videoPlayer.adapter';
 import type { AppDependencies } from '../../app/src/ports/AppDependencies';
+import { createBillingAccount } from '../billingAccount';
 import { FakeBilling } from '../FakeBilling';
 import { FakeFileStore } from '../fakes/FakeFileStore';
 import { loadUnavailableGlSurface } from '../fakes/FakeGlSurface';
@@ -19,6 +20,7 @@ import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { BrowserDisk } from './standIns/BrowserDisk';
 import { BrowserDocumentPicker } from './standIns/BrowserDocumentPicker';
 import { browserMediaPicker, browserMediaProcessor } from './standIns/browserMedia';
+import { createBrowserServerPorts } from './standIns/browserServerPorts';
 import { BrowserShareSheet } from './standIns/BrowserShareSheet';
 import { createBrowserViewCapture } from './standIns/browserViewCapture';
 import { browserTileCache } from './standIns/map/browserTileCache';
@@ -48,20 +50,26 @@ export async function createPreviewDependencies(
     const network = new FakeNetworkMonitor();
     const sqlDriver = new FaultySqlDriver(await openSqlDriver());
     const apiUrl = `http://127.0.0.1:${Number(options.apiPort)}`;
+    const config = {
+        version,
+        apiUrl,
+        sentryDsn: null,
+        isMapAvailable: options.mapsKey === '1',
+        tileSources: {},
+    };
+    const serverPorts = createBrowserServerPorts(disk, network, AsyncStorage);
     return {
         disk,
         system,
         sqlDriver,
 
-        config: {
-            version,
-            apiUrl,
-            sentryDsn: null,
-            isMapAvailable: options.mapsKey === '1',
-            tileSources: {},
-        },
+        config,
         clock,
-        billing: new FakeBilling(clock, AsyncStorage),
+        billing: new FakeBilling(
+            clock,
+            AsyncStorage,
+            createBillingAccount({ config, ...serverPorts }),
+        ),
         idGenerator: { createId: () => crypto.randomUUID() },
         getDeviceLanguages: () => [
             options.language,
@@ -73,6 +81,8 @@ export async function createPreviewDependencies(
         documents: new FakeFileStore(disk, 'documents'),
         cache: new FakeFileStore(disk, 'cache'),
         tileCache: browserTileCache,
+
+        ...serverPorts,
 
         mediaPicker: browserMediaPicker,
         mediaProcessor: browserMediaProcessor,

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getAdapter } from 'axios';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
@@ -9,7 +10,9 @@ import type { AppConfig } from '../ports/AppConfig';
 import type { AppDependencies } from '../ports/AppDependencies';
 import { DateTimePicker } from './dateTimePicker.adapter';
 import { documentPicker } from './documentPicker.adapter';
+import { eventSocket } from './eventSocket.adapter';
 import { createCacheStore, createDocumentStore } from './fileStore.adapter';
+import { createFileTransfer } from './fileTransfer.adapter';
 import { haptics } from './haptics.adapter';
 import { locationService } from './location.adapter';
 import { createMapSurface } from './mapSurface.adapter';
@@ -22,12 +25,14 @@ import { shareSheet } from './shareSheet.adapter';
 import { holdSplashScreen } from './splashScreen.adapter';
 import { openSqlDriver } from './sqlDriver.adapter';
 import { nativeTileFiles, tileCache } from './tileCache.adapter';
+import { tokenStore } from './tokenStore.adapter';
 import { VideoPlayer } from './videoPlayer.adapter';
 import { viewCapture } from './viewCapture.adapter';
 import { zipArchiver } from './zipArchiver.adapter';
 
 /** Creates the phone's adapters. The entry point adds the billing service. */
 export function createDeviceDependencies(config: AppConfig): Omit<AppDependencies, 'billing'> {
+    const documents = createDocumentStore();
     return {
         config,
         clock: { now: () => Date.now() },
@@ -36,9 +41,14 @@ export function createDeviceDependencies(config: AppConfig): Omit<AppDependencie
 
         openSqlDriver,
         keyValueStore: AsyncStorage,
-        documents: createDocumentStore(),
+        documents,
         cache: createCacheStore(),
         tileCache,
+
+        httpAdapter: getAdapter('xhr'),
+        fileTransfer: createFileTransfer(documents),
+        eventSocket,
+        tokenStore,
 
         mediaPicker,
         mediaProcessor,

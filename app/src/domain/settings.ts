@@ -22,7 +22,7 @@ export interface Settings {
     lastBackupSpotCount: number | null;
     /** `createdAt` of a snapshot that was sent without the server's response arriving. */
     pendingBackupAt: number | null;
-    /** Instant of the last journal change, which makes an automatic backup due. */
+    /** Instant of the last change that no backup contains, else `null`. */
     journalChangedAt: number | null;
     automaticBackup: boolean;
 }

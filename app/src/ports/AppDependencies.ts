@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { AppConfig } from './AppConfig';
@@ -6,7 +7,9 @@ import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { DocumentPicker } from './DocumentPicker';
+import type { EventSocket } from './EventSocket';
 import type { FileStore } from './FileStore';
+import type { FileTransfer } from './FileTransfer';
 import type { GlSurface } from './GlSurface';
 import type { Haptics } from './Haptics';
 import type { IdGenerator } from './IdGenerator';
@@ -23,6 +26,7 @@ import type { SplashScreen } from './SplashScreen';
 import type { SqlDriver } from './SqlDriver';
 import type { SystemLinks } from './SystemLinks';
 import type { TileCache } from './TileCache';
+import type { TokenStore } from './TokenStore';
 import type { VideoPlayerProps } from './VideoPlayer';
 import type { ViewCapture } from './ViewCapture';
 import type { ZipArchiver } from './ZipArchiver';
@@ -42,6 +46,11 @@ export interface AppDependencies {
     /** The operating system may delete these files at any time. */
     cache: FileStore;
     tileCache: TileCache;
+
+    httpAdapter: AxiosAdapter;
+    fileTransfer: FileTransfer;
+    eventSocket: EventSocket;
+    tokenStore: TokenStore;
 
     mediaPicker: MediaPicker;
     mediaProcessor: MediaProcessor;

@@ -1,5 +1,6 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
+import { backupSlice } from './backup.slice';
 import { celebrationSlice } from './celebration.slice';
 import { deviceSlice } from './device.slice';
 import { allDataDeleted } from './journal.events';
@@ -8,6 +9,7 @@ import { settingsSlice } from './settings.slice';
 import { spotsSlice } from './spots.slice';
 
 const combinedReducer = combineSlices(
+    backupSlice,
     celebrationSlice,
     deviceSlice,
     journalApi,

@@ -1,7 +1,9 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 
+import { deleteStaleToken } from '../services/account.service';
 import type { ServiceContext } from '../services/context';
 import { loadSpotSummaries } from '../services/spot.service';
+import { registerBackupListeners } from './backup.listeners';
 import { clockTicked } from './device.slice';
 import { registerDiscoveryListeners } from './discovery.listeners';
 import { registerJournalListeners } from './journal.listeners';
@@ -37,6 +39,7 @@ export async function openStore(context: ServiceContext): Promise<AppStore> {
                 .concat(journalApi.middleware),
     });
 
+    await deleteStaleToken(context);
     store.dispatch(clockTicked(context.clock.now()));
     store.dispatch(settingsChanged(context.settings.get()));
     context.settings.subscribe((settings) => store.dispatch(settingsChanged(settings)));
@@ -48,5 +51,6 @@ export async function openStore(context: ServiceContext): Promise<AppStore> {
     registerTransferListeners(startListening);
     registerDiscoveryListeners(startListening);
     registerPremiumListeners(startListening);
+    registerBackupListeners(startListening);
     return store;
 }
