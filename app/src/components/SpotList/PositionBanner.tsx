@@ -1,30 +1,19 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../providers/DependenciesProvider';
-import type { LocateResult } from '../../services/location.service';
 import { selectPosition } from '../../store/device.slice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { locateDevice } from '../../store/location.thunks';
+import { useAppSelector } from '../../store/hooks';
 import { Banner, type StyleProps } from '../ui';
+import { useLocateRequest } from './useLocateRequest';
 
 /** Requests a position for the nearest-first order, and explains a missing or stale one. */
 export function PositionBanner({ style }: StyleProps): ReactElement | null {
     const { t } = useTranslation();
     const { systemLinks } = useDependencies();
-    const dispatch = useAppDispatch();
     const hasPosition = useAppSelector(selectPosition) !== null;
-    const [status, setStatus] = useState<LocateResult['status'] | 'locating'>('locating');
-    const retryAction = { label: t('common.retry'), onPress: () => setStatus('locating') };
-
-    useEffect(() => {
-        if (status === 'locating') {
-            dispatch(locateDevice()).then(
-                (result) => setStatus(result.status),
-                () => setStatus('timeout'),
-            );
-        }
-    }, [dispatch, status]);
+    const { status, retryRequest } = useLocateRequest();
+    const retryAction = { label: t('common.retry'), onPress: retryRequest };
 
     if (hasPosition) {
         const isStale = status === 'servicesOff' || status === 'timeout';

@@ -6,7 +6,6 @@ export const common: Translation<typeof source> = {
     back: 'Zurück',
     close: 'Schließen',
     cancel: 'Abbrechen',
-    save: 'Speichern',
     done: 'Fertig',
     delete: 'Löschen',
     edit: 'Bearbeiten',
@@ -51,8 +50,6 @@ export const common: Translation<typeof source> = {
     visitCount_other: '{{count, number}} Besuche',
     photoCount_one: '{{count, number}} Foto',
     photoCount_other: '{{count, number}} Fotos',
-    videoCount_one: '{{count, number}} Video',
-    videoCount_other: '{{count, number}} Videos',
     tabs: {
         world: 'Welt',
         map: 'Karte',

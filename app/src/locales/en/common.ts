@@ -3,7 +3,6 @@ export const common = {
     back: 'Back',
     close: 'Close',
     cancel: 'Cancel',
-    save: 'Save',
     done: 'Done',
     delete: 'Delete',
     edit: 'Edit',
@@ -48,8 +47,6 @@ export const common = {
     visitCount_other: '{{count, number}} visits',
     photoCount_one: '{{count, number}} photo',
     photoCount_other: '{{count, number}} photos',
-    videoCount_one: '{{count, number}} video',
-    videoCount_other: '{{count, number}} videos',
     tabs: {
         world: 'World',
         map: 'Map',

@@ -6,7 +6,6 @@ export const common: Translation<typeof source> = {
     back: 'Retour',
     close: 'Fermer',
     cancel: 'Annuler',
-    save: 'Enregistrer',
     done: 'Terminé',
     delete: 'Supprimer',
     edit: 'Modifier',
@@ -51,8 +50,6 @@ export const common: Translation<typeof source> = {
     visitCount_other: '{{count, number}} visites',
     photoCount_one: '{{count, number}} photo',
     photoCount_other: '{{count, number}} photos',
-    videoCount_one: '{{count, number}} vidéo',
-    videoCount_other: '{{count, number}} vidéos',
     tabs: {
         world: 'Monde',
         map: 'Carte',

@@ -6,7 +6,6 @@ export const common: Translation<typeof source> = {
     back: 'Indietro',
     close: 'Chiudi',
     cancel: 'Annulla',
-    save: 'Salva',
     done: 'Fatto',
     delete: 'Elimina',
     edit: 'Modifica',
@@ -51,8 +50,6 @@ export const common: Translation<typeof source> = {
     visitCount_other: '{{count, number}} visite',
     photoCount_one: '{{count, number}} foto',
     photoCount_other: '{{count, number}} foto',
-    videoCount_one: '{{count, number}} video',
-    videoCount_other: '{{count, number}} video',
     tabs: {
         world: 'Mondo',
         map: 'Mappa',
