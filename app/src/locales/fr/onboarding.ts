@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const onboarding: Translation<typeof source> = {
     journal: {
-        title: 'Gardez les lieux qui valent le retour',
+        title: 'Gardez les lieux qui valent le détour',
         message:
             'Enregistrez un spot d’un geste, puis ajoutez photos, étoiles et une note à chaque visite. Tout reste sur votre téléphone.',
         sampleSpotName: 'Île aux Trois Pins',

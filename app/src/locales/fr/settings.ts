@@ -6,7 +6,7 @@ export const settings: Translation<typeof source> = {
     general: 'Général',
     yourData: 'Vos données',
     language: 'Langue',
-    deviceLanguage: 'Langue du téléphone',
+    deviceLanguage: 'Langue système',
     languages: {
         en: 'Anglais',
         fr: 'Français',

@@ -6,7 +6,7 @@ export const settings: Translation<typeof source> = {
     general: 'Generali',
     yourData: 'I tuoi dati',
     language: 'Lingua',
-    deviceLanguage: 'Lingua del telefono',
+    deviceLanguage: 'Lingua di sistema',
     languages: {
         en: 'Inglese',
         fr: 'Francese',
