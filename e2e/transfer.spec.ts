@@ -34,7 +34,7 @@ function readArchive(archive: Buffer) {
 }
 
 test('export, "Delete all data" and restore give back an identical journal', async ({ app }) => {
-    await app.open({ demo: '1' });
+    await app.open({ demo: '1', premium: '0' });
     await openSettings(app);
     const archive = await exportArchive(app);
     await app.pressButton('Delete all data');

@@ -36,7 +36,7 @@ export function getStagedPath(media: SnapshotMedia): string {
     return `${STAGING_DIRECTORY}/${getMediaFileName(media)}`;
 }
 
-async function hasIntactFile(
+export async function hasIntactFile(
     documents: FileStore,
     path: string,
     media: SnapshotMedia,
@@ -70,15 +70,6 @@ export async function listMissingMedia(
         }
     }
     return missingMedia;
-}
-
-export async function verifyStagedMedia(
-    { documents }: ServiceContext,
-    media: SnapshotMedia,
-): Promise<void> {
-    if (!(await hasIntactFile(documents, getStagedPath(media), media))) {
-        throw createCorruptMediaError(media);
-    }
 }
 
 /** Refuses a snapshot whose files would overwrite other content that the current journal uses. */

@@ -33,7 +33,7 @@ export async function readJournalRows(transaction: Transaction): Promise<Journal
         challenges: await transaction.queryRows<Challenge>('SELECT * FROM challenges ORDER BY id'),
         memories: await listMemories(transaction),
         worldSlots: await transaction.queryRows<WorldSlot>(
-            'SELECT * FROM world_slots ORDER BY tier, slotIndex',
+            'SELECT * FROM worldSlots ORDER BY tier, slotIndex',
         ),
         suggestions: await listReviewedSuggestions(transaction),
     };
@@ -65,7 +65,7 @@ export async function replaceJournalRows(
     await insertMemories(transaction, rows.memories);
     await insertRows(
         transaction,
-        'world_slots',
+        'worldSlots',
         ['spotId', 'tier', 'slotIndex', 'activityId'],
         rows.worldSlots,
     );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { ImportedSpot, SkippedRow } from '../../domain/import/types';
 import type { ImportPreview } from '../../services/import.service';
-import { Divider, SectionHeader, Tabs, Text } from '../ui';
+import { Divider, Tabs, Text, TextLink } from '../ui';
 import { ExcludedRow, NewSpotRow } from './ImportRows';
 import { useStyles } from './styles';
 import type { ImportSelection } from './useImportSelection';
@@ -20,6 +20,7 @@ interface SelectionHeaderProps {
 }
 
 function SelectionHeader({ selection, totalCount }: SelectionHeaderProps): ReactElement {
+    const styles = useStyles();
     const { t } = useTranslation();
     const { selectedSpots, maxCount, selectMaximum, clearSelection } = selection;
     const hasSelection = selectedSpots.size > 0;
@@ -28,15 +29,18 @@ function SelectionHeader({ selection, totalCount }: SelectionHeaderProps): React
             ? t('transfer.import.selectFirst', { total: maxCount })
             : t('transfer.import.selectAll');
     return (
-        <SectionHeader
-            size="small"
-            title={t('transfer.import.selection', {
-                selected: selectedSpots.size,
-                total: totalCount,
-            })}
-            detail={hasSelection ? t('transfer.import.selectNone') : selectLabel}
-            onPressDetail={hasSelection ? clearSelection : selectMaximum}
-        />
+        <View style={styles.selectionHeader}>
+            <Text variant="label">
+                {t('transfer.import.selection', {
+                    selected: selectedSpots.size,
+                    total: totalCount,
+                })}
+            </Text>
+            <TextLink
+                label={hasSelection ? t('transfer.import.selectNone') : selectLabel}
+                onPress={hasSelection ? clearSelection : selectMaximum}
+            />
+        </View>
     );
 }
 

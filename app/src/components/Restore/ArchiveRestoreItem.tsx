@@ -55,6 +55,7 @@ export function ArchiveRestoreItem(): ReactElement {
             <Dialog
                 visible={isStaging}
                 title={t('transfer.restore.unpacking')}
+                cancelLabel={t('common.cancel')}
                 onClose={cancelStaging}
             >
                 <ProgressBar label={t('transfer.restore.unpacking')} progress={progress ?? 1} />

@@ -2,20 +2,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { countSnapshot, JOURNAL_COUNT_KEYS } from '../../domain/snapshot';
+import { JOURNAL_COUNT_KEYS, type JournalCounts } from '../../domain/snapshot';
 import { useFormatters } from '../../locales/useFormatters';
-import type { RestorePlan } from '../../services/restore.service';
+import type { RestoreSource } from '../../services/restore.service';
 import { Card, Text } from '../ui';
 import { useStyles } from './styles';
 
+interface CountComparisonProps {
+    currentCounts: JournalCounts;
+    incomingCounts: JournalCounts;
+    source: RestoreSource;
+}
+
 /** A table of the size of the current journal and of the one that would replace it. */
-export function CountComparison({ plan }: { plan: RestorePlan }): ReactElement {
+export function CountComparison({
+    currentCounts,
+    incomingCounts,
+    source,
+}: CountComparisonProps): ReactElement {
     const styles = useStyles();
     const { t } = useTranslation();
     const { formatNumber } = useFormatters();
-    const incomingCounts = countSnapshot(plan.snapshot);
     const currentSide = t('transfer.restore.sides.phone');
-    const incomingSide = t(`transfer.restore.sides.${plan.source}`);
+    const incomingSide = t(`transfer.restore.sides.${source}`);
 
     return (
         <Card variant="muted" padded={false} style={styles.table}>
@@ -35,7 +44,7 @@ export function CountComparison({ plan }: { plan: RestorePlan }): ReactElement {
             </View>
             {JOURNAL_COUNT_KEYS.map((key) => {
                 const label = t(`transfer.counts.${key}`);
-                const current = formatNumber(plan.currentCounts[key]);
+                const current = formatNumber(currentCounts[key]);
                 const incoming = formatNumber(incomingCounts[key]);
                 return (
                     <View

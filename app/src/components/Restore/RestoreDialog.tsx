@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { countSnapshot } from '../../domain/snapshot';
 import { useFormatters } from '../../locales/useFormatters';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import type { RestorePlan } from '../../services/restore.service';
@@ -80,7 +81,11 @@ export function RestoreDialog({
             onConfirm={() => confirmRestore(displayedPlan)}
             onClose={cancelRestore}
         >
-            <CountComparison plan={displayedPlan} />
+            <CountComparison
+                currentCounts={currentCounts}
+                incomingCounts={countSnapshot(snapshot)}
+                source={source}
+            />
             {progress !== null && (
                 <TransferProgress label={t('transfer.restore.restoring')} progress={progress} />
             )}
