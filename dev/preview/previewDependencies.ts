@@ -35,6 +35,7 @@ export interface PreviewDependencies extends AppDependencies {
     billing: FakeBilling;
     sqlDriver: FaultySqlDriver;
     clock: OffsetClock;
+    documents: FakeFileStore;
     location: FakeLocationService;
     network: FakeNetworkMonitor;
     photoLibrary: FakePhotoLibrary;

@@ -30,6 +30,8 @@ function createFileStore(root: Directory): FileStore {
         writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
         hasFile: async (path) => new File(root, path).exists,
         async getChecksum(path) {
+            // `md5` is a synchronous getter. Yielding lets a loop over many files render and cancel.
+            await new Promise((resolve) => setTimeout(resolve));
             const { size, md5 } = new File(root, path);
             if (md5 === null) {
                 throw new Error(`The file at path ${path} is missing or unreadable`);
