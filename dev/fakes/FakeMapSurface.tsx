@@ -3,16 +3,11 @@ import { Pressable, View } from 'react-native';
 
 import type { MapSurfaceProps } from '../../app/src/ports/MapSurface';
 
-export const MAP_SURFACE_TEST_ID = 'map-surface';
-
-/**
- * Renders each marker as a button and completes `moveTo` at once. A test simulates a gesture with
- * `fireEvent(surface, 'longPress', position)` or `fireEvent(surface, 'viewportChange', viewport)`.
- */
+/** Renders each marker as a button and completes `moveTo` at once. */
 export function FakeMapSurface({ ref, markers, onViewportChange }: MapSurfaceProps): ReactElement {
     useImperativeHandle(ref, () => ({ moveTo: (viewport) => onViewportChange(viewport) }));
     return (
-        <View testID={MAP_SURFACE_TEST_ID}>
+        <View>
             {markers.map(({ key, label, content, onPress }) => (
                 <Pressable
                     key={key}

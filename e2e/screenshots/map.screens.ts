@@ -22,17 +22,22 @@ async function startOnMap(app: PreviewApp, options: DeviceOptions = {}): Promise
     await openMap(app);
 }
 
+async function saveSpot(app: PreviewApp): Promise<void> {
+    await createSpot(app, SPOT);
+    await expect(app.getText(app.t('spotEdit.saved'))).toBeHidden();
+}
+
 /** Saves a spot with working location, then opens its compass on the changed device. */
 async function openCompass(app: PreviewApp, options: DeviceOptions): Promise<void> {
     await app.open();
-    await createSpot(app, SPOT);
+    await saveSpot(app);
     await app.setOptions({ position: NEARBY_POSITION, date: '2026-10-17T11:00', ...options });
     await app.pressButton(app.t('directions.compass.title'));
 }
 
 async function showSunTimes(app: PreviewApp, options: DeviceOptions): Promise<void> {
     await app.open(options);
-    await createSpot(app, SPOT);
+    await saveSpot(app);
     await app.setOptions({ position: NEARBY_POSITION });
     await app
         .getText(app.t('directions.sun.title'))

@@ -3,10 +3,6 @@ import type { Locator } from '@playwright/test';
 import { expect } from './fixtures';
 import type { PreviewApp } from './PreviewApp';
 
-export function getMarkers(app: PreviewApp): Locator {
-    return app.page.locator('.leaflet-marker-pane').getByRole('button');
-}
-
 export async function waitForTiles(app: PreviewApp): Promise<void> {
     await expect(app.page.locator('.leaflet-tile-loaded').last()).toBeVisible();
     await expect(app.page.locator('.leaflet-tile[aria-busy]')).toHaveCount(0);

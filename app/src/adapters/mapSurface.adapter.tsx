@@ -11,6 +11,7 @@ import MapView, {
     type LatLng,
     type MapPressEvent,
     Marker,
+    type Region,
     UrlTile,
     WMSTile,
 } from 'react-native-maps';
@@ -94,6 +95,13 @@ export function createMapSurface(tileFiles: NativeTileFiles): ComponentType<MapS
             }
         }
 
+        function handleRegionChange(region: Region): void {
+            // A map without a layout has an empty region, from which no zoom follows.
+            if (region.longitudeDelta !== 0) {
+                onViewportChange(toViewport(region, size));
+            }
+        }
+
         function handlePress({ nativeEvent }: MapPressEvent): void {
             if (nativeEvent.action !== 'marker-press') {
                 onPress?.(toCoordinates(nativeEvent.coordinate));
@@ -116,7 +124,7 @@ export function createMapSurface(tileFiles: NativeTileFiles): ComponentType<MapS
                 toolbarEnabled={false}
                 moveOnMarkerPress={false}
                 onMapReady={handleMapReady}
-                onRegionChangeComplete={(region) => onViewportChange(toViewport(region, size))}
+                onRegionChangeComplete={handleRegionChange}
                 onPress={handlePress}
                 onLongPress={({ nativeEvent }) =>
                     onLongPress?.(toCoordinates(nativeEvent.coordinate))

@@ -123,7 +123,9 @@ export const tileCache: TileCache = {
         const marker = new File(Paths.cache, VALIDATION_MARKER_NAME);
         const validatedUntil = marker.exists ? Number(marker.textSync()) : 0;
         const tiles: TileFile[] = [];
-        const startedAt = Date.now();
+        // The marker's own timestamp has the same clock and precision as those of the tiles.
+        marker.write(String(validatedUntil));
+        const startedAt = marker.lastModified ?? 0;
         await visitFiles(getRootDirectory(), (file) => {
             const modifiedAt = file.lastModified ?? 0;
             if (modifiedAt < validatedUntil || isImage(file)) {

@@ -17,7 +17,7 @@ export const MAX_MARKER_COUNT = 150;
 
 /** The selected spot and the user's position each take one more marker. */
 const MAX_QUERY_RESULT_COUNT = MAX_MARKER_COUNT - 2;
-const CLUSTER_RADIUS = 52;
+const CLUSTER_RADIUS = 56;
 /** Markers this far outside the view are mounted too, so that a short pan reveals them. */
 const OVERSCAN = 64;
 

@@ -7,6 +7,7 @@ import {
     containsPosition,
     fitPositions,
     getViewportBounds,
+    isCenteredOn,
 } from './viewport';
 
 describe('getViewportBounds', () => {
@@ -94,4 +95,11 @@ describe('chooseInitialViewport', () => {
             expectedLatitude,
         );
     });
+});
+
+test.each([
+    [8.25004, true],
+    [8.2502, false],
+])('a viewport at longitude %d and zoom 15 is centred on 8.25: %s', (lon, expected) => {
+    expect(isCenteredOn({ lat: 46.5, lon, zoom: 15 }, { lat: 46.5, lon: 8.25 })).toBe(expected);
 });

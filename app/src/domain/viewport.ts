@@ -104,3 +104,8 @@ export function chooseInitialViewport(
     }
     return lastPosition ? createViewport(lastPosition, DETAIL_ZOOM) : OVERVIEW_VIEWPORT;
 }
+
+/** Returns whether `position` is the centre of `viewport`, apart from the map's pixel rounding. */
+export function isCenteredOn(viewport: Viewport, position: Coordinates): boolean {
+    return containsPosition(getViewportBounds(viewport, { width: 3, height: 3 }), position);
+}

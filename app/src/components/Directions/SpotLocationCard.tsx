@@ -25,7 +25,6 @@ export function SpotLocationCard({ spot }: { spot: Spot }): ReactElement {
     const navigation = useNavigation();
     const position = useAppSelector(selectPosition);
     const [textHeight, setTextHeight] = useState(0);
-    const coordinates = formatCoordinates(spot);
     const details = [
         position &&
             t('common.distanceAway', {
@@ -39,7 +38,6 @@ export function SpotLocationCard({ spot }: { spot: Spot }): ReactElement {
     return (
         <Card padded={false}>
             <PressableScale
-                aria-label={[t('directions.showOnMap'), coordinates, ...details].join(', ')}
                 onPress={() =>
                     navigation.navigate(
                         'Home',
@@ -49,19 +47,21 @@ export function SpotLocationCard({ spot }: { spot: Spot }): ReactElement {
                 }
                 style={styles.locationRow}
             >
-                <MiniMap
-                    position={spot}
-                    familyId={getActivity(spot.activityId).familyId}
-                    width={MAP_WIDTH}
-                    height={Math.max(MIN_MAP_HEIGHT, textHeight)}
-                />
+                <View aria-hidden>
+                    <MiniMap
+                        position={spot}
+                        familyId={getActivity(spot.activityId).familyId}
+                        width={MAP_WIDTH}
+                        height={Math.max(MIN_MAP_HEIGHT, textHeight)}
+                    />
+                </View>
                 <View
                     style={styles.locationTexts}
                     onLayout={({ nativeEvent }) =>
                         setTextHeight(Math.ceil(nativeEvent.layout.height))
                     }
                 >
-                    <Text variant="label">{coordinates}</Text>
+                    <Text variant="label">{formatCoordinates(spot)}</Text>
                     {details.map((detail) => (
                         <Text key={detail} variant="caption" color="textSecondary">
                             {detail}

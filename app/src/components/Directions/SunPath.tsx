@@ -16,6 +16,7 @@ const HEIGHT = 76;
 /** Leaves room for the sun's halo at the ends and the extremes of the curve. */
 const PADDING = 11;
 const SEGMENT_COUNT = 32;
+const TWILIGHT_MARGIN_MS = 75 * 60_000;
 
 interface SunPathProps {
     position: Coordinates;
@@ -23,15 +24,30 @@ interface SunPathProps {
     now: number;
 }
 
+/** Returns the daylight with some twilight on each side, or the whole day without a sunrise. */
+function getPlottedRange({ start, end, daylight }: SunDay): TimeRange {
+    if (typeof daylight === 'string') {
+        return { start, end };
+    }
+    return {
+        start: Math.max(start, daylight.start - TWILIGHT_MARGIN_MS),
+        end: Math.min(end, daylight.end + TWILIGHT_MARGIN_MS),
+    };
+}
+
 /** Plots the sun's altitude over the day, with the horizon, the golden hours and the sun itself. */
 export function SunPath({ position, day, now }: SunPathProps): ReactElement {
     const { colors, medalColors } = useAppTheme();
     const [, gold] = medalColors.gold.gradient;
+    const plotted = getPlottedRange(day);
     const maxAltitude = Math.max(0, calculateSunAltitude(position, (day.start + day.end) / 2));
-    const minAltitude = Math.min(-1, calculateSunAltitude(position, day.start));
+    const minAltitude = Math.min(-1, calculateSunAltitude(position, plotted.start));
 
     function getX(instant: number): number {
-        return PADDING + ((instant - day.start) / (day.end - day.start)) * (WIDTH - 2 * PADDING);
+        return (
+            PADDING +
+            ((instant - plotted.start) / (plotted.end - plotted.start)) * (WIDTH - 2 * PADDING)
+        );
     }
 
     function getY(altitude: number): number {
@@ -58,7 +74,7 @@ export function SunPath({ position, day, now }: SunPathProps): ReactElement {
         <View aria-hidden style={{ aspectRatio: WIDTH / HEIGHT }}>
             <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} fill="none">
                 <Path
-                    d={tracePath(day)}
+                    d={tracePath(plotted)}
                     stroke={colors.divider}
                     strokeWidth={2}
                     strokeLinecap="round"
@@ -88,8 +104,12 @@ export function SunPath({ position, day, now }: SunPathProps): ReactElement {
                         strokeLinecap="round"
                     />
                 ))}
-                <Circle {...sun} r={PADDING} opacity={0.25} />
-                <Circle {...sun} r={6} stroke={colors.surface} strokeWidth={2} />
+                {now >= plotted.start && now <= plotted.end && (
+                    <>
+                        <Circle {...sun} r={PADDING} opacity={0.25} />
+                        <Circle {...sun} r={6} stroke={colors.surface} strokeWidth={2} />
+                    </>
+                )}
             </Svg>
         </View>
     );

@@ -31,7 +31,8 @@ export function ClusterSheet({ spotIds, onOpenSpot, onClose }: ClusterSheetProps
         >
             <FlatList
                 data={spots}
-                contentContainerStyle={styles.spotList}
+                style={styles.spotList}
+                contentContainerStyle={styles.spotListContent}
                 renderItem={({ item: spot }) => (
                     <SpotCard
                         variant="compact"

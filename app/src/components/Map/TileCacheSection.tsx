@@ -5,14 +5,13 @@ import { TILE_CACHE_LIMIT_BYTES } from '../../domain/tileCachePolicy';
 import { useFormatters } from '../../locales/useFormatters';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { useGetTileCacheByteCountQuery } from '../../store/map.queries';
-import { Card, Dialog, ListItem, SectionHeader, useSnackbar } from '../ui';
+import { Card, DeletionDialog, ListItem, SectionHeader } from '../ui';
 
 /** The Settings section with the size of the tile cache and its clear button. */
 export function TileCacheSection(): ReactElement {
     const { t } = useTranslation();
     const { formatByteCount } = useFormatters();
     const { tileCache } = useDependencies();
-    const { showSnackbar } = useSnackbar();
     const { data: byteCount, isError, refetch } = useGetTileCacheByteCountQuery();
     const [isConfirming, setIsConfirming] = useState(false);
     const isEmpty = byteCount === 0;
@@ -30,13 +29,7 @@ export function TileCacheSection(): ReactElement {
     }
 
     async function clearCache(): Promise<void> {
-        setIsConfirming(false);
-        try {
-            await tileCache.clear();
-            showSnackbar({ variant: 'success', message: t('map.cache.cleared') });
-        } catch {
-            showSnackbar({ variant: 'error', message: t('map.cache.clearFailed') });
-        }
+        await tileCache.clear();
         await refetch();
     }
 
@@ -52,13 +45,12 @@ export function TileCacheSection(): ReactElement {
                     onPress={isEmpty ? undefined : () => setIsConfirming(true)}
                 />
             </Card>
-            <Dialog
+            <DeletionDialog
                 visible={isConfirming}
                 title={t('map.cache.confirmTitle')}
                 message={t('map.cache.confirmMessage')}
                 confirmLabel={t('map.cache.clear')}
-                destructive
-                onConfirm={() => void clearCache()}
+                onDelete={clearCache}
                 onClose={() => setIsConfirming(false)}
             />
         </>

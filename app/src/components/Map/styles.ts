@@ -40,6 +40,7 @@ export const useStyles = createUseStyles((theme) => ({
     },
     showSpotsChip: { alignSelf: 'center' },
     floating: theme.shadows.md,
-    spotList: { gap: theme.spacing.sm },
+    spotList: { flexGrow: 0 },
+    spotListContent: { gap: theme.spacing.sm },
     listedSpot: { backgroundColor: theme.colors.surfaceVariant },
 }));

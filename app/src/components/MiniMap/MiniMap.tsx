@@ -16,8 +16,8 @@ import { Text } from '../ui';
 import { styles } from './styles';
 import { useTileImages } from './useTileImages';
 
-/** A smaller map has a smaller pin and the short credit. */
-const MIN_LARGE_SIZE: MapSize = { width: 240, height: 120 };
+/** A narrower map is a thumbnail, with a smaller pin and the short credit. Do not export one. */
+const MIN_LARGE_WIDTH = 150;
 
 interface MiniMapProps extends MapSize {
     position: Coordinates;
@@ -45,7 +45,7 @@ function StaticMap({
     const images = useTileImages(layer, viewport, { width, height });
     const [settledUris, setSettledUris] = useState<string[]>([]);
     const isLoaded = images?.every(({ uri }) => settledUris.includes(uri)) ?? false;
-    const isLarge = width >= MIN_LARGE_SIZE.width && height >= MIN_LARGE_SIZE.height;
+    const isLarge = width >= MIN_LARGE_WIDTH;
     const notifyLoad = useEffectEvent(() => onLoad?.());
 
     useEffect(() => {

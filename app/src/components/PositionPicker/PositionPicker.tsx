@@ -5,7 +5,7 @@ import { Modal, View } from 'react-native';
 import type { FamilyId } from '../../domain/catalog';
 import { formatCoordinates } from '../../domain/coordinates';
 import type { Coordinates } from '../../domain/types';
-import { createViewport, DETAIL_ZOOM } from '../../domain/viewport';
+import { createViewport, DETAIL_ZOOM, isCenteredOn } from '../../domain/viewport';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { MapAttribution } from '../MapCanvas/MapAttribution';
 import { MapCanvas } from '../MapCanvas/MapCanvas';
@@ -36,20 +36,21 @@ function PickerMap({
         initialPosition && createViewport(initialPosition, DETAIL_ZOOM + 1),
     );
     const { viewport, displayedLayer, animateTo } = controller;
+    const position =
+        initialPosition && isCenteredOn(viewport, initialPosition)
+            ? initialPosition
+            : { lat: viewport.lat, lon: viewport.lon };
     const footer = (
         <>
             <View style={styles.summary}>
                 <Text variant="subtitle" align="center">
-                    {formatCoordinates(viewport)}
+                    {formatCoordinates(position)}
                 </Text>
                 <Text variant="caption" color="textSecondary" align="center">
                     {t('map.positionPicker.hint')}
                 </Text>
             </View>
-            <Button
-                label={t('map.positionPicker.confirm')}
-                onPress={() => onConfirm({ lat: viewport.lat, lon: viewport.lon })}
-            />
+            <Button label={t('map.positionPicker.confirm')} onPress={() => onConfirm(position)} />
         </>
     );
 
@@ -63,7 +64,7 @@ function PickerMap({
             <SnackbarProvider>
                 <MapCanvas
                     controller={controller}
-                    onPress={(position) => animateTo(createViewport(position, viewport.zoom))}
+                    onPress={(point) => animateTo(createViewport(point, viewport.zoom))}
                 >
                     <CenteredPin familyId={familyId} scale={SELECTED_PIN_SCALE} />
                     <View style={styles.overlay}>

@@ -55,8 +55,6 @@ export const map: Translation<typeof source> = {
         confirmTitle: 'Gespeicherte Gebiete entfernen?',
         confirmMessage:
             'Du brauchst eine Verbindung, um diese Gebiete wieder zu sehen. Deine Spots bleiben erhalten.',
-        cleared: 'Gespeicherte Gebiete entfernt',
-        clearFailed: 'Die Gebiete konnten nicht entfernt werden. Versuch es noch einmal.',
     },
     countries: {
         AT: 'Österreich',

@@ -51,8 +51,6 @@ export const map = {
         clear: 'Clear',
         confirmTitle: 'Clear saved map areas?',
         confirmMessage: 'You will need a connection to see these areas again. Your spots are kept.',
-        cleared: 'Saved map areas cleared',
-        clearFailed: 'Could not clear the saved map areas. Please try again.',
     },
     countries: {
         AT: 'Austria',

@@ -54,8 +54,6 @@ export const map: Translation<typeof source> = {
         clear: 'Effacer',
         confirmTitle: 'Effacer les zones enregistrées ?',
         confirmMessage: 'Il faudra une connexion pour revoir ces zones. Vos spots sont conservés.',
-        cleared: 'Zones enregistrées effacées',
-        clearFailed: 'Impossible d’effacer les zones. Veuillez réessayer.',
     },
     countries: {
         AT: 'Autriche',

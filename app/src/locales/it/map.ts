@@ -55,8 +55,6 @@ export const map: Translation<typeof source> = {
         confirmTitle: 'Eliminare le zone salvate?',
         confirmMessage:
             'Servirà una connessione per rivedere queste zone. I tuoi spot restano salvati.',
-        cleared: 'Zone salvate eliminate',
-        clearFailed: 'Impossibile eliminare le zone salvate. Riprova.',
     },
     countries: {
         AT: 'Austria',

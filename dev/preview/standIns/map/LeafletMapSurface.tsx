@@ -23,6 +23,9 @@ import type { MapSurfaceProps } from '../../../../app/src/ports/MapSurface';
 import { CachedTileLayer } from './CachedTileLayer';
 import { LeafletMarker } from './LeafletMarker';
 
+/** Leaflet's style sheet raises every SVG, which would cover the icon of a pin. */
+const MARKER_CSS = '.leaflet-pane .leaflet-marker-icon svg { z-index: auto; }';
+
 function toCoordinates({ lat, lng }: LatLng): Coordinates {
     return { lat, lon: wrapDegrees(lng) };
 }
@@ -116,6 +119,7 @@ export function LeafletMapSurface({
     return (
         // `zIndex` keeps Leaflet's panes below the app's overlay controls.
         <div ref={containerRef} style={{ position: 'absolute', zIndex: 0, ...size }}>
+            <style>{MARKER_CSS}</style>
             {map &&
                 markers.map((marker) => (
                     <LeafletMarker
