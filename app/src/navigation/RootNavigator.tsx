@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { CelebrationHost } from '../components/Celebration/CelebrationHost';
+import { CloudRestoreScreen } from '../components/CloudRestore/CloudRestoreScreen';
 import { CompassScreen } from '../components/Compass/CompassScreen';
 import { ExportScreen } from '../components/Export/ExportScreen';
 import { ImportScreen } from '../components/Import/ImportScreen';
@@ -15,6 +16,7 @@ import { SettingsScreen } from '../components/Settings/SettingsScreen';
 import { ShareSpotScreen } from '../components/Share/ShareSpotScreen';
 import { WorldShareScreen } from '../components/Share/WorldShareScreen';
 import { YearInReviewScreen } from '../components/Share/YearInReviewScreen';
+import { SignInScreen } from '../components/SignIn/SignInScreen';
 import { SpotDetailScreen } from '../components/SpotDetail/SpotDetailScreen';
 import { SpotEditScreen } from '../components/SpotEdit/SpotEditScreen';
 import { TrophiesScreen } from '../components/Trophies/TrophiesScreen';
@@ -82,6 +84,8 @@ export function RootNavigator(): ReactElement {
                 )}
                 <Stack.Group navigationKey={isOnboarded ? 'journal' : 'onboarding'}>
                     <Stack.Screen name="Premium" component={PremiumScreen} options={SLIDE_UP} />
+                    <Stack.Screen name="SignIn" component={SignInScreen} />
+                    <Stack.Screen name="CloudRestore" component={CloudRestoreScreen} />
                     <Stack.Screen name="Privacy" component={PrivacyScreen} />
                 </Stack.Group>
             </Stack.Navigator>
