@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useDependencies } from '../../providers/DependenciesProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectLanguage } from '../../store/settings.slice';
+import { CloudRestoreItem } from '../CloudRestore/CloudRestoreItem';
 import { ArchiveRestoreItem } from '../Restore/ArchiveRestoreItem';
 import { useLanguageOptions } from '../Settings/useLanguageOptions';
 import { useUpdateSettings } from '../Settings/useUpdateSettings';
@@ -14,6 +16,7 @@ import { useStyles } from './styles';
 export function SetupStep(): ReactElement {
     const styles = useStyles();
     const { t } = useTranslation();
+    const { config } = useDependencies();
     const language = useAppSelector(selectLanguage);
     const languageOptions = useLanguageOptions();
     const updateSettings = useUpdateSettings();
@@ -57,6 +60,7 @@ export function SetupStep(): ReactElement {
 
             <SectionHeader title={t('onboarding.restoreHeading')} />
             <ListGroup>
+                {config.apiUrl !== null && <CloudRestoreItem />}
                 <ArchiveRestoreItem />
             </ListGroup>
         </Screen>

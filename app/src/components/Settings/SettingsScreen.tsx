@@ -4,8 +4,11 @@ import { View } from 'react-native';
 
 import type { RootScreenProps } from '../../navigation/routes';
 import { useDependencies } from '../../providers/DependenciesProvider';
+import { selectIsSignedIn } from '../../store/backup.selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/selectors';
+import { BackupSection } from '../Backup/BackupSection';
+import { DeleteAccountItem } from '../Backup/DeleteAccountItem';
 import { TileCacheSection } from '../Map/TileCacheSection';
 import { NotificationSetting } from '../Memories/NotificationSetting';
 import { TransferItems } from '../Transfer/TransferItems';
@@ -27,6 +30,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
     const styles = useStyles();
     const { t } = useTranslation();
     const { config } = useDependencies();
+    const isSignedIn = useAppSelector(selectIsSignedIn);
     const isPremium = useAppSelector(selectIsPremium);
 
     return (
@@ -46,6 +50,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
                 />
             </ListGroup>
 
+            <BackupSection />
             <TileCacheSection />
 
             <SectionHeader size="small" title={t('settings.yourData')} />
@@ -57,6 +62,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
                     onPress={() => navigation.navigate('Privacy')}
                 />
                 <DeleteAllDataSetting />
+                {isSignedIn && <DeleteAccountItem />}
             </ListGroup>
 
             <View style={styles.about}>
