@@ -122,6 +122,18 @@ test('without reduced motion an idle scene keeps drawing', async ({ app, page })
     await expect.poll(() => countFrames(page, 3000)).toBeGreaterThan(2);
 });
 
+test('the scene stops drawing while the app is in the background', async ({ app, page }) => {
+    await page.emulateMedia({ reducedMotion: 'no-preference' });
+    await openWorld(app);
+
+    await page.evaluate(() => {
+        Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+        document.dispatchEvent(new Event('visibilitychange'));
+    });
+
+    await expect.poll(() => countFrames(page, 2000)).toBe(0);
+});
+
 test('a device that cannot create a GL context gets the still and the tier card', async ({
     app,
     page,

@@ -8,7 +8,7 @@ import { openWorld } from '../support/worldSteps';
 
 const DAWN = '2026-07-15T06:20';
 const NOON = '2026-07-15T12:00';
-const GOLDEN_HOUR = '2026-08-31T19:35';
+const GOLDEN_HOUR = '2026-07-15T20:50';
 const NIGHT = '2026-07-15T23:50';
 
 defineScreens('world', {

@@ -70,10 +70,6 @@ export class CameraRig {
         this.setView(this.view);
     }
 
-    getView(): View {
-        return this.view;
-    }
-
     setView(view: View): void {
         this.view = view;
         this.uniforms.viewYaw.value = view.yaw;

@@ -12,20 +12,20 @@ export function listWorldSpots(transaction: Transaction): Promise<WorldSpot[]> {
 }
 
 export function listTierSlots(transaction: Transaction, tier: WorldTier): Promise<WorldSlot[]> {
-    return transaction.queryRows('SELECT * FROM world_slots WHERE tier = ?', [tier]);
+    return transaction.queryRows('SELECT * FROM worldSlots WHERE tier = ?', [tier]);
 }
 
 export function insertWorldSlots(
     transaction: Transaction,
     slots: readonly WorldSlot[],
 ): Promise<void> {
-    return insertRows(transaction, 'world_slots', SLOT_COLUMNS, slots);
+    return insertRows(transaction, 'worldSlots', SLOT_COLUMNS, slots);
 }
 
 /** Deletes the slots of `tier` that were chosen for an activity that their spot no longer has. */
 export function deleteOutdatedSlots(transaction: Transaction, tier: WorldTier): Promise<void> {
     return transaction.runStatement(
-        `DELETE FROM world_slots
+        `DELETE FROM worldSlots
         WHERE tier = ? AND activityId != (SELECT activityId FROM spots WHERE id = spotId)`,
         [tier],
     );

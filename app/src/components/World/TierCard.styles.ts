@@ -4,7 +4,7 @@ export const useStyles = createUseStyles((theme) => ({
     card: { gap: theme.spacing.sm, ...theme.shadows.md },
     row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
     fill: { flex: 1 },
-    dayCount: { maxWidth: '38%' },
+    dayCaption: { maxWidth: '55%' },
     segments: { flexDirection: 'row', gap: theme.spacing.xs, marginTop: theme.spacing.xs },
     lockedSegment: {
         flex: 1,

@@ -54,31 +54,47 @@ export function TierCard({ progress, onUnlock }: TierCardProps): ReactElement {
     const styles = useStyles();
     const { t } = useTranslation();
     const { tier, visitDayCount, nextTierVisitDayCount, isNextTierLocked } = progress;
+    const position = t('world.tierPosition', { tier, tierCount: WORLD_TIERS.length });
+    const name = t(`world.tierNames.${tier}`);
     const hasGoal = nextTierVisitDayCount !== null && visitDayCount < nextTierVisitDayCount;
 
     return (
         <Card style={styles.card} onPress={isNextTierLocked ? onUnlock : undefined}>
             <View style={styles.row}>
                 <IconTile variant="highlight" icon={TIER_ICONS[tier]} size={44} />
-                <View style={styles.fill}>
-                    <Text variant="caption" color="textSecondary">
-                        {t('world.tierPosition', { tier, tierCount: WORLD_TIERS.length })}
-                    </Text>
-                    <Text variant="title">{t(`world.tierNames.${tier}`)}</Text>
-                </View>
-                <View accessible style={styles.dayCount}>
-                    <Text variant="caption" color="textSecondary" align="right">
-                        {t('world.daysOutdoors')}
-                    </Text>
-                    <Text variant="title" align="right">
-                        {visitDayCount}
-                        {hasGoal && (
-                            <Text
-                                variant="caption"
-                                color="textSecondary"
-                            >{` / ${nextTierVisitDayCount}`}</Text>
-                        )}
-                    </Text>
+                <View
+                    accessible
+                    aria-label={`${position}, ${name}. ${t('world.daysOutdoors')}: ${visitDayCount}`}
+                    role="group"
+                    style={styles.fill}
+                >
+                    <View style={styles.row}>
+                        <Text variant="caption" color="textSecondary" style={styles.fill}>
+                            {position}
+                        </Text>
+                        <Text
+                            variant="caption"
+                            color="textSecondary"
+                            align="right"
+                            style={styles.dayCaption}
+                        >
+                            {t('world.daysOutdoors')}
+                        </Text>
+                    </View>
+                    <View style={styles.row}>
+                        <Text variant="title" style={styles.fill}>
+                            {name}
+                        </Text>
+                        <Text variant="title">
+                            {visitDayCount}
+                            {hasGoal && (
+                                <Text
+                                    variant="caption"
+                                    color="textSecondary"
+                                >{` / ${nextTierVisitDayCount}`}</Text>
+                            )}
+                        </Text>
+                    </View>
                 </View>
             </View>
             <TierSegments progress={progress} />

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { useCallback, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
@@ -55,6 +55,12 @@ export function WorldCanvas({
         setHasFrame(false);
     }
 
+    // When Android replaces the GL context, the new renderer mounts before the old one unmounts.
+    const attachHandle = useCallback((attached: RendererHandle) => {
+        setHandle(attached);
+        return (): void => setHandle((current) => (current === attached ? null : current));
+    }, []);
+
     useImperativeHandle(ref, () => ({
         resetView() {
             world.rig.startReset();
@@ -100,7 +106,7 @@ export function WorldCanvas({
                                 shadows="percentage"
                             >
                                 <SceneRenderer
-                                    ref={setHandle}
+                                    ref={attachHandle}
                                     world={world}
                                     state={state}
                                     viewport={viewport}

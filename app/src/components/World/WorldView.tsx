@@ -13,10 +13,9 @@ import { SpotHereDialog } from '../SpotHere/SpotHereDialog';
 import { useSpotCreation } from '../SpotHere/useSpotCreation';
 import { Banner, useBottomInset } from '../ui';
 import { FirstSpotCard } from './FirstSpotCard';
-import { SkyGradient } from './SkyGradient';
 import { useStyles } from './styles';
 import { TierCard } from './TierCard';
-import { useAtmosphere } from './useAtmosphere';
+import type { Atmosphere } from './useAtmosphere';
 import { useViewport } from './useViewport';
 import { useWorldEngine } from './useWorldEngine';
 import { WorldActions } from './WorldActions';
@@ -25,14 +24,18 @@ import { WorldHeader } from './WorldHeader';
 import { WorldSpotSheet } from './WorldSpotSheet';
 import { WorldStage } from './WorldStage';
 
-export function WorldView({ world }: { world: World }): ReactElement {
+interface WorldViewProps {
+    world: World;
+    atmosphere: Atmosphere;
+}
+
+export function WorldView({ world, atmosphere }: WorldViewProps): ReactElement {
     const styles = useStyles();
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { haptics } = useDependencies();
     const paddingBottom = useBottomInset() + useAppTheme().spacing.md;
     const spotCount = useAppSelector(selectSpotCount);
-    const atmosphere = useAtmosphere();
     const engine = useWorldEngine();
     const creation = useSpotCreation();
     const { viewport, onScreenLayout, onFooterLayout } = useViewport();
@@ -55,7 +58,6 @@ export function WorldView({ world }: { world: World }): ReactElement {
 
     return (
         <View style={styles.screen} onLayout={onScreenLayout}>
-            <SkyGradient atmosphere={atmosphere} />
             <WorldStage
                 controlsRef={controlsRef}
                 engine={engine}

@@ -31,5 +31,5 @@ export const useStyles = createUseStyles((theme) => ({
         marginTop: theme.spacing.sm,
     },
     promptAction: { flexGrow: 1 },
-    spotList: { marginHorizontal: -theme.spacing.lg },
+    spotList: { flexGrow: 0, marginHorizontal: -theme.spacing.md },
 }));

@@ -70,7 +70,7 @@ export const HIGHLANDS_GRID = `
           s9  s9  p9  p9  p9  p9  p9              a9  a9  a9
         s9  s9  s9  p9  p9  p9  p9  p9          a9  A9  A9  a9
       s9  S9  S9  s9  p9  p9  P9  P9  p9          a9  A9  A9  a9
-    s9  S9  S9  S9  P8  =8  P8  P8  P8              A9  =9  A9
+    s9  S9  S9  S9  p8  =8  P8  P8  P8              A9  =9  A9
       S8  S8  S8  S8  P8  =8  P8  P8
     f6  f6  S8  f6  p6  =6  =6  P6  P6
   f6  F6  F6  F6  F6  P6  =6  =6  P6  l4
@@ -94,7 +94,7 @@ export const ENCHANTED_FOREST_GRID = `
               s9  s9  s9  f9  f9  f9  f9  f9  f9  f9  p9  p9  p9
             s9  s9  s9  s9  f9  f9  f9  f9  f9  f9  p9  p9  p9  p9
           s9  S9  S9  S9  f9  f9  f9  f9  f9  f9  P9  P9  P9  P9  p9
-        s8  S9  S9  S9  S9  F9  f9  =9  =9  f9  P9  P9  P9  P8  P8  p8
+        s8  S9  S9  S9  S9  F9  f9  -9  -9  f9  P9  P9  P9  P8  P8  p8
       s8  S8  S8  S8  S8  S8  F8  F9  =9  F9  P8  P8  P8  P8  P8  P8  a7
     f7  S8  S8  S8  S8  S8  f7  F7  =7  =7  F7  f7  P8  P8  P8  A7  A7  a7
   f6  f6  f6  f6  f6  f7  F7  F7  =7  =7  =7  F7  P7  p7  a7  A7  A7  A7  a7

@@ -37,13 +37,12 @@ export const world: Translation<typeof source> = {
         'Noch {{count, number}} Tage draußen und Premium bis zur Stufe <name>{{name}}</name>',
     earnedTierLocked:
         'Du hast die Stufe <name>{{name}}</name> erreicht. Schalte sie mit Premium frei.',
-    finalTier: 'Deine Welt ist legendär. Jeder neue Spot findet darin seinen Platz.',
+    finalTier: 'Deine Welt ist legendär.',
     emptyTitle: 'Füge deinen ersten Spot hinzu',
     emptyMessage:
         'Jeder gespeicherte Ort wird zum Wahrzeichen, und Tage draußen lassen deine Insel wachsen.',
     summary: '{{name}}, Stufe {{tier}} von {{tierCount}}. {{spotCount}}. {{season}}. {{daylight}}.',
     spotList: 'Spots in deiner Welt',
-    loading: 'Deine Welt entsteht',
     renderFailed: 'Die 3D-Ansicht konnte nicht starten. Deine Spots sind sicher.',
     loadFailed: 'Deine Welt konnte nicht geladen werden. Deine Spots sind sicher.',
 };

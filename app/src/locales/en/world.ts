@@ -32,13 +32,12 @@ export const world = {
     nextTierLocked_other:
         '{{count, number}} more days outdoors and Premium unlock <name>{{name}}</name>',
     earnedTierLocked: 'You have earned <name>{{name}}</name>. Unlock it with Premium.',
-    finalTier: 'Your world is legendary. Every new spot still finds its place.',
+    finalTier: 'Your world is legendary.',
     emptyTitle: 'Add your first spot',
     emptyMessage:
         'Each place you save becomes a landmark, and days outdoors make your island grow.',
     summary: '{{name}}, tier {{tier}} of {{tierCount}}. {{spotCount}}. {{season}}. {{daylight}}.',
     spotList: 'Spots in your world',
-    loading: 'Building your world',
     renderFailed: 'The 3D view could not start. Your spots are safe.',
     loadFailed: 'Your world could not be loaded. Your spots are safe.',
 };

@@ -36,14 +36,13 @@ export const world: Translation<typeof source> = {
         'Encore {{count, number}} jours dehors et Premium pour débloquer <name>{{name}}</name>',
     earnedTierLocked:
         'Vous avez atteint le palier <name>{{name}}</name>. Débloquez-le avec Premium.',
-    finalTier: 'Votre monde est légendaire. Chaque nouveau spot y trouve sa place.',
+    finalTier: 'Votre monde est légendaire.',
     emptyTitle: 'Ajoutez votre premier spot',
     emptyMessage:
         'Chaque lieu enregistré prend place sur votre île, et vos jours dehors la font grandir.',
     summary:
         '{{name}}, palier {{tier}} sur {{tierCount}}. {{spotCount}}. {{season}}. {{daylight}}.',
     spotList: 'Spots de votre monde',
-    loading: 'Création de votre monde',
     renderFailed: 'La vue 3D n’a pas pu démarrer. Vos spots sont intacts.',
     loadFailed: 'Votre monde n’a pas pu être chargé. Vos spots sont intacts.',
 };

@@ -37,13 +37,12 @@ export const world: Translation<typeof source> = {
     nextTierLocked_other:
         'Ancora {{count, number}} giorni all’aperto e Premium per sbloccare <name>{{name}}</name>',
     earnedTierLocked: 'Hai raggiunto lo stadio <name>{{name}}</name>. Sbloccalo con Premium.',
-    finalTier: 'Il tuo mondo è leggendario. Ogni nuovo spot trova il suo posto.',
+    finalTier: 'Il tuo mondo è leggendario.',
     emptyTitle: 'Aggiungi il tuo primo spot',
     emptyMessage:
         'Ogni luogo che salvi prende posto sulla tua isola, e i giorni all’aperto la fanno crescere.',
     summary: '{{name}}, stadio {{tier}} di {{tierCount}}. {{spotCount}}. {{season}}. {{daylight}}.',
     spotList: 'Spot nel tuo mondo',
-    loading: 'Il tuo mondo prende forma',
     renderFailed: 'Non è stato possibile avviare la vista 3D. I tuoi spot sono al sicuro.',
     loadFailed: 'Non è stato possibile caricare il tuo mondo. I tuoi spot sono al sicuro.',
 };

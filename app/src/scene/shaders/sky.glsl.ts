@@ -1,5 +1,8 @@
 import { COMMON_GLSL } from './common.glsl';
 
+/** Just inside the far plane, so that rounding cannot clip the backdrop. */
+const BACKDROP_DEPTH = 0.9999;
+
 const CELESTIAL_GLSL = /* glsl */ `
     vec3 addDisc(vec3 color, vec2 point) {
         float discDistance = distance(point, disc.xy);
@@ -70,7 +73,7 @@ export const SKY_SHADER = {
 
         void main() {
             vPoint = toBackdrop(position.xy);
-            gl_Position = vec4(position.xy, 1, 1);
+            gl_Position = vec4(position.xy, ${BACKDROP_DEPTH}, 1);
         }
     `,
     fragmentShader: /* glsl */ `
@@ -119,7 +122,7 @@ export const CLOUD_SHADER = {
             vOpacity = cloud.w;
             float light = dot(normal, normalize(vec3(keyDirection.x * 0.6, 0.8, 0.4)));
             vColor = mix(cloudShadeColor, cloudLightColor, smoothstep(-0.6, 0.95, light));
-            gl_Position = vec4((vPoint - backdropTransform.zw) / backdropTransform.xy, 1, 1);
+            gl_Position = vec4((vPoint - backdropTransform.zw) / backdropTransform.xy, ${BACKDROP_DEPTH}, 1);
         }
     `,
     fragmentShader: /* glsl */ `

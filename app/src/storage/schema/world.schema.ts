@@ -3,7 +3,7 @@
  * was chosen for; the spot gets a new slot when its activity differs.
  */
 export const WORLD_SCHEMA = `
-    CREATE TABLE world_slots (
+    CREATE TABLE worldSlots (
         spotId TEXT NOT NULL REFERENCES spots (id) ON DELETE CASCADE,
         tier INTEGER NOT NULL,
         slotIndex INTEGER NOT NULL,
