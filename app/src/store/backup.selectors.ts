@@ -1,0 +1,31 @@
+import { isSignedIn } from '../domain/account';
+import { isAutomaticBackupDue } from '../domain/backupSchedule';
+import { canUseBackup } from '../domain/premium';
+import { selectIsAppActive, selectIsOnline, selectNow } from './device.slice';
+import { selectIsPremium } from './selectors';
+import type { RootState } from './types';
+
+export function selectIsSignedIn(state: RootState): boolean {
+    return isSignedIn(state.settings);
+}
+
+export function selectCanUseBackup(state: RootState): boolean {
+    return canUseBackup(selectIsPremium(state));
+}
+
+export function selectShouldConnect(state: RootState): boolean {
+    return selectIsSignedIn(state) && selectIsOnline(state) && selectIsAppActive(state);
+}
+
+export function selectIsAutomaticBackupDue(state: RootState): boolean {
+    return (
+        isAutomaticBackupDue(state.settings, selectNow(state)) &&
+        selectShouldConnect(state) &&
+        selectCanUseBackup(state) &&
+        state.device.network.isWifi
+    );
+}
+
+export function selectAccountEmail(state: RootState): string {
+    return state.settings.backupEmail ?? '';
+}
