@@ -17,7 +17,7 @@ export function createWorldSpots(spotCount: number, familyId?: string): WorldSpo
         const round = Math.floor(index / activityGroups.length);
         return {
             id: `spot-${index + 1}`,
-            activityId: activities[(round * ACTIVITY_STRIDE) % activities.length].id,
+            activityId: activities[((round + 1) * ACTIVITY_STRIDE) % activities.length].id,
         };
     });
 }

@@ -53,7 +53,7 @@ export const WILD_VALLEY_GRID = `
         s9  S9  s9  p8  p8  p8  p8  a7
       s9  S9  S9  =8  P8  P8  P8  a7  a7
     s8  S8  S8  p8  =8  P8  P8  P8  A7  A7
-  f6  f6  f6  l4  ~4  ~4  ~4  l4  A7  A7  a7
+  f6  f6  f6  l4  -4  -4  ~4  l4  A7  A7  a7
 f6  F6  F6  F6  ~4  ~4  ~4  ~4  L4  h6  H6  h6
   f6  F6  F6  ~4  ~4  ~4  ~4  ~4  H5  H6  H6
 F5  F5  f5  L4  L4  ~4  ~4  ~4  H5  H5  H5  H5

@@ -16,6 +16,9 @@ interface FreeSlot {
 const AMPLE_CLEARANCE = 1.6;
 const CLEARANCE_WEIGHT = 3;
 
+/** How many cells farther a boat goes to reach water, or a building to reach land. */
+const WRONG_SURFACE_PENALTY = 2.5;
+
 export function getRegion(activityId: ActivityId): FamilyId {
     return getFamily(getActivity(activityId).familyId).worldTheme;
 }
@@ -76,10 +79,14 @@ class SlotAllocator {
             preferred.length > 0
                 ? preferred
                 : this.freeSlots.filter(({ slot }) => isOnGround(slot));
+        const groundSurface = surface === 'water' ? 'water' : 'land';
         const clearanceWeight = preferred.length > 0 ? CLEARANCE_WEIGHT : 1;
         return findMinimum(
             candidates,
-            ({ slot, clearance }) => getViewDistance(slot, center) - clearance * clearanceWeight,
+            ({ slot, clearance }) =>
+                getViewDistance(slot, center) -
+                clearance * clearanceWeight +
+                (slot.surface === groundSurface ? 0 : WRONG_SURFACE_PENALTY),
         );
     }
 

@@ -69,7 +69,7 @@ const GOLDEN_HOUR: LightingPreset = {
 
 const NIGHT: LightingPreset = {
     sky: [0x0a1230, 0x14224e, 0x213c72, 0x223a70, 0x131f45],
-    key: { color: 0x94c0ff, intensity: 1.9 },
+    key: { color: 0x94c0ff, intensity: 2.15 },
     keyDirection: [-0.6, 0.8, 0.45],
     fill: { color: 0x4fb8d6, intensity: 0.45 },
     skyAmbient: { color: 0x5468d8, intensity: 1.45 },

@@ -17,7 +17,7 @@ export interface Paint extends Partial<Record<Season, ColorRamp>> {
 const SNOW_RAMP = [0xdce9f4, 0xf7fbfd];
 const MOUNTAIN_RAMP = [0x908ab8, 0xc8c2e0];
 const ROCK_RAMP = [0x44589a, 0x946cac, 0xdc9484, 0xe8bc9c, 0xa9a6c8];
-const LANDMARK_LIGHT = { unlit: 0.2, glow: 0.42 };
+const LANDMARK_LIGHT = { unlit: 0.2, glow: 0.56 };
 
 const GROUND_PAINTS = {
     grass: {
@@ -113,7 +113,7 @@ const PLANT_PAINTS = {
     },
     wheat: { ramp: [0xdca038, 0xffd868], spring: [0xd8d048, 0xfff07c], winter: SNOW_RAMP },
     petal: { ramp: [0xffffff], spring: [0xffd4e6], autumn: [0xf08c34], unlit: 0.3 },
-    ancientBark: { ramp: [0x6e4c6c, 0xb08480, 0xd4ac94], unlit: 0.22, glow: 0.45 },
+    ancientBark: { ramp: [0x6e4c6c, 0xb08480, 0xd4ac94], unlit: 0.22, glow: 0.58 },
     enchantedLeaf: {
         ramp: [0x0f5c86, 0x2fd4ac, 0xe0fba4],
         spring: [0x9a4cb0, 0xf79cc8, 0xfff0f4],

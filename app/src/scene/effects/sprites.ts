@@ -19,7 +19,7 @@ interface Sprite extends Point {
 
 const SPRITE_SEED = 3;
 
-const LANDMARK_HALO = { radius: 0.7, color: 0x704414, wander: 0 };
+const LANDMARK_HALO = { radius: 0.7, color: 0x58300a, wander: 0 };
 const LANTERN_HALO = { radius: 0.7, color: 0xc89c48, wander: 0 };
 const FIREFLY = { radius: 0.17, wander: 0.45 };
 const FIREFLY_COLORS = [0xf4ffa8, 0x8cf5cc];
@@ -30,9 +30,9 @@ const PARTICLES: Record<
     Season,
     { count: number; radius: number; aspectRatio: number; colors: number[] }
 > = {
-    spring: { count: 70, radius: 0.015, aspectRatio: 0.6, colors: [0xffcfe0, 0xfff0f4, 0xf7a8c6] },
-    summer: { count: 24, radius: 0.006, aspectRatio: 1, colors: [0xfffbe0] },
-    autumn: { count: 60, radius: 0.017, aspectRatio: 0.5, colors: [0xe0702a, 0xffa23e, 0xffcc50] },
+    spring: { count: 120, radius: 0.018, aspectRatio: 0.6, colors: [0xffcfe0, 0xfff0f4, 0xf7a8c6] },
+    summer: { count: 24, radius: 0.004, aspectRatio: 1, colors: [0xfffbe0] },
+    autumn: { count: 100, radius: 0.02, aspectRatio: 0.5, colors: [0xe0702a, 0xffa23e, 0xffcc50] },
     winter: { count: 170, radius: 0.01, aspectRatio: 1, colors: [0xffffff] },
 };
 const PARTICLE_SPREAD = 1.1;

@@ -19,15 +19,15 @@ export const NATURAL_FLORA: Flora = {
 };
 
 export const ENCHANTED_FLORA: Flora = {
-    forest: { tealTree: 0.17, pine: 0.2, glowingTree: 0.06, violetTree: 0.04, toadstools: 0.1 },
-    lake: { glowingTree: 0.08, violetTree: 0.06, toadstools: 0.2 },
-    peaks: { pine: 0.3, tealTree: 0.12, toadstools: 0.05 },
-    cave: { violetTree: 0.14, mintCrystals: 0.16, violetCrystals: 0.16 },
-    sky: { tealTree: 0.2, pine: 0.1, glowingTree: 0.08, violetTree: 0.06, toadstools: 0.05 },
-    snow: { snowyPine: 0.4 },
-    water: { glowingTree: 0.1, toadstools: 0.15 },
-    heritage: { violetTree: 0.18, tealTree: 0.16, pine: 0.08, toadstools: 0.08 },
-    meadow: { glowingTree: 0.14, tealTree: 0.14, violetTree: 0.08, toadstools: 0.12 },
+    forest: { tealTree: 0.2, pine: 0.26, glowingTree: 0.07, violetTree: 0.04, toadstools: 0.1 },
+    lake: { glowingTree: 0.1, violetTree: 0.06, toadstools: 0.25 },
+    peaks: { pine: 0.46, tealTree: 0.14, toadstools: 0.05 },
+    cave: { violetTree: 0.26, mintCrystals: 0.18, violetCrystals: 0.16 },
+    sky: { tealTree: 0.24, pine: 0.16, glowingTree: 0.08, violetTree: 0.06, toadstools: 0.05 },
+    snow: { snowyPine: 0.55 },
+    water: { glowingTree: 0.14, tealTree: 0.08, toadstools: 0.15 },
+    heritage: { violetTree: 0.18, tealTree: 0.2, pine: 0.2, toadstools: 0.08 },
+    meadow: { glowingTree: 0.14, tealTree: 0.22, pine: 0.14, violetTree: 0.06, toadstools: 0.12 },
 };
 
 export const WATER_FLORA: Partial<Flora> = { lake: { lilyPads: 0.13 } };

@@ -18,7 +18,7 @@ export interface SceneryItem extends Point {
 }
 
 const POSITIONS_PER_CELL = 3;
-const POSITION_RADIUS = 0.28;
+const ANGLE_JITTER = 0.35;
 const SCALE_JITTER = 0.24;
 const STRUCTURE_CLEARANCE = 0.45;
 const CROP = { lavenderShare: 0.6, yaw: -0.9 };
@@ -50,7 +50,9 @@ function scatterCell(cell: Cell, style: TierStyle, random: RandomGenerator): Sce
         return [{ kind, x: cell.x, y: cell.y, z: cell.z, yaw: CROP.yaw, scale: 1 }];
     }
     const mix = cell.isWater ? (WATER_FLORA[cell.region] ?? {}) : style.flora[cell.region];
-    const firstAngle = random() * FULL_TURN;
+    // The first position is to one side, where an item can stay beside a small landmark.
+    const firstAngle =
+        (random() < 0.5 ? -0.25 : 0.25) * FULL_TURN + getJitter(random, ANGLE_JITTER);
     const treeScale = cell.isGrove ? style.groveTreeScale : style.treeScale;
     return createList(POSITIONS_PER_CELL, (index): SceneryItem[] => {
         const kind = pickCellKind(cell, mix, random);
@@ -58,8 +60,8 @@ function scatterCell(cell: Cell, style: TierStyle, random: RandomGenerator): Sce
             return [];
         }
         const angle = firstAngle + (index / POSITIONS_PER_CELL) * FULL_TURN;
-        const x = cell.x + Math.sin(angle) * POSITION_RADIUS;
-        const z = cell.z + Math.cos(angle) * POSITION_RADIUS;
+        const x = cell.x + Math.sin(angle) * style.sceneryOffset;
+        const z = cell.z + Math.cos(angle) * style.sceneryOffset;
         const scale =
             (getSceneryType(kind).isTree ? treeScale : 1) * (1 + getJitter(random, SCALE_JITTER));
         return [{ kind, x, y: cell.y, z, yaw: random() * FULL_TURN, scale }];

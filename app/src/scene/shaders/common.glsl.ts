@@ -70,7 +70,7 @@ export const LIGHTING_GLSL = /* glsl */ `
     const float TOP_LIGHT_GAIN = 0.16;
     const vec3 LAMP_COLOR = vec3(1.0, 0.46, 0.08);
     const vec3 OCCLUSION_TINT = vec3(0.34, 0.4, 0.62);
-    const vec3 NIGHT_TINT = vec3(0.42, 0.72, 1.5);
+    const vec3 NIGHT_TINT = vec3(0.2, 0.7, 2.1);
 
     float getKeyVisibility(vec3 position, vec3 normal) {
         #ifdef USE_SHADOWMAP
@@ -105,7 +105,7 @@ export const LIGHTING_GLSL = /* glsl */ `
     vec3 shadeSurface(vec3 albedo, vec3 light, float unlit, float lampLight) {
         vec3 color = albedo * mix(light, vec3(1.0 - 0.8 * darkness), unlit);
         float brightness = dot(color, vec3(0.3, 0.55, 0.15));
-        color = mix(color, brightness * NIGHT_TINT, 0.3 * darkness);
-        return color + (albedo * 0.4 + 0.16) * LAMP_COLOR * lampLight * glowGain * glowGain;
+        color = mix(color, brightness * NIGHT_TINT, 0.22 * darkness);
+        return color + (albedo * 0.55 + 0.08) * LAMP_COLOR * lampLight * glowGain * glowGain;
     }
 `;

@@ -88,7 +88,7 @@ const fragmentShader = /* glsl */ `
         float contactShade = ground.y * vShadeGains.y * step(0.95, normal.y) * 0.42;
         float keyVisibility = mix(1.0, getKeyVisibility(vPosition, normal), vShadeGains.x);
         vec3 light = getLight(normal, keyVisibility, max(vOcclusion, contactShade));
-        vec3 glow = vGlow * (0.85 + 0.25 * dot(normal, keyDirection));
+        vec3 glow = vGlow * (0.78 + 0.42 * dot(normal, keyDirection));
         vec3 color = shadeSurface(vAlbedo, light, vUnlit, ground.x) + glow;
         gl_FragColor = vec4(mix(toDisplay(max(color, 0.0)), vFog.rgb, vFog.a), 1);
     }

@@ -8,7 +8,7 @@ const WATER_GLSL = /* glsl */ `
     vec3 shadeWater(float depth, float foam, vec3 light, float lampLight) {
         vec4 water = samplePalette(${PAINT_ROWS.water}.0, clamp(depth, 0.0, 1.0), 0.0);
         vec3 albedo = toLinear(mix(water.rgb, vec3(0.96, 1, 1), clamp(foam, 0.0, 1.0)));
-        vec3 moonlight = albedo * vec3(0.04, 0.14, 0.2) * darkness;
+        vec3 moonlight = albedo * vec3(0.02, 0.24, 0.32) * darkness;
         return toDisplay(shadeSurface(albedo, light, water.a, lampLight) + moonlight);
     }
 `;

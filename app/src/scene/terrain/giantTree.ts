@@ -65,6 +65,7 @@ function createTrunk(): Primitive[] {
         endRadius: 0.2,
         sides: 5,
         paint: 'ancientBark',
+        tones: index % 2 === 0 ? [0, 0.7] : [0.35, 1],
     }));
 }
 

@@ -28,6 +28,8 @@ export interface TierStyle {
     /** The size of trees outside groves; 0 leaves those cells open. */
     treeScale: number;
     groveTreeScale: number;
+    /** The distance of scenery from the centre of its cell. */
+    sceneryOffset: number;
     cropProbability: number;
     fireflyCount: number;
     hasAurora: boolean;
@@ -64,6 +66,7 @@ const DEFAULT_STYLE: TierStyle = {
     landmarkScales: { sparse: 1.3, dense: 0.92 },
     treeScale: 0.85,
     groveTreeScale: 1.05,
+    sceneryOffset: 0.28,
     cropProbability: 0.6,
     fireflyCount: 0,
     hasAurora: false,
@@ -126,9 +129,10 @@ export const TIER_STYLES: Record<WorldTier, TierStyle> = {
     6: {
         widthShare: 0.96,
         depthRatio: 1.2,
-        landmarkScales: { sparse: 1.6, dense: 0.75 },
+        landmarkScales: { sparse: 1.6, dense: 0.56 },
         treeScale: 1.45,
         groveTreeScale: 2,
+        sceneryOffset: 0.46,
         cropProbability: 0,
         fireflyCount: 110,
         hasAurora: true,

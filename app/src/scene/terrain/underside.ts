@@ -27,7 +27,7 @@ const RINGS = [
     { width: 0.38, depth: 0.57, density: 1.3, tone: 0.16 },
     { width: 0.19, depth: 0.75, density: 0.7, tone: 0.08 },
 ];
-const RING_OCCLUSION = 0.22;
+const RING_OCCLUSION = 0.14;
 const MIN_RING_VERTEX_COUNT = 5;
 const RING_JITTER_RATIO = 0.05;
 
