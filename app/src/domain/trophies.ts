@@ -181,7 +181,7 @@ export function compareTrophyTiers(left: Trophy, right: Trophy): number {
 
 /** Returns the completed fraction after one more step, which is 1 for a threshold of 1. */
 function getNextCompletion({ progress, threshold }: TrophyStatus): number {
-    return (progress + 1) / threshold;
+    return Math.min(1, (progress + 1) / threshold);
 }
 
 /**

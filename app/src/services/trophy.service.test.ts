@@ -187,6 +187,17 @@ test('lists the newest unlock first, then the locked trophy closest to unlocking
     ]);
 });
 
+test('lists trophies that were unlocked together by descending tier', async () => {
+    const context = await createTestContext();
+    await insertFixtures(context, JOURNAL_BUILDERS.spotCount(30));
+    await grantEarnedRewards(context);
+    expect((await loadTrophies(context)).slice(0, 3).map(({ tier }) => tier)).toEqual([
+        'gold',
+        'silver',
+        'bronze',
+    ]);
+});
+
 describe('a legendary trophy that a free user has earned', () => {
     let context: TestContext;
 

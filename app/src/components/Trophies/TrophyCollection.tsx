@@ -57,6 +57,7 @@ export function TrophyCollection({ trophies }: { trophies: TrophyStatus[] }): Re
                     filter === 'all' ? null : (
                         <EmptyState
                             icon="trophy-outline"
+                            style={styles.emptyState}
                             title={t(`trophies.empty.${filter}.title`)}
                             message={t(`trophies.empty.${filter}.message`)}
                         />

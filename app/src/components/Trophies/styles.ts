@@ -16,6 +16,7 @@ export const useStyles = createUseStyles(({ colors, radii, spacing }) => ({
     unlockedCount: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
     summary: { paddingHorizontal: spacing.lg, gap: spacing.sm },
     grid: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+    emptyState: { marginTop: spacing.xxl },
     tile: {
         flexGrow: 1,
         minHeight: 134,
@@ -25,7 +26,7 @@ export const useStyles = createUseStyles(({ colors, radii, spacing }) => ({
         paddingHorizontal: spacing.xs,
         paddingVertical: 10,
     },
-    tileText: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+    tileText: { alignSelf: 'stretch', alignItems: 'center' },
     compactTile: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: 2 },
     premiumMark: {
         position: 'absolute',
