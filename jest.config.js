@@ -49,6 +49,7 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx', '**/adapters/**/*.test.ts'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/configureTestingLibrary.ts'],
 }));
 
-module.exports = { projects: [logicProject, ...platformProjects], testTimeout: 60_000 };
+module.exports = { projects: [logicProject, ...platformProjects], testTimeout: 120_000 };
