@@ -79,21 +79,22 @@ export class FakeBilling implements BillingService {
         return { premium: true, expiresAt };
     }
 
-    async restore(): Promise<Entitlement> {
-        await this.simulateRequest();
-        const state = await this.readState();
-        if (state.isUnsent) {
-            await this.sendEntitlement(state.entitlement);
-            return state.entitlement;
-        }
-        const entitlement = (await this.account?.readEntitlement()) ?? state.entitlement;
-        await this.writeState({ entitlement, isUnsent: false });
-        return entitlement;
+    restore(): Promise<Entitlement> {
+        return this.getEntitlement();
     }
 
     async getEntitlement(): Promise<Entitlement> {
         await this.simulateRequest();
-        return (await this.readState()).entitlement;
+        const { entitlement, isUnsent } = await this.readState();
+        if (isUnsent) {
+            await this.sendEntitlement(entitlement);
+            return entitlement;
+        }
+        const accountEntitlement = await this.account?.readEntitlement();
+        if (accountEntitlement) {
+            await this.writeState({ entitlement: accountEntitlement, isUnsent: false });
+        }
+        return accountEntitlement ?? entitlement;
     }
 
     subscribeToChanges(listener: () => void): void {
@@ -102,13 +103,13 @@ export class FakeBilling implements BillingService {
 
     private async changeEntitlement(entitlement: Entitlement): Promise<void> {
         await this.writeState({ entitlement, isUnsent: true });
-        // If the server is unreachable the change stays unsent, and `restore` sends it.
-        await this.sendEntitlement(entitlement).catch(() => undefined);
+        await this.sendEntitlement(entitlement);
         this.listeners.forEach((listener) => listener());
     }
 
+    /** While signed out or offline the change stays unsent, and `getEntitlement` retries it. */
     private async sendEntitlement(entitlement: Entitlement): Promise<void> {
-        if (await this.account?.writeEntitlement(entitlement)) {
+        if (await this.account?.writeEntitlement(entitlement).catch(() => false)) {
             await this.writeState({ entitlement, isUnsent: false });
         }
     }

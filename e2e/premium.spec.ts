@@ -1,14 +1,14 @@
 import { expect, test } from './support/fixtures';
 import { createSpot, startSpot } from './support/journalSteps';
-import { openPremium, purchaseYearlyPlan } from './support/premiumSteps';
+import { FULL_FREE_JOURNAL, openPremium, purchaseYearlyPlan } from './support/premiumSteps';
 
 test('a purchase lifts the spot limit, also after a restart', async ({ app }) => {
-    await app.open({ spotCount: '30' });
+    await app.open(FULL_FREE_JOURNAL);
     await startSpot(app);
 
     await purchaseYearlyPlan(app);
     await expect(app.getText('Until 17 October 2027')).toBeVisible();
-    await app.restart();
+    await app.open();
     await createSpot(app, { name: 'Hollin Veil Falls' });
 
     expect(await app.queryRows('SELECT id FROM spots')).toHaveLength(31);

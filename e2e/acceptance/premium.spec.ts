@@ -1,8 +1,9 @@
 import { expect, test } from '../support/fixtures';
 import { startSpot } from '../support/journalSteps';
+import { FULL_FREE_JOURNAL } from '../support/premiumSteps';
 
 test('acceptance 3: spot 31 of a free user opens Premium and is not saved', async ({ app }) => {
-    await app.open({ spotCount: '30' });
+    await app.open(FULL_FREE_JOURNAL);
 
     await startSpot(app);
 

@@ -1,6 +1,6 @@
 import type { BillingMode } from '../../dev/FakeBilling';
 import { startSpot } from '../support/journalSteps';
-import { openPremium, purchaseYearlyPlan } from '../support/premiumSteps';
+import { FULL_FREE_JOURNAL, openPremium, purchaseYearlyPlan } from '../support/premiumSteps';
 import type { PreviewApp } from '../support/PreviewApp';
 import { defineScreens } from '../support/screens';
 
@@ -12,7 +12,7 @@ async function purchaseInMode(app: PreviewApp, billing: BillingMode): Promise<vo
 defineScreens('premium', {
     plans: (app) => openPremium(app),
     full: async (app) => {
-        await app.open({ spotCount: '30' });
+        await app.open(FULL_FREE_JOURNAL);
         await startSpot(app);
     },
     loading: (app) => openPremium(app, { billing: 'slow' }),

@@ -9,6 +9,6 @@ export const useStyles = createUseStyles((theme) => ({
     row: { flexDirection: 'row', alignItems: 'center', paddingVertical: theme.spacing.sm },
     headerRow: { justifyContent: 'flex-end' },
     name: { flex: 1, marginLeft: theme.spacing.sm },
-    freeColumn: { width: 50 },
-    premiumColumn: { width: 78, alignItems: 'center' },
+    freeColumn: { width: '17%', minWidth: 50 },
+    premiumColumn: { width: '28%', alignItems: 'center' },
 }));

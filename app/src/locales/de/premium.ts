@@ -23,7 +23,7 @@ export const premium: Translation<typeof source> = {
         memories: 'Erinnerungen, Challenges',
         trophies: 'Legendäre Trophäen',
         backup: 'Online-Backup',
-        unlimited: 'Ohne Limit',
+        unlimited: 'Beliebig',
         all: 'Alle',
         allTiers: 'Alle {{tierCount}}',
         basic: 'Basis',
