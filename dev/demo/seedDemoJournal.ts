@@ -16,6 +16,7 @@ import type { DemoMedia } from './demoSpots';
 
 const VIDEO_DURATION_S = 4;
 const UNVISITED_SPOT_AGE_DAYS = 100;
+const HOME_VIEWPORT = { lat: 46.64, lon: 8.04, zoom: 9 };
 
 /** The photos are small enough to serve as their own thumbnails, so nothing is converted. */
 async function copyDemoFile(
@@ -136,4 +137,5 @@ export async function seedDemoJournal(context: ServiceContext): Promise<void> {
         await insertMedia(transaction, media);
         await applyRewards(transaction, context, spotXp + visitXp);
     });
+    await context.settings.update({ mapViewport: HOME_VIEWPORT });
 }

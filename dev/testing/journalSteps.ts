@@ -9,7 +9,9 @@ import { renderApp } from './renderApp';
 /** Presses the last match, which is the one in the topmost dialog. */
 export async function pressControl(name: string | RegExp, role: string = 'button'): Promise<void> {
     const controls = await screen.findAllByRole(role, { name });
-    await act(async () => fireEvent.press(controls[controls.length - 1]));
+    await act(async () => {
+        fireEvent.press(controls[controls.length - 1]);
+    });
 }
 
 export async function enterText(label: string, text: string): Promise<void> {

@@ -49,7 +49,7 @@ test('acceptance 7: deleting a spot deletes its visits and media and keeps the o
     await expect(app.getText('No spots yet')).toBeVisible();
     expect(await app.queryRows(ROW_COUNTS_SQL)).toEqual([{ spots: 0, visits: 0, media: 0 }]);
     expect(
-        await app.page.evaluate(() => window.preview.dependencies.documents.listPaths()),
+        await app.page.evaluate(() => window.preview.dependencies.documents.listFileNames('media')),
     ).toEqual([]);
     expect(readFileSync(PHOTO_PATH).equals(originalBytes)).toBe(true);
 });

@@ -113,7 +113,7 @@ defineScreens('journal', {
     detailFull: openDemoSpot,
     async detailScrolled(app) {
         await openDemoSpot(app);
-        await waitForText(app, app.t('spotDetail.delete'));
+        await waitForText(app, 'Stayed late for the shooting stars.');
     },
     async detailEmpty(app) {
         await app.open();

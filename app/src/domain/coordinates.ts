@@ -31,7 +31,8 @@ interface Angle {
     axis: 'lat' | 'lon' | null;
 }
 
-const MAX_TEXT_LENGTH = 2000;
+const MAX_LINK_LENGTH = 2000;
+const MAX_PLAIN_TEXT_LENGTH = 200;
 /** Five decimal places resolve about 1 m. */
 const FRACTION_DIGITS = 5;
 
@@ -50,14 +51,14 @@ const PROJECTED_GRID = /(?:^|[^\d.])\d[\d' ]{4,}\d(?:\.\d+)?[^\d.]+\d{1,4}[' ]?\
  * a map link. Latitude comes first unless hemisphere letters or labels state otherwise.
  */
 export function parseCoordinates(text: string): Coordinates | CoordinatesError {
-    if (text.length > MAX_TEXT_LENGTH) {
+    if (text.length > MAX_LINK_LENGTH) {
         return { errorCode: 'unrecognised' };
     }
     if (text.trim() === '') {
         return { errorCode: 'empty' };
     }
     if (!containsLink(text)) {
-        return parsePlainText(text);
+        return parsePlainText(text.trim());
     }
 
     const components = findLinkComponents(text);
@@ -75,6 +76,9 @@ function formatDegrees(degrees: number): string {
 }
 
 function parsePlainText(text: string): Coordinates | CoordinatesError {
+    if (text.length > MAX_PLAIN_TEXT_LENGTH) {
+        return { errorCode: 'unrecognised' };
+    }
     if (AMBIGUOUS_COMMAS.test(text)) {
         return { errorCode: 'ambiguousCommas' };
     }

@@ -42,7 +42,12 @@ export function FamilyTile({ family, selected, onPress }: FamilyTileProps): Reac
                 {width >= MIN_ICON_SCREEN_WIDTH && (
                     <Icon name={family.icon} size={16} tint={theme.familyColors[family.id]} />
                 )}
-                <Text variant="label" style={styles.tileName}>
+                <Text
+                    variant="label"
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    style={styles.tileName}
+                >
                     {t(family.nameKey)}
                 </Text>
             </View>

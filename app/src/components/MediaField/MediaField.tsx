@@ -32,7 +32,7 @@ function MediaGrid({ attachments }: MediaFieldProps): ReactElement {
                     >
                         <Icon name="camera-plus-outline" color="link" />
                         <Text variant="caption" color="link" numberOfLines={1} adjustsFontSizeToFit>
-                            {t('common.add')}
+                            {t('media.addShort')}
                         </Text>
                     </PressableScale>
                 </View>

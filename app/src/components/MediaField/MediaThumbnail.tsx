@@ -16,7 +16,7 @@ export function MediaThumbnail({ file }: { file: MediaFile }): ReactElement {
                 <Badge
                     variant="overlay"
                     icon="play"
-                    label={formatDuration(file)}
+                    label={formatDuration(file.durationS)}
                     style={styles.duration}
                 />
             )}

@@ -7,8 +7,8 @@ export function getMediaLabel(t: TFunction, files: readonly MediaFile[], index: 
     return t(`media.itemLabel.${files[index].kind}`, { position: index + 1, total: files.length });
 }
 
-/** Gives "0:42", or an empty string for a file without a duration. */
-export function formatDuration({ durationS }: MediaFile): string {
+/** Gives "0:42", or an empty string for an unknown duration. */
+export function formatDuration(durationS: number | null): string {
     if (durationS === null) {
         return '';
     }

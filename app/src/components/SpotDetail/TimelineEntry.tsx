@@ -38,7 +38,7 @@ function VisitThumbnails({ media, dateText, onOpenMedia }: VisitThumbnailsProps)
                     aria-label={[
                         dateText,
                         getMediaLabel(t, media, index),
-                        formatDuration(item),
+                        formatDuration(item.durationS),
                         index === overflowIndex && overflowText,
                     ]
                         .filter(Boolean)

@@ -121,7 +121,10 @@ export function PositionField(): ReactElement {
     }
 
     function confirmPicker(coordinates: Coordinates): void {
-        field.onChange(createPositionInput(createSpotPosition(coordinates, 'map')));
+        // An unmoved pin keeps its accuracy and origin.
+        if (coordinates.lat !== position?.lat || coordinates.lon !== position.lon) {
+            field.onChange(createPositionInput(createSpotPosition(coordinates, 'map')));
+        }
         setIsPickerOpen(false);
     }
 

@@ -7,10 +7,9 @@ import { useSpotCreation } from './useSpotCreation';
 
 interface SpotHereButtonProps extends StyleProps {
     variant: ButtonVariant;
-    label?: string;
 }
 
-export function SpotHereButton({ variant, label, style }: SpotHereButtonProps): ReactElement {
+export function SpotHereButton({ variant, style }: SpotHereButtonProps): ReactElement {
     const { t } = useTranslation();
     const creation = useSpotCreation();
     return (
@@ -18,7 +17,7 @@ export function SpotHereButton({ variant, label, style }: SpotHereButtonProps): 
             <Button
                 variant={variant}
                 icon="map-marker-plus"
-                label={label ?? t('common.spotHere')}
+                label={t('common.spotHere')}
                 loading={creation.status === 'locating'}
                 onPress={creation.createSpotHere}
                 style={style}

@@ -10,7 +10,7 @@ export const catalog: Translation<typeof source> = {
         sky: 'Himmel',
         snow: 'Schnee',
         water: 'Wasser',
-        heritage: 'Kulturerbe',
+        heritage: 'Kultur',
         meadow: 'Wiese',
     },
     activities: {

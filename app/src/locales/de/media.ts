@@ -3,7 +3,8 @@ import type { Translation } from '../translation';
 
 export const media: Translation<typeof source> = {
     label: 'Fotos und Videos',
-    add: 'Fotos oder Videos hinzufügen',
+    add: 'Neu: Fotos oder Videos hinzufügen',
+    addShort: 'Neu',
     videoLimit: 'Videos bis {{minutes, number}} Min.',
     freeSlots: 'Noch Platz für {{freeSlotCount, number}}',
     full: 'Dieser Spot enthält samt Besuchen {{limit, number}} Fotos und Videos. Entferne eines, um Platz zu schaffen.',

@@ -31,7 +31,7 @@ export const spotEdit: Translation<typeof source> = {
     readAs: 'Gelesen als {{coordinates}}',
     picker: {
         title: 'Aktivität wählen',
-        family: 'Kategorie',
+        family: 'Familie',
         activities: 'Aktivitäten: {{family}}',
     },
     errors: {

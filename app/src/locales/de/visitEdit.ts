@@ -2,7 +2,7 @@ import type { visitEdit as source } from '../en/visitEdit';
 import type { Translation } from '../translation';
 
 export const visitEdit: Translation<typeof source> = {
-    newTitle: 'Besuch eintragen',
+    newTitle: 'Neuer Besuch',
     editTitle: 'Besuch bearbeiten',
     number_ordinal_one: 'Dein {{count, number}}. Besuch',
     number_ordinal_two: 'Dein {{count, number}}. Besuch',

@@ -1,6 +1,7 @@
 export const media = {
     label: 'Photos and videos',
     add: 'Add photos or videos',
+    addShort: 'Add',
     videoLimit: 'Videos up to {{minutes, number}} min',
     freeSlots: 'Room for {{freeSlotCount, number}} more',
     full: 'This spot holds {{limit, number}} photos and videos, its visits included. Remove one to add another.',

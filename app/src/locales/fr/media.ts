@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const media: Translation<typeof source> = {
     label: 'Photos et vidéos',
     add: 'Ajouter des photos ou des vidéos',
+    addShort: 'Ajouter',
     videoLimit: 'Vidéos de {{minutes, number}} min max.',
     freeSlots: 'Encore {{freeSlotCount, number}} au maximum',
     full: 'Ce spot contient {{limit, number}} photos et vidéos, visites comprises. Retirez-en une pour en ajouter.',

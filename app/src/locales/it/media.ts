@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const media: Translation<typeof source> = {
     label: 'Foto e video',
     add: 'Aggiungi foto o video',
+    addShort: 'Aggiungi',
     videoLimit: 'Video fino a {{minutes, number}} min',
     freeSlots: 'C’è ancora posto per {{freeSlotCount, number}}',
     full: 'Questo spot contiene {{limit, number}} foto e video, visite incluse. Rimuovine uno per aggiungerne altri.',
