@@ -24,7 +24,6 @@ export function SetupStep(): ReactElement {
     return (
         <Screen
             scrollable
-            footerVariant="plain"
             footer={
                 <Button
                     label={t('common.continue')}
