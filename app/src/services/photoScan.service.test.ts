@@ -115,6 +115,12 @@ describe('a rescan', () => {
         expect((await runScan(context)).publishedPhotoCounts).toEqual([250]);
     });
 
+    it('counts an asset once after two overlapping scans', async () => {
+        fillLibrary(3);
+        await Promise.all([runScan(context), runScan(context)]);
+        expect((await runScan(context)).publishedPhotoCounts).toEqual([3]);
+    });
+
     it('retries an asset that was unreadable', async () => {
         const photo = { assetId: 'summit', takenAt: 1, position: offsetPosition(ORIGIN, 5000) };
         fillLibrary(0, [{ ...photo, isUnreadable: true }]);

@@ -27,7 +27,7 @@ export async function listScannedAssetIds(transaction: Transaction): Promise<str
 /** Returns every indexed photo that has a position, newest first. */
 export function listLocatedPhotos(transaction: Transaction): Promise<DatedPhoto[]> {
     return transaction.queryRows<DatedPhoto>(
-        'SELECT * FROM scannedPhotos WHERE lat IS NOT NULL ORDER BY takenAt DESC',
+        'SELECT DISTINCT * FROM scannedPhotos WHERE lat IS NOT NULL ORDER BY takenAt DESC',
     );
 }
 
@@ -36,7 +36,7 @@ export function listPhotosByAssetId(
     assetIds: readonly string[],
 ): Promise<DatedPhoto[]> {
     return transaction.queryRows<DatedPhoto>(
-        `SELECT * FROM scannedPhotos
+        `SELECT DISTINCT * FROM scannedPhotos
         WHERE assetId IN (SELECT value FROM json_each(?)) AND lat IS NOT NULL`,
         [JSON.stringify(assetIds)],
     );
@@ -47,7 +47,7 @@ export async function listPhotosNear(
     position: Coordinates,
 ): Promise<DatedPhoto[]> {
     const photos = await transaction.queryRows<DatedPhoto>(
-        'SELECT * FROM scannedPhotos WHERE lat BETWEEN ? AND ?',
+        'SELECT DISTINCT * FROM scannedPhotos WHERE lat BETWEEN ? AND ?',
         [position.lat - RADIUS_DEGREES, position.lat + RADIUS_DEGREES],
     );
     return photos.filter((photo) => calculateDistanceM(position, photo) <= SAME_LOCATION_RADIUS_M);
