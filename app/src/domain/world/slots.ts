@@ -8,12 +8,12 @@ export const MAX_SLOT_COUNT = 1200;
 /** Air slots in order of use, in island radii: from the centre, and above the highest cell. */
 const AIR_OFFSETS = [
     { right: 0.7, up: 0.3 },
-    { right: -0.86, up: 0.34 },
+    { right: -0.86, up: 0.26 },
     { right: 0.92, up: 0.08 },
     { right: 0.88, up: 0.6 },
     { right: -0.88, up: 0.68 },
     { right: 0.6, up: 0.72 },
-    { right: -0.96, up: 0.08 },
+    { right: -0.98, up: 0.04 },
     { right: 0.96, up: 0.35 },
     { right: 0.72, up: 0.52 },
     { right: 0.78, up: 0.82 },

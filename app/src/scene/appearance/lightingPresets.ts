@@ -77,7 +77,7 @@ const NIGHT: LightingPreset = {
     cloudLight: 0x5f80b8,
     cloudShade: 0x2e4880,
     ridge: 0x0d1736,
-    disc: { x: -136, y: 196, radius: 14, color: 0xfff8e4 },
+    disc: { x: -126, y: 190, radius: 14, color: 0xfff8e4 },
     glowGain: 1,
     darkness: 1,
 };

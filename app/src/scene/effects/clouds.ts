@@ -15,7 +15,7 @@ const CUMULUS_PUFFS = [
 
 /** `clipX` runs from -1 to 1 across the screen; `baseline` and `height` are backdrop lengths. */
 const CLOUDS = [
-    { clipX: 0.3, baseline: 112, height: 26, opacity: 0.55 },
+    { clipX: 0.1, baseline: 104, height: 26, opacity: 0.55 },
     { clipX: -0.92, baseline: 236, height: 20, opacity: 0.5 },
     { clipX: -1, baseline: 330, height: 46, opacity: 0.75 },
     { clipX: 0.9, baseline: 322, height: 52, opacity: 0.8 },

@@ -1,8 +1,8 @@
 import type { Vector3Tuple } from 'three';
 
-import { createRandomGenerator } from '../../domain/random';
+import { createRandomGenerator, type RandomGenerator } from '../../domain/random';
 import { FULL_TURN, createList, getCirclePoint, getJitter } from '../geometry/math';
-import type { Primitive } from '../geometry/primitives';
+import { translateModel, type Primitive } from '../geometry/primitives';
 
 const TREE_SEED = 11;
 const STRAND_COUNT = 7;
@@ -35,6 +35,9 @@ const CROWN_RINGS: {
 ];
 /** The crown is shallower than it is wide, so that it leaves the trunk in view. */
 const CROWN_DEPTH_RATIO = 0.52;
+
+const CLUSTER_SCALE: Vector3Tuple = [1, 0.7, 0.9];
+const TUFTS = { count: 4, arc: 4, radiusRatio: 0.42, offsetRatio: 0.82 };
 
 const ROOT_CRYSTALS = { count: 20, radii: [1.5, 2.7, 2.1] };
 
@@ -84,33 +87,63 @@ function createRootCrystals(): Primitive[] {
     });
 }
 
-export function createGiantTree(): Primitive[] {
-    const random = createRandomGenerator(TREE_SEED);
-    const crown = CROWN_RINGS.flatMap(({ count, radius, y, clusterRadius, tones }) =>
-        createList(count, (index): Primitive => ({
+/** Returns one mass of leaves with small tufts that break its outline. */
+function createLeafCluster(
+    radius: number,
+    tones: [number, number],
+    random: RandomGenerator,
+): Primitive[] {
+    const tufts = createList(TUFTS.count, (index): Primitive => ({
+        shape: 'sphere',
+        radius: radius * TUFTS.radiusRatio * (1 + getJitter(random, 0.25)),
+        roughness: 0.12,
+        scale: CLUSTER_SCALE,
+        at: getCirclePoint(
+            ((index + random()) / TUFTS.count - 0.5) * TUFTS.arc,
+            radius * TUFTS.offsetRatio,
+            radius * getJitter(random, 0.3),
+        ),
+        paint: 'enchantedLeaf',
+        tones: [tones[0] + 0.2, tones[1]],
+    }));
+    return [
+        {
             shape: 'sphere',
-            radius: clusterRadius * (1 + getJitter(random, 0.18)),
-            roughness: 0.08,
+            radius,
+            roughness: 0.1,
             isRound: true,
-            scale: [1, 0.7, 0.9],
-            at: getCrownPoint(
-                ((index + getJitter(random, 0.25)) / count) * FULL_TURN,
-                radius,
-                y + getJitter(random, 0.4),
-            ),
+            scale: CLUSTER_SCALE,
             paint: 'enchantedLeaf',
             tones,
-        })),
+        },
+        ...tufts,
+    ];
+}
+
+function createCrown(random: RandomGenerator): Primitive[] {
+    return CROWN_RINGS.flatMap(({ count, radius, y, clusterRadius, tones }) =>
+        createList(count, (index) => {
+            const angle = ((index + getJitter(random, 0.25)) / count) * FULL_TURN;
+            const cluster = createLeafCluster(
+                clusterRadius * (1 + getJitter(random, 0.18)),
+                tones,
+                random,
+            );
+            return translateModel(
+                cluster,
+                getCrownPoint(angle, radius, y + getJitter(random, 0.35)),
+            );
+        }).flat(),
     );
-    const lanterns = createList(LANTERNS.count, (index): Primitive[] => {
+}
+
+function createLanterns(random: RandomGenerator): Primitive[] {
+    return createList(LANTERNS.count, (index): Primitive[] => {
         const angle = (index / LANTERNS.count) * FULL_TURN;
         const radius = LANTERNS.ringRadius + getJitter(random, 0.8);
+        const drop = LANTERNS.minDrop + random() * LANTERNS.dropRange;
         const from = getCrownPoint(angle, radius, LANTERNS.topY);
-        const to = getCrownPoint(
-            angle,
-            radius,
-            LANTERNS.topY - LANTERNS.minDrop - random() * LANTERNS.dropRange,
-        );
+        const to = getCrownPoint(angle, radius, LANTERNS.topY - drop);
         return [
             { shape: 'beam', from, to, radius: 0.025, paint: 'tealLeaf' },
             {
@@ -121,6 +154,15 @@ export function createGiantTree(): Primitive[] {
                 paint: 'lantern',
             },
         ];
-    });
-    return [...createTrunk(), ...createRootCrystals(), ...crown, ...lanterns.flat()];
+    }).flat();
+}
+
+export function createGiantTree(): Primitive[] {
+    const random = createRandomGenerator(TREE_SEED);
+    return [
+        ...createTrunk(),
+        ...createRootCrystals(),
+        ...createCrown(random),
+        ...createLanterns(random),
+    ];
 }
