@@ -3,6 +3,7 @@ import { createSpot, openSpot } from '../support/journalSteps';
 import type { PreviewApp } from '../support/PreviewApp';
 import { defineScreens } from '../support/screens';
 import { includeLocation } from '../support/transferSteps';
+import { openWorld } from '../support/worldSteps';
 
 const LONG_NAME = 'The second waterfall behind the old sawmill, past the Wasserschlösschen bridge';
 
@@ -54,8 +55,7 @@ defineScreens('share', {
         await expect(app.getText(app.t('share.failed'))).toBeVisible();
     },
     async world(app) {
-        await app.open({ demo: '1' });
-        await app.openTab('world');
+        await openWorld(app, { demo: '1' });
         await app.pressButton(app.t('world.share'));
         await waitForCard(app);
     },

@@ -8,10 +8,11 @@ import { insertMedia, listMedia } from './media.repository';
 import { insertMemories } from './memory.repository';
 import { getStoredProgress, saveStoredProgress } from './progress.repository';
 import { countSpots, insertSpots, listSpots } from './spot.repository';
-import { insertRows, queryNumber } from './sql';
+import { queryNumber } from './sql';
 import { listReviewedSuggestions, replaceSuggestions } from './suggestion.repository';
 import { insertTrophyUnlocks, listTrophyUnlocks } from './trophy.repository';
 import { insertVisits, listVisits } from './visit.repository';
+import { insertWorldSlots } from './world.repository';
 
 type JournalRows = Omit<Snapshot, 'formatVersion' | 'createdAt'>;
 
@@ -63,12 +64,7 @@ export async function replaceJournalRows(
         await saveChallenge(transaction, challenge);
     }
     await insertMemories(transaction, rows.memories);
-    await insertRows(
-        transaction,
-        'worldSlots',
-        ['spotId', 'tier', 'slotIndex', 'activityId'],
-        rows.worldSlots,
-    );
+    await insertWorldSlots(transaction, rows.worldSlots);
     await replaceSuggestions(transaction, rows.suggestions);
 }
 

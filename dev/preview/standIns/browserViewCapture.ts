@@ -12,6 +12,8 @@ export function createBrowserViewCapture(disk: FakeDisk): ViewCapture {
                 canvasWidth: width,
                 canvasHeight: height,
                 pixelRatio: 1,
+                // Metro's font URLs differ only in their query.
+                includeQueryParams: true,
             });
             if (!blob) {
                 throw new Error(`The canvas of ${width}x${height} produced no PNG`);

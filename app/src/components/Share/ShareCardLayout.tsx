@@ -13,7 +13,8 @@ import { CARD_HEIGHT, CARD_WIDTH, useCardStyles } from './card.styles';
 import { PendingCountContext } from './cardLoading';
 import { useStyles } from './styles';
 
-const MAX_PREVIEW_SCALE = 1.1;
+/** Keeps the first options in view below the preview. */
+const MAX_SCREEN_HEIGHT_FRACTION = 0.535;
 
 interface ShareCardLayoutProps {
     header: ReactNode;
@@ -27,14 +28,14 @@ export function ShareCardLayout({ header, card, children }: ShareCardLayoutProps
     const styles = useStyles();
     const cardStyles = useCardStyles();
     const { t } = useTranslation();
-    const { width: screenWidth } = useSafeAreaFrame();
+    const screen = useSafeAreaFrame();
     const dispatch = useAppDispatch();
     const { progress, error, runTask } = useTransferTask();
     const cardRef = useRef<View>(null);
     const [pendingCount, setPendingCount] = useState(0);
     const scale = Math.min(
-        (screenWidth - 2 * lightTheme.spacing.lg) / CARD_WIDTH,
-        MAX_PREVIEW_SCALE,
+        (screen.width - 2 * lightTheme.spacing.lg) / CARD_WIDTH,
+        (screen.height * MAX_SCREEN_HEIGHT_FRACTION) / CARD_HEIGHT,
     );
 
     async function captureAndShare(): Promise<void> {

@@ -37,8 +37,8 @@ function LocationInset({
                 <MiniMap
                     position={position}
                     familyId={familyId}
-                    width={156}
-                    height={112}
+                    width={172}
+                    height={120}
                     onLoad={markLoaded}
                 />
             </View>

@@ -58,7 +58,7 @@ export function YearShareCard({ review }: { review: YearReview }): ReactElement 
                 </View>
                 <View style={styles.statistics}>
                     {STATISTIC_KEYS.map((key) => (
-                        <View key={key} style={styles.fill}>
+                        <View key={key} style={styles.statistic}>
                             <CardText variant="headline" color="onInverseSurface">
                                 {formatNumber(review[key])}
                             </CardText>

@@ -50,6 +50,7 @@ export const useCardStyles = createUseStyles(({ colors, radii, shadows, spacing 
         borderBottomWidth: 1,
         borderColor: colors.inverseTrack,
     },
+    statistic: { flexGrow: 1 },
     activities: {
         flexDirection: 'row',
         flexWrap: 'wrap',

@@ -19,7 +19,7 @@ export const share: Translation<typeof source> = {
     outdoorDayCount_one: '{{count, number}} Tag draußen',
     outdoorDayCount_other: '{{count, number}} Tage draußen',
     year: {
-        title: 'Jahresrückblick',
+        title: 'Dein Jahr',
         selector: 'Jahr',
         heading: 'Mein Jahr draußen',
         outdoorDayCount_one: 'Tag draußen',
