@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { getDominantPhase, isSkyDark } from '../../domain/world/daylight';
 import { useDependencies } from '../../providers/DependenciesProvider';
@@ -77,7 +77,12 @@ export function WorldView({ world, atmosphere }: WorldViewProps): ReactElement {
                     <WorldActions controlsRef={controlsRef} canShare={spotCount > 0} />
                 )}
             </WorldHeader>
-            <View style={[styles.footer, { paddingBottom }]} onLayout={onFooterLayout}>
+            <ScrollView
+                alwaysBounceVertical={false}
+                style={styles.footer}
+                contentContainerStyle={[styles.footerContent, { paddingBottom }]}
+                onLayout={onFooterLayout}
+            >
                 {engine.status === 'failed' && (
                     <Banner
                         variant="info"
@@ -97,7 +102,7 @@ export function WorldView({ world, atmosphere }: WorldViewProps): ReactElement {
                         onUnlock={() => navigation.navigate('Premium', { reason: 'world' })}
                     />
                 )}
-            </View>
+            </ScrollView>
             <WorldSpotSheet
                 visible={isSpotListOpen}
                 onClose={() => setIsSpotListOpen(false)}

@@ -22,7 +22,12 @@ export const useStyles = createUseStyles((theme) => ({
     // The sky does not follow the app's colour scheme.
     titleOnLightSky: { color: lightTheme.colors.onSurface },
     titleOnDarkSky: { color: theme.colors.onImage },
-    footer: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.lg },
+    footer: { flexGrow: 0 },
+    footerContent: {
+        gap: theme.spacing.sm,
+        paddingTop: theme.spacing.md,
+        paddingHorizontal: theme.spacing.lg,
+    },
     prompt: { gap: theme.spacing.xs, ...theme.shadows.md },
     promptActions: {
         flexDirection: 'row',

@@ -8,7 +8,7 @@ import type { Viewport } from '../../scene/view';
 const FRAME_TOP_OFFSET = 66;
 
 /** Its lowest tip may reach behind the card. */
-const CARD_OVERLAP = 10;
+const FOOTER_OVERLAP = 18;
 
 /** With very large text the card covers part of the island rather than shrinking it further. */
 const MIN_FRAME_HEIGHT = 220;
@@ -32,7 +32,7 @@ export function useViewport(): ViewportLayout {
         const frameTop = insets.top + FRAME_TOP_OFFSET;
         const frameBottom = Math.max(
             frameTop + MIN_FRAME_HEIGHT,
-            screen.height - footerHeight + CARD_OVERLAP,
+            screen.height - footerHeight + FOOTER_OVERLAP,
         );
         return { width: screen.width, height: screen.height, frameTop, frameBottom };
     }, [screen, footerHeight, insets.top]);
