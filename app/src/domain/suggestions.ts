@@ -10,7 +10,7 @@ export interface SuggestionCandidate extends PhotoCluster {
     localDates: LocalDate[];
 }
 
-export interface SuggestionSections {
+interface SuggestionSections {
     outings: SuggestionCandidate[];
     frequentLocations: SuggestionCandidate[];
 }

@@ -30,7 +30,7 @@ export interface ScanProgress {
     unreadableCount: number;
 }
 
-export interface ScanOptions {
+interface ScanOptions {
     signal: AbortSignal;
     onProgress: (progress: ScanProgress) => void;
     /** Receives all candidates found so far, each time they are recomputed. */

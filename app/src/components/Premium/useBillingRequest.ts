@@ -10,7 +10,7 @@ type BillingOutcome = PurchaseOutcome | RestoreOutcome;
 type RunningStatus = 'purchasing' | 'restoring';
 export type BillingStatus = 'idle' | RunningStatus | BillingOutcome;
 
-export interface BillingRequest {
+interface BillingRequest {
     /** The request that is running, or the outcome of the last one. */
     status: BillingStatus;
     startPurchase: (planId: string) => void;
