@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { findLandmarkCenter, openWorld, waitUntilWorldIsDrawn } from './support/worldSteps';
 
-/** One castle on the right side of the second tier's island. */
+/** One landmark on the right side of the second tier's island. */
 const ONE_SPOT = { world: '1,5,heritage', date: '2026-07-15T12:00' };
 
 async function waitForLandmark(page: Page) {

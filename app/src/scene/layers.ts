@@ -41,7 +41,7 @@ const MESH_MATERIALS = {
 type LayerMesh = Mesh<BufferGeometry, ShaderMaterial>;
 
 /** The permanent objects of the scene. Only their geometry is ever replaced. */
-export interface Layers {
+interface Layers {
     meshes: Record<keyof typeof MESH_MATERIALS, LayerMesh>;
     scenery: Group;
     sceneryMaterial: ShaderMaterial;

@@ -18,7 +18,7 @@ export interface SpotLandmark extends PlacedLandmark {
 }
 
 /** What the journal's spots add to a terrain. */
-export interface Population {
+interface Population {
     landmarks: SpotLandmark[];
     scenery: SceneryItem[];
     lamps: Point[];

@@ -20,7 +20,7 @@ interface MountainPlan extends GridPosition {
     height: number;
 }
 
-export interface IslandPlan {
+interface IslandPlan {
     grid: string;
     /** The height of one terrace level, in cells. */
     levelHeight: number;

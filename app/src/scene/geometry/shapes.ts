@@ -6,7 +6,7 @@ import { FULL_TURN, createList, getCirclePoint, getJitter } from './math';
 import type { Profile, Shape } from './primitives';
 
 /** A face lists indexes into `points`. `facePaints` overrides the primitive's paint by face. */
-export interface Polyhedron {
+interface Polyhedron {
     points: Vector3Tuple[];
     faces: number[][];
     facePaints?: (PaintName | undefined)[];

@@ -20,7 +20,7 @@ interface HouseOptions {
 }
 
 /** Keeps a door or window in front of its wall in a 16-bit depth buffer. */
-export const DECAL_OFFSET = 0.008;
+const DECAL_OFFSET = 0.008;
 
 const EAVES = 0.06;
 

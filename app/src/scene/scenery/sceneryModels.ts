@@ -12,7 +12,7 @@ import {
     createEnchantedTree,
 } from './treeModels';
 
-export interface SceneryType {
+interface SceneryType {
     model: Model;
     height: number;
     radius: number;
@@ -120,7 +120,7 @@ const TREE = { height: 1.05, radius: 0.3, isTree: true };
 const CRYSTALS = { height: 0.5, radius: 0.12 };
 const CROP = { height: 0.1, radius: 0.42 };
 
-export const SCENERY_TYPES = {
+const SCENERY_TYPES = {
     pine: { ...TREE, model: PINE },
     snowyPine: { ...TREE, model: SNOWY_PINE },
     broadleaf: { ...TREE, model: createBroadleaf('leaf') },

@@ -44,7 +44,7 @@ const SPIRE = {
     sideCount: 5,
 };
 
-export interface Underside {
+interface Underside {
     /** One vertex per rim corner, where the cliff ends. */
     rimBase: Vertex[];
     tip: Point;
