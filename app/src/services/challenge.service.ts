@@ -56,7 +56,7 @@ export function loadChallenges(context: ServiceContext): Promise<ChallengeStatus
     );
 }
 
-/** Stores the progress of the open challenges and returns those that this call completed. */
+/** Stores the challenges that have changed and returns those that this call completed. */
 export async function updateChallenges(
     transaction: Transaction,
     context: ServiceContext,
@@ -69,7 +69,10 @@ export async function updateChallenges(
             completedAt: status.progress === status.target ? context.clock.now() : null,
         }));
     for (const challenge of challenges) {
-        await saveChallenge(transaction, challenge);
+        const storedProgress = (await findChallenge(transaction, challenge.id))?.progress ?? 0;
+        if (challenge.progress !== storedProgress || challenge.completedAt !== null) {
+            await saveChallenge(transaction, challenge);
+        }
     }
     return challenges.filter((challenge) => challenge.completedAt !== null);
 }

@@ -1,15 +1,19 @@
-import { buildSpotInput } from '../../../dev/testing/builders';
+import { addSpot, addVisit, buildSpotInput } from '../../../dev/testing/builders';
 import { createTestContext, type TestContext } from '../../../dev/testing/createTestContext';
 import { insertFixtures } from '../../../dev/testing/progressFixtures';
 import { addDays } from '../domain/calendar';
+import type { Snapshot } from '../domain/snapshot';
 import { loadMemories } from '../services/memory.service';
+import { prepareRestore } from '../services/restore.service';
 import { grantEarnedRewards } from '../services/reward.service';
+import { createSnapshot } from '../services/snapshot.service';
 import { celebrationDismissed, selectPendingAchievements } from './celebration.slice';
 import { clockTicked } from './device.slice';
 import { createSpot, deleteSpot, logVisit } from './journal.thunks';
 import { appForegrounded, appLaunched } from './lifecycle.events';
 import { deleteAllData } from './settings.thunks';
 import { type AppStore, openStore } from './store';
+import { restoreJournal } from './transfer.thunks';
 
 let context: TestContext;
 let store: AppStore;
@@ -78,6 +82,36 @@ test('an upgrade celebrates the world tier already earned', async () => {
     expect(selectPendingAchievements(store.getState())).toEqual([
         { kind: 'worldTier', worldTier: 4 },
     ]);
+});
+
+describe('a restore with Premium', () => {
+    async function restoreWithPremium(snapshot: Snapshot) {
+        await context.settings.update({ premium: true });
+        await store.dispatch(restoreJournal(await prepareRestore(context, snapshot, 'archive')));
+        await flushListeners();
+    }
+
+    test('unlocks the legendary trophies that a free journal has earned', async () => {
+        const freeContext = await createTestContext();
+        await addSpot(freeContext, { lat: 46, lon: 8 });
+        await addSpot(freeContext, { lat: -41, lon: 174 });
+        await restoreWithPremium(await createSnapshot(freeContext));
+        expect(selectPendingAchievements(store.getState())).toMatchObject([
+            { trophy: { id: 'spotDistanceKm5000' } },
+        ]);
+    });
+
+    test('leaves a journal of an earlier season identical', async () => {
+        const sourceContext = await createTestContext({ premium: true });
+        sourceContext.clock.setTime('2026-05-01T12:00');
+        await addVisit(sourceContext, await addSpot(sourceContext, { activityId: 'castle' }));
+        const snapshot = await createSnapshot(sourceContext);
+        await restoreWithPremium(snapshot);
+        expect(await createSnapshot(context)).toEqual({
+            ...snapshot,
+            createdAt: context.clock.now(),
+        });
+    });
 });
 
 test('the rewards of consecutive actions make one celebration', async () => {

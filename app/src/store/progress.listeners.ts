@@ -1,4 +1,4 @@
-import { isAnyOf } from '@reduxjs/toolkit';
+import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 
 import { listAchievements } from '../domain/achievements';
@@ -23,10 +23,16 @@ const MEMORY_INPUT_SELECTORS: ((state: RootState) => unknown)[] = [
     (state) => state.settings.notifications,
 ];
 
+/** Matches a change that reported no rewards, such as a restore. */
+function isChangeWithoutRewards(action: UnknownAction): boolean {
+    return journalChanged.match(action) && action.payload.rewards === null;
+}
+
 export function registerProgressListeners(startListening: StartListening): void {
     startListening({
-        predicate: (_action, state, previousState) =>
-            selectIsPremium(state) && !selectIsPremium(previousState),
+        predicate: (action, state, previousState) =>
+            isChangeWithoutRewards(action) ||
+            (selectIsPremium(state) && !selectIsPremium(previousState)),
         effect: async (_action, { dispatch, extra: context }) => {
             const rewards = await grantEarnedRewards(context);
             if (listAchievements(rewards).length > 0) {
