@@ -6,8 +6,8 @@ from typing import Literal
 from pydantic import Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-MEGABYTE = 1024**2
-GIGABYTE = 1024**3
+MEGABYTE = 10**6
+GIGABYTE = 10**9
 
 
 class DatabaseSettings(BaseSettings):

@@ -1,7 +1,12 @@
 /** Runs the real SDK and inspects what it passes to `fetch`. */
-import * as Sentry from '@sentry/react-native';
+import type * as SentryModule from '@sentry/react-native';
 
-import { startCrashReports } from './crashReports.adapter';
+import type * as AdapterModule from './crashReports.adapter';
+
+// Loading the SDK starts an interval, which on real timers would delay Jest's exit.
+jest.useFakeTimers({ advanceTimers: true });
+const Sentry = jest.requireActual<typeof SentryModule>('@sentry/react-native');
+const { startCrashReports } = jest.requireActual<typeof AdapterModule>('./crashReports.adapter');
 
 const SPOT_NAME = 'Two Heron Cove';
 const NOTE = 'Put in below the old boathouse';

@@ -1,4 +1,5 @@
-import { isSignedIn } from '../domain/account';
+import { isSessionExpired, isSignedIn } from '../domain/account';
+import { isTransientError } from '../domain/backupError';
 import { isAutomaticBackupDue } from '../domain/backupSchedule';
 import { canUseBackup } from '../domain/premium';
 import { selectIsAppActive, selectIsOnline, selectNow } from './device.slice';
@@ -28,4 +29,13 @@ export function selectIsAutomaticBackupDue(state: RootState): boolean {
 
 export function selectAccountEmail(state: RootState): string {
     return state.settings.backupEmail ?? '';
+}
+
+/** Automatic backup is on, and cannot succeed until the user acts. */
+export function selectIsAutomaticBackupBlocked({ settings, backup }: RootState): boolean {
+    const hasPermanentError = backup.error !== null && !isTransientError(backup.error);
+    return (
+        settings.automaticBackup &&
+        (isSessionExpired(settings) || backup.conflict !== null || hasPermanentError)
+    );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { TransferStatus } from '../../services/transferSession';
-import { formatDuration } from '../MediaField/mediaLabel';
+import { formatDuration } from '../../locales/formatters';
 import { ProgressBar, Text } from '../ui';
 import { useStyles } from './styles';
 import { useCountdown } from './useCountdown';

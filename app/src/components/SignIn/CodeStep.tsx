@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { CODE_LENGTH } from '../../domain/account';
 import { useBackupTexts } from '../Backup/useBackupTexts';
 import { useCountdown } from '../Backup/useCountdown';
-import { formatDuration } from '../MediaField/mediaLabel';
+import { formatDuration } from '../../locales/formatters';
 import { Banner, Button, FieldError, Footnote, Text, TextLink } from '../ui';
 import { CodeInput } from './CodeInput';
 import { useStyles } from './styles';

@@ -3,7 +3,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RootScreenProps } from '../../navigation/routes';
-import { Footnote, Screen, ScreenHeader, useSnackbar } from '../ui';
+import { useDependencies } from '../../providers/DependenciesProvider';
+import { Footnote, Screen, ScreenHeader } from '../ui';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { useStyles } from './styles';
@@ -11,7 +12,7 @@ import { useStyles } from './styles';
 export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): ReactElement {
     const styles = useStyles();
     const { t } = useTranslation();
-    const { showSnackbar } = useSnackbar();
+    const { haptics } = useDependencies();
     const [email, setEmail] = useState('');
     const [step, setStep] = useState<'email' | 'code' | 'completed'>('email');
     const isRestoring = route.params?.next === 'restore';
@@ -34,9 +35,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
 
     function completeSignIn(): void {
         setStep('completed');
-        if (!isRestoring) {
-            showSnackbar({ message: t('account.signedIn') });
-        }
+        haptics.playEffect('success');
     }
 
     return (

@@ -25,7 +25,6 @@ export const account: Translation<typeof source> = {
         resending: 'Wird gesendet\u00a0…',
         resent: 'Wir haben einen neuen Code gesendet. Frühere gelten nicht mehr.',
     },
-    signedIn: 'Angemeldet',
     signOut: {
         action: 'Abmelden',
         title: 'Abmelden?',

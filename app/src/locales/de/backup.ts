@@ -20,7 +20,7 @@ export const backup: Translation<typeof source> = {
     },
     sessionExpired: 'Melde dich erneut an',
     status: {
-        none: 'Noch kein Backup',
+        none: 'Noch nicht gesichert',
         onlyHere: 'Nur auf diesem Handy',
         current: 'Gesichert',
         changed: 'Seit dem Backup geändert',
@@ -34,6 +34,7 @@ export const backup: Translation<typeof source> = {
         retrying: 'Verbindungsproblem. Neuer Versuch in {{duration}}',
     },
     automatic: {
+        blocked: 'Das automatische Backup ist angehalten',
         title: 'Automatisches Backup',
         subtitle: 'Im WLAN, höchstens einmal täglich',
     },

@@ -21,7 +21,6 @@ export const account = {
         resending: 'Sending…',
         resent: 'We sent a new code. Earlier codes no longer work.',
     },
-    signedIn: 'Signed in',
     signOut: {
         action: 'Sign out',
         title: 'Sign out?',

@@ -17,7 +17,7 @@ export const backup = {
     },
     sessionExpired: 'Sign in again',
     status: {
-        none: 'No backup yet',
+        none: 'Not backed up yet',
         onlyHere: 'Only on this phone',
         current: 'Backed up',
         changed: 'Changed since backup',
@@ -31,6 +31,7 @@ export const backup = {
         retrying: 'Connection problem. Trying again in {{duration}}',
     },
     automatic: {
+        blocked: 'Automatic backup needs your attention',
         title: 'Automatic backup',
         subtitle: 'On Wi-Fi, at most once a day',
     },

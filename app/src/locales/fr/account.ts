@@ -25,7 +25,6 @@ export const account: Translation<typeof source> = {
         resending: 'Envoi…',
         resent: 'Un nouveau code a été envoyé. Les précédents ne sont plus valables.',
     },
-    signedIn: 'Connexion réussie',
     signOut: {
         action: 'Se déconnecter',
         title: 'Se déconnecter\u00a0?',

@@ -20,7 +20,7 @@ export const backup: Translation<typeof source> = {
     },
     sessionExpired: 'Reconnectez-vous',
     status: {
-        none: 'Aucune sauvegarde',
+        none: 'Pas encore sauvegardé',
         onlyHere: 'Seulement sur ce téléphone',
         current: 'Sauvegardé',
         changed: 'Modifié depuis la sauvegarde',
@@ -34,6 +34,7 @@ export const backup: Translation<typeof source> = {
         retrying: 'Problème de connexion. Nouvel essai dans {{duration}}',
     },
     automatic: {
+        blocked: 'La sauvegarde automatique est bloquée',
         title: 'Sauvegarde automatique',
         subtitle: 'En Wi-Fi, une fois par jour au plus',
     },

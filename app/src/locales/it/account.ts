@@ -25,7 +25,6 @@ export const account: Translation<typeof source> = {
         resending: 'Invio…',
         resent: 'Abbiamo inviato un nuovo codice. I precedenti non sono più validi.',
     },
-    signedIn: 'Accesso effettuato',
     signOut: {
         action: 'Esci',
         title: 'Vuoi uscire?',

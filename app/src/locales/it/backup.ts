@@ -20,7 +20,7 @@ export const backup: Translation<typeof source> = {
     },
     sessionExpired: 'Accedi di nuovo',
     status: {
-        none: 'Ancora nessun backup',
+        none: 'Non ancora salvato',
         onlyHere: 'Solo su questo telefono',
         current: 'Backup eseguito',
         changed: 'Modificato dopo il backup',
@@ -34,6 +34,7 @@ export const backup: Translation<typeof source> = {
         retrying: 'Problema di connessione. Nuovo tentativo tra {{duration}}',
     },
     automatic: {
+        blocked: 'Il backup automatico è fermo',
         title: 'Backup automatico',
         subtitle: 'Con Wi-Fi, al massimo una volta al giorno',
     },
