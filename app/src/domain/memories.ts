@@ -12,7 +12,7 @@ import { getHemisphere, toNorthernMonth } from './season';
 import type { LocalDate, Memory, MemoryKind, Spot, SpotSummary, Visit } from './types';
 
 const CATCH_UP_DAY_COUNT = 7;
-const NEGLECTED_DAY_COUNT = 365;
+export const NEGLECTED_DAY_COUNT = 365;
 const LEAP_DAY = '02-29';
 
 export type VisitDay = Pick<Visit, 'spotId' | 'localDate'>;

@@ -1,5 +1,5 @@
 /** @jest-environment ./dev/testing/timeZoneEnvironment.js */
-import { addSpot, addVisit } from '../../../dev/testing/builders';
+import { addSpot, addVisit, buildSpotInput } from '../../../dev/testing/builders';
 import { createTestContext, type TestContext } from '../../../dev/testing/createTestContext';
 import { insertFixtures } from '../../../dev/testing/progressFixtures';
 import { describeInTimeZones, setTimeZone } from '../../../dev/testing/timeZones';
@@ -11,7 +11,7 @@ import {
     loadMemoryFeed,
     markMemoriesSeen,
 } from './memory.service';
-import { deleteSpot } from './spot.service';
+import { deleteSpot, patchSpot, updateSpot } from './spot.service';
 import { deleteVisit } from './visit.service';
 
 const MONTH_STARTS_OF_2027 = Array.from({ length: 12 }, (_, index) =>
@@ -207,6 +207,35 @@ describe('the feed', () => {
     test('omits the memories of a deleted spot', async () => {
         await generateAnniversary();
         await deleteSpot(context, 'spot');
+        expect(await loadMemories(context)).toEqual([]);
+    });
+
+    test('omits a future memory after the clock is set back', async () => {
+        await generateAnniversary();
+        context.clock.setTime('2026-03-02T12:00');
+        expect(await loadMemories(context)).toEqual([]);
+    });
+
+    test.each([
+        ['is visited again', () => addVisit(context, 'spot')],
+        [
+            'gets a backdated visit',
+            () => addVisit(context, 'spot', { visitedAt: Date.parse('2025-10-18T12:00') }),
+        ],
+        ['is no longer a favourite', () => patchSpot(context, 'spot', { favourite: false })],
+    ])('omits a neglected favourite that %s', async (_, editSpot) => {
+        await insertFixtures(context, [
+            { id: 'spot', favourite: true, visits: [{ localDate: '2024-01-10' }] },
+        ]);
+        expect(await generateOn('2026-10-17')).toEqual(['2026-10-17']);
+        await editSpot();
+        expect(await loadMemories(context)).toEqual([]);
+    });
+
+    test('omits a seasonal memory whose spot has changed activity', async () => {
+        await insertFixtures(context, [{ id: 'spot', activityId: 'autumnColours' }]);
+        expect(await generateOn('2026-10-01')).toEqual(['2026-10-01']);
+        await updateSpot(context, 'spot', buildSpotInput({ activityId: 'castle' }));
         expect(await loadMemories(context)).toEqual([]);
     });
 

@@ -88,7 +88,7 @@ export function predictMemories(context: ServiceContext): Promise<DueMemory[]> {
 export function loadMemories(context: ServiceContext): Promise<MemoryDetail[]> {
     const kinds = MEMORY_KINDS.filter((kind) => canSeeMemory(kind, hasPremium(context)));
     return context.database.runTransaction((transaction) =>
-        listMemoryDetails(transaction, kinds, MAX_FEED_LENGTH),
+        listMemoryDetails(transaction, kinds, toLocalDate(context.clock.now()), MAX_FEED_LENGTH),
     );
 }
 

@@ -1,4 +1,10 @@
-import type { FavouriteSpot, MemoryDetail, SeasonalSpot, VisitDay } from '../domain/memories';
+import {
+    type FavouriteSpot,
+    type MemoryDetail,
+    NEGLECTED_DAY_COUNT,
+    type SeasonalSpot,
+    type VisitDay,
+} from '../domain/memories';
 import type { LocalDate, Memory, MemoryKind } from '../domain/types';
 import type { Transaction } from './database';
 import { insertRows } from './sql';
@@ -100,13 +106,21 @@ const RECALLED_VISIT_QUERY = `
     )
     ORDER BY localDate DESC, visitedAt DESC LIMIT 1`;
 
-/**
- * Lists the newest memories of `kinds`. Omits an anniversary whose visit no longer exists, and a
- * seasonal memory whose spot has changed activity.
- */
+/** Excludes a memory that a later edit of its spot or of the spot's visits has invalidated. */
+const VALID_MEMORY_CONDITION = `
+    CASE memories.kind
+        WHEN 'anniversary' THEN visit.id IS NOT NULL
+        WHEN 'seasonal' THEN memories.activityId = spots.activityId
+        WHEN 'neglected' THEN favourite AND NOT EXISTS (
+            SELECT 1 FROM visits WHERE spotId = spots.id
+                AND localDate > date(memories.date, '-${NEGLECTED_DAY_COUNT} days'))
+    END`;
+
+/** Lists the newest valid memories of `kinds` that are dated `maxDate` or earlier. */
 export async function listMemoryDetails(
     transaction: Transaction,
     kinds: readonly MemoryKind[],
+    maxDate: LocalDate,
     maxCount: number,
 ): Promise<MemoryDetail[]> {
     const rows = await transaction.queryRows<MemoryDetailRow>(
@@ -123,10 +137,9 @@ export async function listMemoryDetails(
         JOIN spots ON spots.id = memories.spotId
         LEFT JOIN visits AS visit ON visit.id = (${RECALLED_VISIT_QUERY})
         WHERE memories.kind IN (SELECT value FROM json_each(?))
-            AND (memories.kind <> 'anniversary' OR visit.id IS NOT NULL)
-            AND (memories.kind <> 'seasonal' OR memories.activityId = spots.activityId)
+            AND date <= ? AND ${VALID_MEMORY_CONDITION}
         ORDER BY date DESC, memories.kind, name LIMIT ?`,
-        [JSON.stringify(kinds), maxCount],
+        [JSON.stringify(kinds), maxDate, maxCount],
     );
     return rows.map((row) => ({
         id: row.id,
