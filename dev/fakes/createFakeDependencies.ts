@@ -94,6 +94,7 @@ export function createFakeDependencies(): Omit<FakeDependencies, 'openSqlDriver'
         haptics: system,
         systemLinks: system,
         clipboard: system,
+        wakeLock: { keepAwake: (task) => task() },
         splashScreen: system,
 
         loadGlSurface: loadUnavailableGlSurface,

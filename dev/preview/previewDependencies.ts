@@ -98,6 +98,7 @@ export async function createPreviewDependencies(
         haptics: system,
         systemLinks: system,
         clipboard: system,
+        wakeLock: { keepAwake: (task) => task() },
         splashScreen: system,
 
         loadGlSurface:

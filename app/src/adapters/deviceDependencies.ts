@@ -28,6 +28,7 @@ import { nativeTileFiles, tileCache } from './tileCache.adapter';
 import { tokenStore } from './tokenStore.adapter';
 import { VideoPlayer } from './videoPlayer.adapter';
 import { viewCapture } from './viewCapture.adapter';
+import { wakeLock } from './wakeLock.adapter';
 import { zipArchiver } from './zipArchiver.adapter';
 
 /** Creates the phone's adapters. The entry point adds the billing service. */
@@ -70,6 +71,7 @@ export function createDeviceDependencies(config: AppConfig): Omit<AppDependencie
                 await setStringAsync(text);
             },
         },
+        wakeLock,
         splashScreen: holdSplashScreen(),
 
         loadGlSurface: async () => (await import('./glSurface.adapter')).glSurface,

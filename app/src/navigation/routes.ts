@@ -21,7 +21,8 @@ export type RootStackParamList = {
     Home: NavigatorScreenParams<HomeTabParamList> | undefined;
     /** Edits `spotId`, or creates a spot from a suggestion, a position or typed coordinates. */
     SpotEdit: { spotId?: string; suggestionId?: string; position?: SpotPosition };
-    SpotDetail: { spotId: string };
+    /** `visitForm` opens the visit sheet: for that visit, or for a new one when `visitId` is null. */
+    SpotDetail: { spotId: string; visitForm?: { visitId: string | null } };
     MediaViewer: { spotId: string; mediaId: string };
     Compass: { spotId: string };
     PhotoDiscovery: undefined;

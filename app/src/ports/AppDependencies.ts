@@ -29,6 +29,7 @@ import type { TileCache } from './TileCache';
 import type { TokenStore } from './TokenStore';
 import type { VideoPlayerProps } from './VideoPlayer';
 import type { ViewCapture } from './ViewCapture';
+import type { WakeLock } from './WakeLock';
 import type { ZipArchiver } from './ZipArchiver';
 
 /** Every device capability that the app uses. An entry point passes these to `<App>`. */
@@ -65,6 +66,7 @@ export interface AppDependencies {
     haptics: Haptics;
     systemLinks: SystemLinks;
     clipboard: Clipboard;
+    wakeLock: WakeLock;
     splashScreen: SplashScreen;
 
     /** Loaded on demand, so that the launch does not evaluate three.js. */
