@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useBackupAlert } from '../components/Backup/useBackupAlert';
 import { MapScreen } from '../components/Map/MapScreen';
 import { MemoriesScreen } from '../components/Memories/MemoriesScreen';
 import { useNotificationTaps } from '../components/Memories/useNotificationTaps';
@@ -16,6 +17,7 @@ const Tab = createBottomTabNavigator<HomeTabParamList>();
 
 export function HomeTabs(): ReactElement {
     const { data: unseenMemoryCount } = useGetUnseenMemoryCountQuery();
+    useBackupAlert();
     useDraftReminder();
     useNotificationTaps();
 
