@@ -64,6 +64,12 @@ function getAnniversaryDate(visitDate: LocalDate, year: number): LocalDate {
     return monthDay === LEAP_DAY ? addDays(`${year}-03-01`, -1) : `${year}-${monthDay}`;
 }
 
+/** Counts the anniversaries of `visitDate` up to and including `today`. */
+export function countElapsedYears(visitDate: LocalDate, today: LocalDate): number {
+    const yearCount = getYear(today) - getYear(visitDate);
+    return today < getAnniversaryDate(visitDate, getYear(today)) ? yearCount - 1 : yearCount;
+}
+
 export function listAnniversaries(visitDays: readonly VisitDay[], range: DateRange): DueMemory[] {
     const anniversaries: DueMemory[] = [];
     for (const { spotId, localDate } of visitDays) {

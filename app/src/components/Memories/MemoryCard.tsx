@@ -4,22 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { MemoryDetail } from '../../domain/memories';
+import type { LocalDate } from '../../domain/types';
 import { Badge, Card, Icon, SpotCover, Text } from '../ui';
 import { useStyles } from './styles';
 import { useMemoryText } from './useMemoryText';
 
 interface MemoryCardProps {
     memory: MemoryDetail;
-    isToday: boolean;
+    today: LocalDate;
     /** Shows the image above the text instead of beside it. */
     isFeatured: boolean;
 }
 
-export function MemoryCard({ memory, isToday, isFeatured }: MemoryCardProps): ReactElement {
+export function MemoryCard({ memory, today, isFeatured }: MemoryCardProps): ReactElement {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const styles = useStyles();
-    const { icon, iconTint, overline, title, message } = useMemoryText(memory, isToday);
+    const { icon, iconTint, overline, title, message } = useMemoryText(memory, today);
 
     return (
         <Card

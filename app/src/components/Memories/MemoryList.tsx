@@ -52,7 +52,7 @@ export function MemoryList({
                         }
                     />
                 )}
-                <MemoryCard memory={memory} isToday={isToday} isFeatured={index === 0} />
+                <MemoryCard memory={memory} today={today} isFeatured={index === 0} />
             </View>
         );
     }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { getYear } from '../../domain/calendar';
 import { getActivity } from '../../domain/catalog';
-import type { MemoryDetail } from '../../domain/memories';
+import { countElapsedYears, type MemoryDetail } from '../../domain/memories';
+import type { LocalDate } from '../../domain/types';
 import { useFormatters } from '../../locales/useFormatters';
 import { useAppTheme } from '../../theme';
 import type { IconName } from '../ui';
@@ -17,23 +17,24 @@ interface MemoryText {
 
 export function useMemoryText(
     { kind, date, spot, visit }: MemoryDetail,
-    isToday: boolean,
+    today: LocalDate,
 ): MemoryText {
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
     const { colors, familyColors } = useAppTheme();
 
     if (kind === 'anniversary' && visit !== null) {
-        const count = getYear(date) - getYear(visit.localDate);
+        const count = countElapsedYears(visit.localDate, today);
         return {
             icon: 'history',
             iconTint: colors.secondary,
-            overline: isToday
-                ? t('memories.anniversary.today', { count })
-                : t('memories.anniversary.earlier', {
-                      count,
-                      date: formatDate(visit.localDate, 'dayShortMonth'),
-                  }),
+            overline:
+                date === today
+                    ? t('memories.anniversary.today', { count })
+                    : t('memories.anniversary.earlier', {
+                          count,
+                          date: formatDate(visit.localDate, 'dayShortMonth'),
+                      }),
             title: spot.name,
             message:
                 visit.note === null
