@@ -115,6 +115,21 @@ describe('the cover', () => {
         expect(summary.coverMediaId).toBe(media[1].id);
     });
 
+    it('is the photo of the newest visit when the spot has none of its own', async () => {
+        const [olderPhoto, newerPhoto] = await addPhotoFiles(context, 2);
+        const spotId = await addSpot(context);
+        await addVisit(context, spotId, {
+            visitedAt: Date.parse('2026-05-24'),
+            media: [olderPhoto],
+        });
+        await addVisit(context, spotId, {
+            visitedAt: Date.parse('2026-08-09'),
+            media: [newerPhoto],
+        });
+        const [summary] = await loadSpotSummaries(context);
+        expect(summary.coverMediaId).toBe(newerPhoto.id);
+    });
+
     it('falls back to the first photo when the chosen one is removed', async () => {
         const media = await addPhotoFiles(context, 2);
         const spotId = await addSpot(context, { media });

@@ -17,6 +17,10 @@ const MEDIA_COLUMNS = [
     'sortIndex',
 ] as const;
 
+/** Orders `media` joined with `visits`: the spot's own, then its visits' from newest to oldest. */
+export const SPOT_MEDIA_ORDER =
+    'visitId IS NOT NULL, visits.localDate DESC, visits.visitedAt DESC, visitId, sortIndex';
+
 type MediaRow = Omit<Media, 'backedUp'> & { backedUp: number };
 
 function decodeRow(row: MediaRow): Media {
@@ -42,12 +46,10 @@ export function deleteMediaRow(transaction: Transaction, mediaId: string): Promi
     return transaction.runStatement('DELETE FROM media WHERE id = ?', [mediaId]);
 }
 
-/** Returns the spot's own media, then the media of its visits from newest to oldest. */
 export async function listSpotMedia(transaction: Transaction, spotId: string): Promise<Media[]> {
     const rows = await transaction.queryRows<MediaRow>(
         `SELECT media.* FROM media LEFT JOIN visits ON visits.id = visitId
-        WHERE media.spotId = ?
-        ORDER BY visitId IS NOT NULL, localDate DESC, visitedAt DESC, visitId, sortIndex`,
+        WHERE media.spotId = ? ORDER BY ${SPOT_MEDIA_ORDER}`,
         [spotId],
     );
     return rows.map(decodeRow);

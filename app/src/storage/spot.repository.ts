@@ -1,6 +1,7 @@
 import { JournalError } from '../domain/errors';
 import type { Spot, SpotSummary } from '../domain/types';
 import type { Transaction } from './database';
+import { SPOT_MEDIA_ORDER } from './media.repository';
 import { insertRows, queryNumber, updateRow } from './sql';
 
 const SPOT_COLUMNS = [
@@ -23,8 +24,8 @@ const SPOT_COLUMNS = [
 const SELECT_SUMMARIES = `
     SELECT spots.id, name, activityId, lat, lon, rating, favourite, createdAt,
         COALESCE(coverMediaId, (
-            SELECT id FROM media WHERE spotId = spots.id
-            ORDER BY visitId IS NOT NULL, sortIndex, id LIMIT 1
+            SELECT media.id FROM media LEFT JOIN visits ON visits.id = visitId
+            WHERE media.spotId = spots.id ORDER BY ${SPOT_MEDIA_ORDER} LIMIT 1
         )) AS coverMediaId,
         (SELECT COUNT(*) FROM media WHERE spotId = spots.id) AS mediaCount,
         (SELECT COUNT(*) FROM visits WHERE spotId = spots.id) AS visitCount,
