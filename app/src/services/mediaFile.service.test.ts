@@ -1,7 +1,7 @@
 import { addMediaSource, addPhotoFiles, addSpot } from '../../../dev/testing/builders';
 import { createTestContext, type TestContext } from '../../../dev/testing/createTestContext';
 import { saveDraft } from './draft.service';
-import { copyMedia, deleteOrphanFiles } from './mediaFile.service';
+import { copyMedia, deleteOrphanFiles, deleteUnreferencedFiles } from './mediaFile.service';
 
 let context: TestContext;
 
@@ -70,6 +70,15 @@ describe('copyMedia', () => {
         );
         await copyMedia(context, [source], { remainingCount: 50 });
         expect(context.documents.listPaths()).toEqual([]);
+    });
+});
+
+describe('deleteUnreferencedFiles', () => {
+    it('resolves and keeps the files when the database fails', async () => {
+        const files = await addPhotoFiles(context, 1);
+        jest.spyOn(context.database, 'runTransaction').mockRejectedValue(new Error('SQLITE_IOERR'));
+        await deleteUnreferencedFiles(context, files);
+        expect(context.documents.listPaths()).toHaveLength(2);
     });
 });
 

@@ -26,12 +26,9 @@ export interface MediaCopyResult {
     rejections: MediaRejection[];
 }
 
-export interface MediaCopyOptions {
+interface MediaCopyOptions {
     /** How many more items the spot can hold. */
     remainingCount: number;
-    onProgress?: (completedCount: number, totalCount: number) => void;
-    /** Stops before the next item. The items copied so far are returned. */
-    signal?: AbortSignal;
 }
 
 /** Writes the thumbnail of a file that is already at its `localUri`. */
@@ -86,14 +83,11 @@ async function copySource(context: ServiceContext, source: MediaSource): Promise
 export async function copyMedia(
     context: ServiceContext,
     sources: readonly MediaSource[],
-    { remainingCount, onProgress, signal }: MediaCopyOptions,
+    { remainingCount }: MediaCopyOptions,
 ): Promise<MediaCopyResult> {
     const files: MediaFile[] = [];
     const rejections: MediaRejection[] = [];
-    for (const [index, source] of sources.entries()) {
-        if (signal?.aborted) {
-            break;
-        }
+    for (const source of sources) {
         const { fileName } = source;
         if (isVideoTooLong(source.durationS)) {
             rejections.push({ fileName, reason: 'videoTooLong' });
@@ -106,12 +100,14 @@ export async function copyMedia(
                 rejections.push({ fileName, reason: 'copyFailed' });
             }
         }
-        onProgress?.(index + 1, sources.length);
     }
     return { files, rejections };
 }
 
-/** Deletes those of `files` that no media row or draft refers to. Call it after the commit. */
+/**
+ * Deletes those of `files` that no media row or draft refers to. It runs after the commit, so it
+ * never rejects: the files that remain are deleted as orphans at the next launch.
+ */
 export async function deleteUnreferencedFiles(
     context: ServiceContext,
     files: readonly MediaFile[],
@@ -120,9 +116,9 @@ export async function deleteUnreferencedFiles(
         return;
     }
     const mediaIds = files.map((file) => file.id);
-    const unreferencedIds = await context.database.runTransaction((transaction) =>
-        listUnreferencedMediaIds(transaction, mediaIds),
-    );
+    const unreferencedIds = await context.database
+        .runTransaction((transaction) => listUnreferencedMediaIds(transaction, mediaIds))
+        .catch((): string[] => []);
     const unreferencedFiles = files.filter((file) => unreferencedIds.includes(file.id));
     await Promise.all(unreferencedFiles.map((file) => deleteFiles(context, file)));
 }
