@@ -12,7 +12,10 @@ export function recordPosition(fix: PositionFix): AppThunk {
         dispatch(positionChanged(fix));
         const { lastPosition } = settings.get();
         if (!lastPosition || calculateDistanceM(lastPosition, fix) > STORED_POSITION_TOLERANCE_M) {
-            await settings.update({ lastPosition: { lat: fix.lat, lon: fix.lon } });
+            // The fix stays usable when the write fails, for example on a full disk.
+            await settings
+                .update({ lastPosition: { lat: fix.lat, lon: fix.lon } })
+                .catch(() => undefined);
         }
     };
 }
