@@ -17,7 +17,8 @@ function InlinePicker({
     return (
         <NativeDateTimePicker
             mode="datetime"
-            display="spinner"
+            // The spinner has no month or year wheel in this mode.
+            display="inline"
             value={new Date(value)}
             maximumDate={new Date(maximumValue)}
             locale={locale}
@@ -41,6 +42,7 @@ function DialogPicker({ value, maximumValue, onChange, onClose }: DateTimePicker
             value: new Date(value),
             maximumDate: new Date(maximumValue),
             onDismiss: onClose,
+            onError: onClose,
             onValueChange: (_dateEvent, date) =>
                 DateTimePickerAndroid.open({
                     mode: 'time',
