@@ -1,4 +1,4 @@
-import { getFormatters } from './formatters';
+import { formatDuration, getFormatters } from './formatters';
 
 const NOW = new Date('2026-10-17T00:10').getTime();
 
@@ -31,4 +31,11 @@ it.each([
     [135_400, '135\u00a0km'],
 ])('formats %d metres as %s', (distanceM, expected) => {
     expect(getFormatters('en').formatDistance(distanceM)).toBe(expected);
+});
+
+it.each([
+    [7, '0:07'],
+    [179.6, '3:00'],
+])('formats %d seconds as %s', (durationS, expected) => {
+    expect(formatDuration(durationS)).toBe(expected);
 });

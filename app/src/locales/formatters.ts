@@ -114,3 +114,9 @@ function createFormatters(language: Language): Formatters {
 }
 
 export const getFormatters = memoize(createFormatters);
+
+/** Gives "0:42" or "3:00", in every language. */
+export function formatDuration(durationS: number): string {
+    const seconds = Math.round(durationS);
+    return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { MAX_MEDIA_PER_SPOT, MAX_VIDEO_DURATION_S } from '../../domain/validation';
 import { useAppTheme } from '../../theme';
 import { FieldError, FieldLabel, Icon, PressableScale, ProgressBar, Text, TextLink } from '../ui';
-import { getMediaLabel } from './mediaLabel';
+import { getMediaLabel, getPendingLabel } from './mediaLabel';
 import { MediaThumbnail } from './MediaThumbnail';
 import { RejectionBanner } from './RejectionBanner';
 import { useStyles } from './styles';
@@ -39,19 +39,19 @@ function MediaGrid({ attachments }: MediaFieldProps): ReactElement {
             )}
             {files.map((file, index) => (
                 <View key={file.id} style={styles.cell}>
-                    <MediaThumbnail file={file} />
+                    <MediaThumbnail file={file} showDuration />
                     <PressableScale
                         aria-label={t('media.removeItem', { item: getMediaLabel(t, files, index) })}
                         onPress={() => attachments.removeFile(file.id)}
                         style={styles.removeButton}
                     >
-                        <View style={styles.removeIcon}>
+                        <View style={styles.overlayIcon}>
                             <Icon name="close" size={16} color="onImage" />
                         </View>
                     </PressableScale>
                 </View>
             ))}
-            {attachments.copyProgress && (
+            {attachments.isPending && (
                 <View style={styles.cell}>
                     <View style={styles.tile}>
                         <ActivityIndicator aria-hidden color={theme.colors.link} />
@@ -65,7 +65,7 @@ function MediaGrid({ attachments }: MediaFieldProps): ReactElement {
 export function MediaField({ attachments }: MediaFieldProps): ReactElement {
     const styles = useStyles();
     const { t } = useTranslation();
-    const { files, copyProgress, freeSlotCount, rejections } = attachments;
+    const { files, isPending, copyProgress, freeSlotCount, rejections } = attachments;
     const hint =
         files.length > 0
             ? t('media.freeSlots', { freeSlotCount })
@@ -75,19 +75,21 @@ export function MediaField({ attachments }: MediaFieldProps): ReactElement {
     return (
         <View style={styles.field}>
             <FieldLabel label={t('media.label')} hint={freeSlotCount > 0 ? hint : undefined} />
-            {copyProgress && (
+            {isPending && (
                 <View style={styles.progress}>
                     <ProgressBar
-                        progress={(copyProgress.position - 1) / copyProgress.total}
-                        label={t('media.copying', { ...copyProgress })}
+                        progress={
+                            copyProgress ? (copyProgress.position - 1) / copyProgress.total : 0
+                        }
+                        label={getPendingLabel(t, copyProgress)}
                         style={styles.progressBar}
                     />
-                    <TextLink label={t('media.stopCopying')} onPress={attachments.stopCopying} />
+                    <TextLink label={t('media.stopCopying')} onPress={attachments.cancelPending} />
                 </View>
             )}
             {attachments.hasPickFailed && <FieldError message={t('media.pickFailed')} />}
             {rejections.length > 0 && <RejectionBanner rejections={rejections} />}
-            {freeSlotCount === 0 && !copyProgress && (
+            {freeSlotCount === 0 && !isPending && (
                 <Text variant="caption" color="textSecondary">
                     {t('media.full', { limit: MAX_MEDIA_PER_SPOT })}
                 </Text>

@@ -19,7 +19,18 @@ export const useStyles = createUseStyles((theme) => ({
         backgroundColor: 'transparent',
     },
     image: { position: 'absolute', inset: 0 },
-    duration: { position: 'absolute', left: theme.spacing.xs, bottom: theme.spacing.xs },
+    duration: {
+        position: 'absolute',
+        left: theme.spacing.xs,
+        bottom: theme.spacing.xs,
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingVertical: 3,
+        paddingLeft: theme.spacing.xs,
+        paddingRight: theme.spacing.sm,
+        borderRadius: theme.radii.full,
+        backgroundColor: theme.colors.imageOverlay,
+    },
     removeButton: {
         position: 'absolute',
         top: 0,
@@ -29,7 +40,7 @@ export const useStyles = createUseStyles((theme) => ({
         height: theme.sizes.touchTarget,
         padding: theme.spacing.sm,
     },
-    removeIcon: {
+    overlayIcon: {
         padding: theme.spacing.xs,
         borderRadius: theme.radii.full,
         backgroundColor: theme.colors.imageOverlay,

@@ -8,6 +8,7 @@ import type { MediaRejection } from '../../services/mediaFile.service';
 import { deleteUnreferencedFiles } from '../../store/form.thunks';
 import { useAppDispatch } from '../../store/hooks';
 import { type CopyProgress, useCopyQueue } from './useCopyQueue';
+import { useMediaPicker } from './useMediaPicker';
 
 interface AttachmentsOptions {
     files: MediaFile[];
@@ -20,6 +21,8 @@ interface AttachmentsOptions {
 export interface Attachments {
     files: MediaFile[];
     queuedSources: MediaSource[];
+    /** Whether a selection is being picked or copied, and is therefore missing from `files`. */
+    isPending: boolean;
     copyProgress: CopyProgress | null;
     /** How many more items the spot can hold after the queued ones. */
     freeSlotCount: number;
@@ -31,7 +34,7 @@ export interface Attachments {
     removeFile: (mediaId: string) => void;
     /** Removes library assets, whether they are copied or still queued. */
     removeAssets: (assetIds: string[]) => void;
-    stopCopying: () => void;
+    cancelPending: () => void;
 }
 
 /** The state and actions behind a `MediaField`. */
@@ -44,7 +47,6 @@ export function useAttachments({
     const dispatch = useAppDispatch();
     const { mediaPicker } = useDependencies();
     const [rejections, setRejections] = useState<MediaRejection[]>([]);
-    const [hasPickFailed, setHasPickFailed] = useState(false);
     const pickedSourcesRef = useRef<MediaSource[]>([]);
     const knownFilesRef = useRef([...files]);
 
@@ -70,18 +72,17 @@ export function useAttachments({
 
     function addSources(sources: MediaSource[]): void {
         setRejections([]);
-        setHasPickFailed(false);
         queue.enqueueSources(sources);
     }
 
-    async function pickSources(): Promise<void> {
-        try {
-            const sources = await mediaPicker.pickMedia(freeSlotCount);
-            pickedSourcesRef.current.push(...sources);
-            addSources(sources);
-        } catch {
-            setHasPickFailed(true);
-        }
+    const picker = useMediaPicker((sources) => {
+        pickedSourcesRef.current.push(...sources);
+        addSources(sources);
+    });
+
+    function cancelPending(): void {
+        picker.cancelPicking();
+        queue.cancelSources(() => true);
     }
 
     function removeAssets(assetIds: string[]): void {
@@ -95,14 +96,15 @@ export function useAttachments({
     return {
         files,
         queuedSources: queue.sources,
+        isPending: isCopying || picker.status === 'picking',
         copyProgress: queue.progress,
         freeSlotCount,
         rejections,
-        hasPickFailed,
-        pickSources,
+        hasPickFailed: picker.status === 'failed',
+        pickSources: () => picker.openPicker(freeSlotCount),
         addSources,
         removeFile: (mediaId) => onChange(files.filter((file) => file.id !== mediaId)),
         removeAssets,
-        stopCopying: () => queue.cancelSources(() => true),
+        cancelPending,
     };
 }

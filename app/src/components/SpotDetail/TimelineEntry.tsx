@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Media, Visit } from '../../domain/types';
 import { useFormatters } from '../../locales/useFormatters';
-import { formatDuration, getMediaLabel } from '../MediaField/mediaLabel';
+import { getMediaLabel } from '../MediaField/mediaLabel';
 import { MediaThumbnail } from '../MediaField/MediaThumbnail';
 import { Badge, Icon, PressableScale, Text } from '../ui';
 import { useStyles } from './Timeline.styles';
@@ -38,7 +38,6 @@ function VisitThumbnails({ media, dateText, onOpenMedia }: VisitThumbnailsProps)
                     aria-label={[
                         dateText,
                         getMediaLabel(t, media, index),
-                        formatDuration(item.durationS),
                         index === overflowIndex && overflowText,
                     ]
                         .filter(Boolean)

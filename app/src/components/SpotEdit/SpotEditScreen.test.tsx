@@ -95,6 +95,27 @@ test('saving waits for a copy until the user stops it', async () => {
     expect(await screen.findByRole('button', { name: 'Save spot' })).toBeEnabled();
 });
 
+test('saving waits while the picker loads the selection', async () => {
+    await fillNewSpot();
+    jest.spyOn(context.mediaPicker, 'pickMedia').mockReturnValue(new Promise(() => {}));
+
+    await pressControl('Add photos or videos');
+
+    expect(screen.getByRole('button', { name: 'Loading your selection…' })).toBeDisabled();
+});
+
+test('closing an unchanged form during a copy asks first', async () => {
+    await renderSpotList(context);
+    await pressControl('Spot here');
+    jest.spyOn(context.mediaProcessor, 'convertImage').mockReturnValue(new Promise(() => {}));
+    context.mediaPicker.selection = [await addMediaSource(context)];
+    await pressControl('Add photos or videos');
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('discarding a changed form deletes its draft and its files', async () => {
     await fillNewSpot();
     await attachPhoto();

@@ -82,8 +82,9 @@ export function SpotForm({
     });
     const draft = useDraftAutosave({ form: 'spot', spotId }, form.control, isRestored);
 
-    usePreventRemove(draft.hasUnsavedChanges && !exitAction, ({ data }) =>
-        setBlockedAction(data.action),
+    usePreventRemove(
+        (draft.hasUnsavedChanges || attachments.isPending) && !exitAction,
+        ({ data }) => setBlockedAction(data.action),
     );
     // Navigating in an effect lets the guard above be lifted first.
     useEffect(() => {
@@ -117,7 +118,7 @@ export function SpotForm({
     }
 
     function discardChanges(): void {
-        attachments.stopCopying();
+        attachments.cancelPending();
         draft.discardChanges();
         setExitAction(blockedAction);
     }
@@ -131,7 +132,7 @@ export function SpotForm({
                 footer={
                     <SaveFooter
                         label={t('spotEdit.save')}
-                        copyProgress={attachments.copyProgress}
+                        attachments={attachments}
                         onSave={() => form.handleSubmit(submitValues, revealErrors)()}
                     />
                 }

@@ -68,7 +68,7 @@ export function VisitForm({ detail, visit, draft, onDismissed }: VisitFormProps)
     );
 
     async function closeSheet(): Promise<void> {
-        attachments.stopCopying();
+        attachments.cancelPending();
         setIsVisible(false);
         await waitForOverlayDismissal();
         onDismissed();
@@ -76,12 +76,12 @@ export function VisitForm({ detail, visit, draft, onDismissed }: VisitFormProps)
 
     /** iOS cannot dismiss the sheet while it still presents a dialog. */
     function closeSheetAfterDialog(): void {
-        attachments.stopCopying();
+        attachments.cancelPending();
         void waitForOverlayDismissal().then(closeSheet);
     }
 
     function requestClose(): void {
-        if (autosave.hasUnsavedChanges || attachments.copyProgress) {
+        if (autosave.hasUnsavedChanges || attachments.isPending) {
             setIsConfirmingDiscard(true);
         } else {
             void closeSheet();
@@ -115,7 +115,7 @@ export function VisitForm({ detail, visit, draft, onDismissed }: VisitFormProps)
                 footer={
                     <SaveFooter
                         label={t('visitEdit.save')}
-                        copyProgress={attachments.copyProgress}
+                        attachments={attachments}
                         onSave={form.handleSubmit(submitValues)}
                     />
                 }

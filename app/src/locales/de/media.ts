@@ -13,6 +13,7 @@ export const media: Translation<typeof source> = {
         video: 'Video {{position, number}} von {{total, number}}',
     },
     removeItem: 'Entfernen: {{item}}',
+    picking: 'Auswahl wird geladen…',
     copying: '{{position, number}} von {{total, number}} wird kopiert…',
     stopCopying: 'Stoppen',
     pickFailed:
@@ -22,7 +23,8 @@ export const media: Translation<typeof source> = {
     rejections: {
         videoTooLong: 'Länger als {{minutes, number}} Minuten: {{names}}',
         limitReached: 'Über der Grenze von {{limit, number}} pro Spot: {{names}}',
-        copyFailed: 'Kopieren fehlgeschlagen (Speicher voll oder nur in der Cloud): {{names}}',
+        copyFailed:
+            'Kopieren fehlgeschlagen (Speicher voll, nicht lesbar oder nur in der Cloud): {{names}}',
     },
     previous: 'Vorheriges',
     next: 'Nächstes',

@@ -10,6 +10,7 @@ export const media = {
         video: 'Video {{position, number}} of {{total, number}}',
     },
     removeItem: 'Remove: {{item}}',
+    picking: 'Loading your selection…',
     copying: 'Copying {{position, number}} of {{total, number}}…',
     stopCopying: 'Stop',
     pickFailed:
@@ -19,7 +20,8 @@ export const media = {
     rejections: {
         videoTooLong: 'Longer than {{minutes, number}} minutes: {{names}}',
         limitReached: 'Over the limit of {{limit, number}} per spot: {{names}}',
-        copyFailed: 'Could not be copied (storage full, or stored only in the cloud): {{names}}',
+        copyFailed:
+            'Could not be copied (storage full, unreadable, or only in the cloud): {{names}}',
     },
     previous: 'Previous',
     next: 'Next',

@@ -13,6 +13,7 @@ export const media: Translation<typeof source> = {
         video: 'Vidéo {{position, number}} sur {{total, number}}',
     },
     removeItem: 'Retirer\u00a0: {{item}}',
+    picking: 'Chargement de la sélection…',
     copying: 'Copie de {{position, number}} sur {{total, number}}…',
     stopCopying: 'Arrêter',
     pickFailed:
@@ -22,7 +23,8 @@ export const media: Translation<typeof source> = {
     rejections: {
         videoTooLong: 'Plus de {{minutes, number}} minutes\u00a0: {{names}}',
         limitReached: 'Au-delà de la limite de {{limit, number}} par spot\u00a0: {{names}}',
-        copyFailed: 'Copie impossible (stockage plein, ou original dans le cloud)\u00a0: {{names}}',
+        copyFailed:
+            'Copie impossible (stockage plein, fichier illisible ou dans le cloud)\u00a0: {{names}}',
     },
     previous: 'Précédent',
     next: 'Suivant',

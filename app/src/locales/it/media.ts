@@ -13,6 +13,7 @@ export const media: Translation<typeof source> = {
         video: 'Video {{position, number}} di {{total, number}}',
     },
     removeItem: 'Rimuovi: {{item}}',
+    picking: 'Caricamento della selezione…',
     copying: 'Copia di {{position, number}} su {{total, number}}…',
     stopCopying: 'Interrompi',
     pickFailed:
@@ -22,7 +23,8 @@ export const media: Translation<typeof source> = {
     rejections: {
         videoTooLong: 'Oltre {{minutes, number}} minuti: {{names}}',
         limitReached: 'Oltre il limite di {{limit, number}} per spot: {{names}}',
-        copyFailed: 'Copia non riuscita (memoria piena o originale solo nel cloud): {{names}}',
+        copyFailed:
+            'Copia non riuscita (memoria piena, file illeggibile o solo nel cloud): {{names}}',
     },
     previous: 'Precedente',
     next: 'Successivo',
