@@ -1,7 +1,7 @@
 import { addPhotoFiles, addSpot } from '../../../dev/testing/builders';
 import { createTestContext } from '../../../dev/testing/createTestContext';
 import { openServiceContext } from './context';
-import { discardDraft, loadDraft, saveDraft } from './draft.service';
+import { discardDraft, loadDraft, loadLatestDraftTarget, saveDraft } from './draft.service';
 
 const NEW_SPOT = { form: 'spot', spotId: null } as const;
 
@@ -29,4 +29,14 @@ it('deletes only the unsaved files of a discarded draft', async () => {
     await saveDraft(context, target, { media: [savedFile, unsavedFile] });
     await discardDraft(context, target);
     expect(await context.documents.listFileNames('media')).toEqual([`${savedFile.id}.jpg`]);
+});
+
+it('returns the target of the draft that was changed last', async () => {
+    const context = await createTestContext();
+    const spotId = await addSpot(context);
+    const newVisit = { form: 'visit', spotId, visitId: null } as const;
+    for (const target of [newVisit, NEW_SPOT, newVisit]) {
+        await saveDraft(context, target, { media: [] });
+    }
+    expect(await loadLatestDraftTarget(context)).toEqual({ form: 'visit', spotId, visitId: null });
 });

@@ -1,5 +1,10 @@
 import type { DraftTarget, DraftValues } from '../domain/drafts';
-import { deleteDraftRow, findDraft, upsertDraft } from '../storage/draft.repository';
+import {
+    deleteDraftRow,
+    findDraft,
+    findLatestDraftTarget,
+    upsertDraft,
+} from '../storage/draft.repository';
 import type { ServiceContext } from './context';
 import { deleteUnreferencedFiles } from './mediaFile.service';
 
@@ -8,6 +13,10 @@ export function loadDraft<Values extends DraftValues>(
     target: DraftTarget,
 ): Promise<Values | null> {
     return context.database.runTransaction((transaction) => findDraft<Values>(transaction, target));
+}
+
+export function loadLatestDraftTarget(context: ServiceContext): Promise<DraftTarget | null> {
+    return context.database.runTransaction(findLatestDraftTarget);
 }
 
 /** Saving the form deletes its draft in the same transaction. */

@@ -38,6 +38,22 @@ export async function findDraft<Values extends DraftValues>(
     return row ? (JSON.parse(row.valuesJson) as Values) : null;
 }
 
+/** Returns the target of the draft that was written last, since a write replaces the row. */
+export async function findLatestDraftTarget(transaction: Transaction): Promise<DraftTarget | null> {
+    const [row] = await transaction.queryRows<{
+        key: string;
+        spotId: string | null;
+        visitId: string | null;
+    }>('SELECT key, spotId, visitId FROM drafts ORDER BY rowid DESC LIMIT 1');
+    if (!row) {
+        return null;
+    }
+    const { key, spotId, visitId } = row;
+    return spotId !== null && key.startsWith('visit')
+        ? { form: 'visit', spotId, visitId }
+        : { form: 'spot', spotId };
+}
+
 export function deleteDraftRow(transaction: Transaction, target: DraftTarget): Promise<void> {
     return transaction.runStatement('DELETE FROM drafts WHERE key = ?', [getDraftKey(target)]);
 }

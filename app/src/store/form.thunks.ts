@@ -3,6 +3,7 @@ import * as mediaFileService from '../services/mediaFile.service';
 import { createServiceThunk } from './createServiceThunk';
 
 export const loadDraft = createServiceThunk(draftService.loadDraft);
+export const loadLatestDraftTarget = createServiceThunk(draftService.loadLatestDraftTarget);
 export const saveDraft = createServiceThunk(draftService.saveDraft);
 export const discardDraft = createServiceThunk(draftService.discardDraft);
 export const copyMedia = createServiceThunk(mediaFileService.copyMedia);

@@ -23,19 +23,29 @@ import { VisitStats } from './VisitStats';
 
 interface SpotDetailContentProps {
     detail: SpotDetail;
+    /** Opens the visit sheet on mount. */
+    initialVisitForm?: { visitId: string | null };
     onDelete: () => void;
 }
 
-export function SpotDetailContent({ detail, onDelete }: SpotDetailContentProps): ReactElement {
+export function SpotDetailContent({
+    detail,
+    initialVisitForm,
+    onDelete,
+}: SpotDetailContentProps): ReactElement {
+    const { spot, visits } = detail;
     const styles = useStyles();
     const { sizes, spacing } = useAppTheme();
     const { t } = useTranslation();
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
     const [isCollapsed, setIsCollapsed] = useState(false);
-    const [visitSheet, setVisitSheet] = useState<{ key: number; visit: Visit | null } | null>(null);
+    const [visitSheet, setVisitSheet] = useState(
+        initialVisitForm
+            ? { key: 0, visit: visits.find(({ id }) => id === initialVisitForm.visitId) ?? null }
+            : null,
+    );
 
-    const { spot, visits } = detail;
     const coverMediaId = getCoverMediaId(detail);
     const headerHeight = insets.top + spacing.sm + sizes.control + spacing.md;
 

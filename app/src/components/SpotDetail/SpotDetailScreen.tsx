@@ -36,7 +36,11 @@ export function SpotDetailScreen({
     }
     return (
         <>
-            <SpotDetailContent detail={detail} onDelete={() => setIsConfirmingDeletion(true)} />
+            <SpotDetailContent
+                detail={detail}
+                initialVisitForm={route.params.visitForm}
+                onDelete={() => setIsConfirmingDeletion(true)}
+            />
             <DeleteSpotDialog
                 spot={
                     isConfirmingDeletion

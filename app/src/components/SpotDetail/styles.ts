@@ -23,7 +23,10 @@ export const useStyles = createUseStyles((theme) => ({
         position: 'absolute',
         inset: 0,
         pointerEvents: 'none',
+        borderBottomWidth: 1,
+        borderBottomColor: theme.colors.divider,
         backgroundColor: theme.colors.background,
+        ...theme.shadows.sm,
     },
     headerTitle: { flex: 1, pointerEvents: 'none' },
     actions: {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addMediaSource, addSpot, addVisit } from '../../../../dev/testing/builders';
 import { createTestContext, type TestContext } from '../../../../dev/testing/createTestContext';
@@ -9,6 +9,7 @@ import {
     quitApp,
     renderSpotDetail,
 } from '../../../../dev/testing/journalSteps';
+import { renderApp } from '../../../../dev/testing/renderApp';
 
 let context: TestContext;
 
@@ -51,6 +52,21 @@ test('a backdated visit is saved on the chosen day', async () => {
     });
 });
 
+test('two presses before a render save one visit', async () => {
+    await pressControl('Log visit');
+    const saveButton = await screen.findByRole('button', { name: 'Save visit' });
+
+    await act(async () => {
+        fireEvent.press(saveButton);
+        fireEvent.press(saveButton);
+    });
+
+    await screen.findByText('Visit saved');
+    expect(await loadNewestSpot(context)).toMatchObject({
+        visits: [{ localDate: '2026-10-17' }, { localDate: '2026-10-11' }],
+    });
+});
+
 test('a future date is refused beside the field', async () => {
     await pressControl('Log visit');
 
@@ -68,14 +84,15 @@ test('closing a changed visit asks first', async () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('an unsaved note is restored after a restart', async () => {
+test('an unsaved note is offered after a restart', async () => {
     await pressControl('Log visit');
     await enterText('Note', 'Two herons');
     await screen.findByText('10 / 2,000');
     await quitApp();
 
-    await renderSpotDetail(context);
-    await pressControl('Log visit');
+    await renderApp(context);
+    await screen.findByText('You have an unsaved visit');
+    await pressControl('Continue');
 
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Two herons');
 });

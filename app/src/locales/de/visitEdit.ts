@@ -14,6 +14,7 @@ export const visitEdit: Translation<typeof source> = {
     notePlaceholder: 'Woran möchtest du dich erinnern?',
     save: 'Besuch speichern',
     saved: 'Besuch gespeichert',
+    draftReminder: 'Ein Besuch ist noch nicht gespeichert',
     effects: {
         startsStreak: 'Startet eine neue Serie',
         extendsStreak: 'Verlängert deine Serie auf {{weekCount, number}} Wochen',

@@ -11,6 +11,7 @@ export const visitEdit = {
     notePlaceholder: 'What do you want to remember?',
     save: 'Save visit',
     saved: 'Visit saved',
+    draftReminder: 'You have an unsaved visit',
     effects: {
         startsStreak: 'Starts a new streak',
         extendsStreak: 'Extends your streak to {{weekCount, number}} weeks',

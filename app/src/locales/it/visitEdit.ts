@@ -14,6 +14,7 @@ export const visitEdit: Translation<typeof source> = {
     notePlaceholder: 'Cosa vuoi ricordare?',
     save: 'Salva visita',
     saved: 'Visita salvata',
+    draftReminder: 'Hai una visita non salvata',
     effects: {
         startsStreak: 'Inizia una nuova serie',
         extendsStreak: 'Porta la tua serie a {{weekCount, number}} settimane',
