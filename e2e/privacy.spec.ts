@@ -1,0 +1,91 @@
+import { buildCsv } from '../dev/testing/transferFiles';
+import { getSuggestionButtons } from './support/discoverySteps';
+import { expect, test } from './support/fixtures';
+import {
+    createSpot,
+    fillSpotForm,
+    logVisit,
+    PHOTO_PATH,
+    saveSpotForm,
+    VIDEO_PATH,
+} from './support/journalSteps';
+import { panMap, showSpotOnMap } from './support/mapSteps';
+import type { PreviewApp } from './support/PreviewApp';
+import { openSettings } from './support/settingsSteps';
+import {
+    chooseImportActivity,
+    includeLocation,
+    receiveSharedFile,
+    startImport,
+} from './support/transferSteps';
+import { openWorld } from './support/worldSteps';
+
+const OUTDOOR_TILE_REQUEST = /^GET https:\/\/tile\.opentopomap\.org\/\d+\/\d+\/\d+\.png$/;
+
+async function visitScreensWithoutMap(app: PreviewApp) {
+    await openWorld(app, { world: '3,4', photos: 'single' });
+    await app.pressButton(app.t('world.share'));
+    await receiveSharedFile(app, 'Share card');
+    await app.pressButton('Close');
+
+    await app.openTab('memories');
+    await app.openTab('profile');
+    await app.pressButton(new RegExp(app.t('profile.yearInReview.title')));
+    await receiveSharedFile(app, 'Share card');
+    await app.pressButton('Close');
+    await app.pressButton('Premium');
+    await app.pressButton('Close');
+
+    await openSettings(app);
+    await app.page.getByRole('switch', { name: 'Memory notifications' }).click();
+    await app.pressButton('Export journal');
+    for (const format of ['JSON', 'GPX', 'ZIP']) {
+        await app.page.getByRole('radio', { name: format }).click();
+        await receiveSharedFile(app, `Export as ${format}`);
+    }
+    await app.pressButton('Back');
+    await startImport(app, 'places.csv', buildCsv(3));
+    await chooseImportActivity(app);
+    await app.pressButton('Import 3 spots');
+    await expect(app.getButton('Import 3 spots')).toBeHidden();
+
+    await app.open({ photos: 'single' });
+    await app.openTab('spots');
+    await app.pressButton('Scan my photos');
+    await expect(getSuggestionButtons(app, 'accept')).toBeVisible();
+}
+
+async function visitScreensWithMap(app: PreviewApp) {
+    await getSuggestionButtons(app, 'accept').click();
+    await fillSpotForm(app, { name: 'Giessbach Falls' });
+    await saveSpotForm(app);
+    await app.restart();
+
+    await createSpot(app, { name: 'Hollin Veil Falls', mediaPaths: [PHOTO_PATH, VIDEO_PATH] });
+    await logVisit(app, { note: 'Mist until ten' });
+    await app.pressButton('Share');
+    await includeLocation(app);
+    await receiveSharedFile(app, 'Share card');
+    await app.pressButton('Close');
+    await app.pressButton('Compass');
+    await app.pressButton('Back');
+    await showSpotOnMap(app);
+    await panMap(app, -150, 0);
+}
+
+function describeRequests(app: PreviewApp) {
+    return app.requests.map((request) => `${request.method()} ${request.url()}`);
+}
+
+test('with backup off, the only requests are for the tiles of a map on screen', async ({ app }) => {
+    test.slow();
+
+    await visitScreensWithoutMap(app);
+    expect(describeRequests(app)).toEqual([]);
+
+    await visitScreensWithMap(app);
+    const requests = describeRequests(app);
+    expect(requests).not.toEqual([]);
+    expect(requests.filter((request) => !OUTDOOR_TILE_REQUEST.test(request))).toEqual([]);
+    expect(app.webSocketUrls).toEqual([]);
+});
