@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { registerDevMenuItems } from 'expo-dev-client';
 
 import { readAppConfig } from '../app/src/adapters/config.adapter';
 import { createDeviceDependencies } from '../app/src/adapters/deviceDependencies';
@@ -19,4 +20,8 @@ const device = createDeviceDependencies({
 const billing = new FakeBilling(device.clock, device.keyValueStore, createBillingAccount(device));
 const dependencies = { ...device, billing };
 
+void registerDevMenuItems([
+    { name: 'Grant Premium', callback: () => void billing.grantPremium() },
+    { name: 'Lapse Premium', callback: () => void billing.lapsePremium() },
+]);
 registerRootComponent(() => <App dependencies={dependencies} />);
