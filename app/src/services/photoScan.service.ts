@@ -18,7 +18,7 @@ import {
 import type { ServiceContext } from './context';
 
 const LIST_PAGE_SIZE = 1000;
-/** Android opens one file per location, on a thread that all Expo modules share. */
+/** Android opens one file per location, on the thread pool that SQLite also uses. */
 const LOCATION_PAGE_SIZE = 100;
 
 export type ScanOutcome = 'completed' | 'cancelled' | 'accessRevoked' | 'locationDenied';
@@ -115,13 +115,15 @@ async function indexPage(
 ): Promise<PageResult> {
     const results = await Promise.all(page.map((asset) => readPhoto(photoLibrary, asset)));
     const locatedPhotos = results.filter((result) => typeof result === 'object');
-    const unlocatedAssets = page.filter((_, index) => results[index] === 'unlocated');
+    const unlocatedAssets = page
+        .filter((_, index) => results[index] === 'unlocated')
+        .map(({ assetId }) => ({ assetId }));
     const unreadableCount = results.filter((result) => result === 'unreadable').length;
     if (unreadableCount > 0) {
         await assertPhotoAccess(photoLibrary);
     }
     await database.runTransaction((transaction) =>
-        insertScannedPhotos(transaction, locatedPhotos, unlocatedAssets),
+        insertScannedPhotos(transaction, [...locatedPhotos, ...unlocatedAssets]),
     );
     return { locatedPhotos, unreadableCount };
 }

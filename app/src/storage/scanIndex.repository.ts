@@ -3,18 +3,24 @@ import type { DatedPhoto } from '../domain/photoDays';
 import { SAME_LOCATION_RADIUS_M } from '../domain/proximityGrid';
 import type { Coordinates } from '../domain/types';
 import type { Transaction } from './database';
-import { insertRows } from './sql';
 
-const PHOTO_COLUMNS = ['assetId', 'takenAt', 'localDate', 'lat', 'lon'] as const;
 const RADIUS_DEGREES = SAME_LOCATION_RADIUS_M / EARTH_RADIUS_M / RADIANS_PER_DEGREE;
 
-export async function insertScannedPhotos(
+/**
+ * A photo without a position has only an `assetId`. An indexed asset is ignored, because the last
+ * page of a cancelled scan can overlap the first page of the next one.
+ */
+export function insertScannedPhotos(
     transaction: Transaction,
-    locatedPhotos: readonly DatedPhoto[],
-    unlocatedAssets: readonly Pick<DatedPhoto, 'assetId'>[],
+    photos: readonly (DatedPhoto | Pick<DatedPhoto, 'assetId'>)[],
 ): Promise<void> {
-    await insertRows(transaction, 'scannedPhotos', PHOTO_COLUMNS, locatedPhotos);
-    await insertRows(transaction, 'scannedPhotos', ['assetId'], unlocatedAssets);
+    return transaction.runStatement(
+        `INSERT OR IGNORE INTO scannedPhotos (assetId, takenAt, localDate, lat, lon)
+        SELECT value ->> 'assetId', value ->> 'takenAt', value ->> 'localDate',
+            value ->> 'lat', value ->> 'lon'
+        FROM json_each(?)`,
+        [JSON.stringify(photos)],
+    );
 }
 
 export async function listScannedAssetIds(transaction: Transaction): Promise<string[]> {
@@ -27,7 +33,7 @@ export async function listScannedAssetIds(transaction: Transaction): Promise<str
 /** Returns every indexed photo that has a position, newest first. */
 export function listLocatedPhotos(transaction: Transaction): Promise<DatedPhoto[]> {
     return transaction.queryRows<DatedPhoto>(
-        'SELECT DISTINCT * FROM scannedPhotos WHERE lat IS NOT NULL ORDER BY takenAt DESC',
+        'SELECT * FROM scannedPhotos WHERE lat IS NOT NULL ORDER BY takenAt DESC',
     );
 }
 
@@ -36,7 +42,7 @@ export function listPhotosByAssetId(
     assetIds: readonly string[],
 ): Promise<DatedPhoto[]> {
     return transaction.queryRows<DatedPhoto>(
-        `SELECT DISTINCT * FROM scannedPhotos
+        `SELECT * FROM scannedPhotos
         WHERE assetId IN (SELECT value FROM json_each(?)) AND lat IS NOT NULL`,
         [JSON.stringify(assetIds)],
     );
@@ -47,7 +53,7 @@ export async function listPhotosNear(
     position: Coordinates,
 ): Promise<DatedPhoto[]> {
     const photos = await transaction.queryRows<DatedPhoto>(
-        'SELECT DISTINCT * FROM scannedPhotos WHERE lat BETWEEN ? AND ?',
+        'SELECT * FROM scannedPhotos WHERE lat BETWEEN ? AND ?',
         [position.lat - RADIUS_DEGREES, position.lat + RADIUS_DEGREES],
     );
     return photos.filter((photo) => calculateDistanceM(position, photo) <= SAME_LOCATION_RADIUS_M);
