@@ -39,7 +39,7 @@ export function WorldHeader({
     return (
         <View style={[styles.header, { marginTop: insets.top }]}>
             {isFocused && <StatusBar style={isSkyDark ? 'light' : 'dark'} />}
-            <View style={styles.heading}>
+            <View style={styles.titleRow}>
                 <Text
                     role="heading"
                     variant="display"
@@ -47,17 +47,17 @@ export function WorldHeader({
                 >
                     {t('world.title')}
                 </Text>
-                {spotCount > 0 && (
-                    <PressableScale
-                        accessibilityHint={t('world.spotList')}
-                        hitSlop={12}
-                        onPress={onOpenSpotList}
-                    >
-                        <Badge variant="surface" icon={PHASE_ICONS[phase]} label={caption} />
-                    </PressableScale>
-                )}
+                {children}
             </View>
-            {children}
+            {spotCount > 0 && (
+                <PressableScale
+                    accessibilityHint={t('world.spotList')}
+                    hitSlop={12}
+                    onPress={onOpenSpotList}
+                >
+                    <Badge variant="surface" icon={PHASE_ICONS[phase]} label={caption} />
+                </PressableScale>
+            )}
         </View>
     );
 }

@@ -5,23 +5,23 @@ export const useStyles = createUseStyles((theme) => ({
     // The canvas would claim every touch for its own event system.
     layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
     header: {
-        flexDirection: 'row',
         alignItems: 'flex-start',
-        gap: theme.spacing.sm,
+        gap: 2,
         paddingTop: theme.spacing.sm,
         paddingHorizontal: theme.spacing.lg,
         pointerEvents: 'box-none',
     },
-    heading: {
-        flex: 1,
-        alignItems: 'flex-start',
-        gap: 6,
-        paddingTop: 6,
+    titleRow: {
+        flexDirection: 'row',
+        alignSelf: 'stretch',
+        alignItems: 'center',
+        gap: theme.spacing.sm,
+        minHeight: theme.sizes.control,
         pointerEvents: 'box-none',
     },
     // The sky does not follow the app's colour scheme.
-    titleOnLightSky: { color: lightTheme.colors.onSurface },
-    titleOnDarkSky: { color: theme.colors.onImage },
+    titleOnLightSky: { flex: 1, color: lightTheme.colors.onSurface },
+    titleOnDarkSky: { flex: 1, color: theme.colors.onImage },
     footer: { flexGrow: 0 },
     footerContent: {
         gap: theme.spacing.sm,
