@@ -1,4 +1,5 @@
-import { buildArchive, buildCsv } from '../../dev/testing/transferFiles';
+import { getMediaFileName } from '../../app/src/domain/snapshot';
+import { buildArchive, buildCsv, SNAPSHOT } from '../../dev/testing/transferFiles';
 import { expect } from '../support/fixtures';
 import type { PreviewApp } from '../support/PreviewApp';
 import { defineScreens } from '../support/screens';
@@ -105,6 +106,12 @@ defineScreens('transfer', {
         await startExport(app, { diskFull: '1' });
         await expect(app.getText(app.t('transfer.export.failed'))).toBeVisible();
     },
+    async exportIncomplete(app) {
+        await openExport(app);
+        await app.queryRows('UPDATE media SET byteCount = 1 WHERE rowid IN (1, 9)');
+        await app.pressButton(app.t('transfer.export.action', { format: 'ZIP' }));
+        await expect(app.getText(app.t('transfer.omittedMedia.exportTitle'))).toBeVisible();
+    },
     async restoreChecking(app) {
         await launchSettings(app);
         await app.setOptions({ database: 'stalled' });
@@ -115,6 +122,11 @@ defineScreens('transfer', {
         await launchSettings(app, { demo: '1' });
         await pickArchive(app);
         await expect(app.getText(app.t('transfer.restore.replaceTitle'))).toBeVisible();
+    },
+    async restoreIncomplete(app) {
+        await launchSettings(app);
+        await pickArchive(app, buildArchive({ [getMediaFileName(SNAPSHOT.media[0])]: 'corrupt' }));
+        await expect(app.getText(app.t('transfer.restore.title'))).toBeVisible();
     },
     async restoreRefused(app) {
         await launchSettings(app);

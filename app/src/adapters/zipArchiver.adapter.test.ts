@@ -3,6 +3,7 @@ import { subscribe, unzip, zip } from 'react-native-zip-archive';
 import { zipArchiver } from './zipArchiver.adapter';
 
 jest.mock('react-native-zip-archive', () => ({
+    ErrorCodes: { CORRUPT_ARCHIVE: 'ERR_CORRUPT_ARCHIVE' },
     NO_COMPRESSION: 0,
     subscribe: jest.fn(),
     unzip: jest.fn(),
@@ -46,4 +47,30 @@ test('extracts only the named entries', async () => {
 test('extracts nothing for an empty list of names', async () => {
     await zipArchiver.extractEntries('file:///a.zip', [], 'file:///restore');
     expect(unzip).not.toHaveBeenCalled();
+});
+
+test.each([
+    { code: 'ERR_CORRUPT_ARCHIVE', message: 'failed to extract zip entry' },
+    { code: 'ERR_UNZIP', message: 'Reached end of entry, but crc verification failed for b' },
+])('extracts the other entries after a checksum error with code $code', async (error) => {
+    const extractedNames = new Set<string>();
+    jest.mocked(unzip).mockImplementation(async (_source, target, options) => {
+        for (const name of (options as { entries: string[] }).entries) {
+            if (name === 'b') {
+                throw Object.assign(new Error(), error);
+            }
+            extractedNames.add(name);
+        }
+        return target;
+    });
+    await zipArchiver.extractEntries('file:///a.zip', ['a', 'b', 'c', 'd'], 'file:///restore');
+    expect([...extractedNames]).toEqual(['a', 'c', 'd']);
+});
+
+test('rejects when the disk is full', async () => {
+    const error = Object.assign(new Error('failed to write extracted file'), { code: 'ERR_UNZIP' });
+    jest.mocked(unzip).mockRejectedValue(error);
+    await expect(
+        zipArchiver.extractEntries('file:///a.zip', ['a', 'b'], 'file:///restore'),
+    ).rejects.toBe(error);
 });

@@ -1,4 +1,11 @@
-import { listContents, NO_COMPRESSION, subscribe, unzip, zip } from 'react-native-zip-archive';
+import {
+    ErrorCodes,
+    listContents,
+    NO_COMPRESSION,
+    subscribe,
+    unzip,
+    zip,
+} from 'react-native-zip-archive';
 
 import type { ZipArchiver, ZipEntry, ZipTaskOptions } from '../ports/ZipArchiver';
 
@@ -8,6 +15,34 @@ const BOUNDARY_EVENT_COUNT = 2;
 /** The library removes the scheme of a URI but does not decode it. */
 function toPath(uri: string): string {
     return decodeURIComponent(uri.replace(/^file:\/\//, ''));
+}
+
+/** iOS has an error code for a CRC mismatch. Android reports it only in zip4j's message. */
+function isChecksumError(error: unknown): boolean {
+    const { code, message } = error as { code?: string; message: string };
+    return code === ErrorCodes.CORRUPT_ARCHIVE || message.includes('crc verification failed');
+}
+
+/** The library stops at the first corrupt entry, so the list is bisected to reach the others. */
+async function unzipIntactEntries(
+    archivePath: string,
+    directoryPath: string,
+    entries: string[],
+    signal?: AbortSignal,
+): Promise<void> {
+    try {
+        await unzip(archivePath, directoryPath, { entries, signal });
+    } catch (error) {
+        if (!isChecksumError(error)) {
+            throw error;
+        }
+        if (entries.length > 1) {
+            const middleIndex = Math.floor(entries.length / 2);
+            for (const half of [entries.slice(0, middleIndex), entries.slice(middleIndex)]) {
+                await unzipIntactEntries(archivePath, directoryPath, half, signal);
+            }
+        }
+    }
 }
 
 export const zipArchiver: ZipArchiver = {
@@ -49,7 +84,7 @@ export const zipArchiver: ZipArchiver = {
         }
         const subscription = subscribe(({ progress }) => onProgress?.(progress));
         try {
-            await unzip(toPath(archiveUri), toPath(directoryUri), { entries: entryNames, signal });
+            await unzipIntactEntries(toPath(archiveUri), toPath(directoryUri), entryNames, signal);
         } finally {
             subscription.remove();
         }

@@ -15,7 +15,10 @@ export interface ZipArchiver {
     /** Stores each file at the top level, under its own name. `archiveUri` must not exist. */
     createArchive(fileUris: string[], archiveUri: string, options?: ZipTaskOptions): Promise<void>;
     listEntries(archiveUri: string): Promise<ZipEntry[]>;
-    /** Extracts only the entries in `entryNames`. */
+    /**
+     * Extracts only the entries in `entryNames`. A corrupt entry does not fail the call, so the
+     * caller must verify each file.
+     */
     extractEntries(
         archiveUri: string,
         entryNames: string[],

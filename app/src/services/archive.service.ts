@@ -1,48 +1,93 @@
 /** An archive is a ZIP file with the snapshot and every media file at its top level. */
 import { decodeJson, decodeText } from '../domain/import/decode';
+import { omitMedia, type OmittedMedia } from '../domain/omittedMedia';
 import {
     getMediaFileName,
     parseSnapshot,
     type Snapshot,
     SNAPSHOT_FILE_NAME,
+    type SnapshotMedia,
 } from '../domain/snapshot';
 import { TransferError } from '../domain/transferError';
 import type { ZipTaskOptions } from '../ports/ZipArchiver';
 import type { ServiceContext } from './context';
 import {
     discardRestore,
+    hasIntactFile,
     listMissingMedia,
     prepareRestore,
     type RestorePlan,
     STAGING_DIRECTORY,
 } from './restore.service';
 import { createSnapshot } from './snapshot.service';
-import { getTransferPath, writeTextFile } from './transferFiles';
+import { consumeTemporaryFile, getTransferPath, writeTextFile } from './transferFiles';
 
 /** The server's limit for a snapshot. */
 const MAX_SNAPSHOT_BYTE_COUNT = 100 * 1024 * 1024;
+/** The part of an export's progress that the checksums take. Packing takes the rest. */
+const VERIFICATION_FRACTION = 0.4;
 
-/** Writes the archive to `path` in the cache. */
-export async function writeArchive(
+async function listDamagedMedia(
+    { documents }: ServiceContext,
+    snapshot: Snapshot,
+    { onProgress, signal }: ZipTaskOptions,
+): Promise<SnapshotMedia[]> {
+    const damagedMedia: SnapshotMedia[] = [];
+    for (const [index, media] of snapshot.media.entries()) {
+        if (signal?.aborted) {
+            throw new Error(`Verification was aborted at media index ${index}`);
+        }
+        if (!(await hasIntactFile(documents, media.localUri, media))) {
+            damagedMedia.push(media);
+        }
+        onProgress?.((index + 1) / snapshot.media.length);
+    }
+    return damagedMedia;
+}
+
+async function packSnapshot(
     context: ServiceContext,
+    snapshot: Snapshot,
     path: string,
-    options?: ZipTaskOptions,
+    options: ZipTaskOptions,
 ): Promise<void> {
     const { cache, documents, zipArchiver } = context;
-    const snapshot = await createSnapshot(context);
     const snapshotPath = getTransferPath(SNAPSHOT_FILE_NAME);
+    await cache.deleteFile(path);
     await writeTextFile(context, snapshotPath, JSON.stringify(snapshot));
     const fileUris = [
         cache.getUri(snapshotPath),
         ...snapshot.media.map((media) => documents.getUri(media.localUri)),
     ];
-    await cache.deleteFile(path);
     try {
         await zipArchiver.createArchive(fileUris, cache.getUri(path), options);
     } catch (error) {
         await cache.deleteFile(path);
         throw error;
     }
+}
+
+/**
+ * Writes the archive to `path` in the cache and returns the damaged media that it omits. It runs
+ * the checks of a restore, so that a problem is known while the user still has this phone.
+ */
+export async function writeArchive(
+    context: ServiceContext,
+    path: string,
+    { onProgress, signal }: ZipTaskOptions,
+): Promise<OmittedMedia | null> {
+    const fullSnapshot = parseSnapshot(await createSnapshot(context));
+    const damagedMedia = await listDamagedMedia(context, fullSnapshot, {
+        signal,
+        onProgress: (progress) => onProgress?.(progress * VERIFICATION_FRACTION),
+    });
+    const { snapshot, omittedMedia } = omitMedia(fullSnapshot, damagedMedia);
+    await packSnapshot(context, snapshot, path, {
+        signal,
+        onProgress: (progress) =>
+            onProgress?.(VERIFICATION_FRACTION + progress * (1 - VERIFICATION_FRACTION)),
+    });
+    return omittedMedia;
 }
 
 async function readEntrySizes(
@@ -109,15 +154,13 @@ export async function stageArchive(
     temporaryUri: string,
     options?: ZipTaskOptions,
 ): Promise<RestorePlan> {
-    const path = getTransferPath('picked.zip');
     await discardRestore(context);
-    await context.cache.moveFrom(temporaryUri, path);
     try {
-        return await stageEntries(context, context.cache.getUri(path), options);
+        return await consumeTemporaryFile(context, temporaryUri, (path) =>
+            stageEntries(context, context.cache.getUri(path), options),
+        );
     } catch (error) {
         await discardRestore(context);
         throw error;
-    } finally {
-        await context.cache.deleteFile(path);
     }
 }

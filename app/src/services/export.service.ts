@@ -1,4 +1,5 @@
 import { formatGpx } from '../domain/gpxExport';
+import type { OmittedMedia } from '../domain/omittedMedia';
 import type { JournalCounts } from '../domain/snapshot';
 import type { ZipTaskOptions } from '../ports/ZipArchiver';
 import { countJournal, sumMediaByteCounts } from '../storage/snapshot.repository';
@@ -13,6 +14,13 @@ const MIME_TYPES = { zip: 'application/zip', json: 'application/json', gpx: 'app
 /** Also the extension of the exported file. */
 export type ExportFormat = keyof typeof MIME_TYPES;
 
+export interface ExportFile {
+    format: ExportFormat;
+    /** Relative to the cache. */
+    path: string;
+    omittedMedia: OmittedMedia | null;
+}
+
 export interface JournalSize extends JournalCounts {
     mediaByteCount: number;
 }
@@ -24,35 +32,27 @@ export function measureJournal({ database }: ServiceContext): Promise<JournalSiz
     }));
 }
 
-async function writeExport(
-    context: ServiceContext,
-    format: ExportFormat,
-    path: string,
-    options: ZipTaskOptions,
-): Promise<void> {
-    switch (format) {
-        case 'zip':
-            return writeArchive(context, path, options);
-        case 'json':
-            return writeTextFile(context, path, JSON.stringify(await createSnapshot(context)));
-        case 'gpx':
-            return writeTextFile(
-                context,
-                path,
-                formatGpx(await context.database.runTransaction(listSpots)),
-            );
-    }
-}
-
-/** Writes the journal to a temporary file and opens the share sheet for it. */
-export async function exportJournal(
+/** Writes the journal to a temporary file. */
+export async function createExport(
     context: ServiceContext,
     format: ExportFormat,
     options: ZipTaskOptions = {},
-): Promise<void> {
+): Promise<ExportFile> {
     const path = getExportPath(context, format);
-    await writeExport(context, format, path, options);
-    if (!options.signal?.aborted) {
-        await context.shareSheet.shareFile(context.cache.getUri(path), MIME_TYPES[format]);
+    if (format === 'zip') {
+        return { format, path, omittedMedia: await writeArchive(context, path, options) };
     }
+    const text =
+        format === 'json'
+            ? JSON.stringify(await createSnapshot(context))
+            : formatGpx(await context.database.runTransaction(listSpots));
+    await writeTextFile(context, path, text);
+    return { format, path, omittedMedia: null };
+}
+
+export function shareExport(
+    { cache, shareSheet }: ServiceContext,
+    { format, path }: ExportFile,
+): Promise<void> {
+    return shareSheet.shareFile(cache.getUri(path), MIME_TYPES[format]);
 }

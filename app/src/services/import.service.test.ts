@@ -34,11 +34,15 @@ test('a preview writes no row and keeps no file', async () => {
     expect([(await createSnapshot(context)).spots, context.disk.listUris('')]).toEqual([[], []]);
 });
 
-test('refuses an oversized file without reading it', async () => {
-    const document = { uri: 'file:///missing.gpx', name: 'large.gpx', byteCount: 3e9 };
-    await expect(previewImport(await createTestContext(), document)).rejects.toMatchObject({
+test('refuses an oversized file and deletes its copy without reading it', async () => {
+    const context = await createTestContext();
+    const document = await context.documentPicker.createDocument('large.gpx', new Uint8Array(1));
+    const readBytes = jest.spyOn(context.cache, 'readBytes');
+    await expect(previewImport(context, { ...document, byteCount: 3e9 })).rejects.toMatchObject({
         code: 'fileTooLarge',
     });
+    expect(readBytes).not.toHaveBeenCalled();
+    expect(context.disk.listUris('')).toEqual([]);
 });
 
 test('uses the chosen activity only where the file names none', async () => {

@@ -54,11 +54,11 @@ export async function previewImport(
     context: ServiceContext,
     document: PickedDocument,
 ): Promise<ImportPreview> {
-    assertFileSize(document.byteCount ?? 0);
-    const { spots, skippedRows } = parseSpotFile(
-        document.name,
-        await consumeTemporaryFile(context, document.uri),
-    );
+    const bytes = await consumeTemporaryFile(context, document.uri, (path) => {
+        assertFileSize(document.byteCount ?? 0);
+        return context.cache.readBytes(path);
+    });
+    const { spots, skippedRows } = parseSpotFile(document.name, bytes);
     const plan = await context.database.runTransaction((transaction) =>
         planMerge(transaction, spots),
     );

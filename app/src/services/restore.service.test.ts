@@ -89,10 +89,12 @@ test('needs no file that the journal already holds', async () => {
 test.each([
     ['truncated', 'pho'],
     ['corrupt', 'phoXo'],
-])('refuses a %s file', async (_, content) => {
+])('refuses a backup with a %s file', async (_, content) => {
     const context = await createStagedContext();
     await context.documents.writeBytes(getStagedPath(PHOTO), Buffer.from(content));
-    await expect(restoreSnapshot(context)).rejects.toMatchObject({ code: 'corruptMedia' });
+    await expect(restoreSnapshot(context, 'backup')).rejects.toMatchObject({
+        code: 'corruptMedia',
+    });
 });
 
 test('refuses to overwrite a file of the current journal with other content', async () => {

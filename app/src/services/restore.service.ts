@@ -7,6 +7,7 @@
  * before it leaves the old journal, a crash after it the new one, each with some orphan files.
  */
 import { getThumbnailPath } from '../domain/mediaPaths';
+import { omitMedia, type ReducedSnapshot } from '../domain/omittedMedia';
 import {
     getMediaFileName,
     type JournalCounts,
@@ -25,8 +26,7 @@ export const STAGING_DIRECTORY = 'restore';
 
 export type RestoreSource = 'archive' | 'backup';
 
-export interface RestorePlan {
-    snapshot: Snapshot;
+export interface RestorePlan extends ReducedSnapshot {
     source: RestoreSource;
     /** The size of the journal that the snapshot would replace. */
     currentCounts: JournalCounts;
@@ -44,8 +44,9 @@ export async function hasIntactFile(
     if (!(await documents.hasFile(path))) {
         return false;
     }
-    const { byteCount, md5 } = await documents.getChecksum(path);
-    return byteCount === media.byteCount && md5 === media.md5;
+    // `getChecksum` rejects for an unreadable file.
+    const checksum = await documents.getChecksum(path).catch(() => null);
+    return checksum?.byteCount === media.byteCount && checksum.md5 === media.md5;
 }
 
 function createCorruptMediaError(media: SnapshotMedia): TransferError {
@@ -90,18 +91,23 @@ async function assertMediaImmutable(
     }
 }
 
-/** Verifies the size and checksum of every file of `snapshot`. It does not change the journal. */
+/**
+ * Verifies the size and checksum of every file of `snapshot`, without changing the journal. A
+ * backup with a damaged file is refused, because its download can be repeated. An archive may be
+ * the only copy, so the plan omits its damaged files.
+ */
 export async function prepareRestore(
     context: ServiceContext,
     snapshot: Snapshot,
     source: RestoreSource,
 ): Promise<RestorePlan> {
     await assertMediaImmutable(context, snapshot);
-    const [missingMedia] = await listMissingMedia(context, snapshot);
-    if (missingMedia) {
-        throw createCorruptMediaError(missingMedia);
+    const missingMedia = await listMissingMedia(context, snapshot);
+    if (source === 'backup' && missingMedia.length > 0) {
+        throw createCorruptMediaError(missingMedia[0]);
     }
-    return { snapshot, source, currentCounts: await context.database.runTransaction(countJournal) };
+    const currentCounts = await context.database.runTransaction(countJournal);
+    return { ...omitMedia(snapshot, missingMedia), source, currentCounts };
 }
 
 async function installMedia(context: ServiceContext, media: SnapshotMedia): Promise<void> {

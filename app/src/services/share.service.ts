@@ -14,6 +14,7 @@ export async function shareCard(context: ServiceContext, cardView: CapturedView)
     const png = await consumeTemporaryFile(
         context,
         await viewCapture.capturePng(cardView, SHARE_CARD_SIZE),
+        (capturePath) => cache.readBytes(capturePath),
     );
     // Receiving apps cache by URI, and must never show an earlier card that included the location.
     const path = getTransferPath(`${idGenerator.createId()}/${SHARE_CARD_FILE_NAME}`);

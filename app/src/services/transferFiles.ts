@@ -20,15 +20,16 @@ export function writeTextFile(
     return cache.writeBytes(path, new TextEncoder().encode(text));
 }
 
-/** Reads and deletes a temporary file that another port created. */
-export async function consumeTemporaryFile(
+/** Moves a file that another port created into the cache, and deletes it once `task` settles. */
+export async function consumeTemporaryFile<Result>(
     { cache, idGenerator }: ServiceContext,
     uri: string,
-): Promise<Uint8Array> {
+    task: (path: string) => Promise<Result>,
+): Promise<Result> {
     const path = getTransferPath(idGenerator.createId());
     await cache.moveFrom(uri, path);
     try {
-        return await cache.readBytes(path);
+        return await task(path);
     } finally {
         await cache.deleteFile(path);
     }

@@ -9,7 +9,8 @@ import { reloadJournal } from './journal.thunks';
 import type { AppThunk } from './types';
 
 export const previewImport = createServiceThunk(importService.previewImport);
-export const exportJournal = createServiceThunk(exportService.exportJournal);
+export const createExport = createServiceThunk(exportService.createExport);
+export const shareExport = createServiceThunk(exportService.shareExport);
 export const stageArchive = createServiceThunk(archiveService.stageArchive);
 export const discardRestore = createServiceThunk(restoreService.discardRestore);
 export const shareCard = createServiceThunk(shareService.shareCard);

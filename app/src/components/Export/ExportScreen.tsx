@@ -1,16 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TransferError } from '../../domain/transferError';
 import type { RootScreenProps } from '../../navigation/routes';
-import type { ExportFormat } from '../../services/export.service';
+import type { ExportFile, ExportFormat } from '../../services/export.service';
 import { useAppDispatch } from '../../store/hooks';
 import { useGetJournalSizeQuery } from '../../store/transfer.queries';
-import { exportJournal } from '../../store/transfer.thunks';
+import { createExport, shareExport } from '../../store/transfer.thunks';
+import { describeTransferError } from '../Transfer/describeTransferError';
+import { OmittedMediaBanner } from '../Transfer/OmittedMediaBanner';
 import { PendingScreen } from '../Transfer/PendingScreen';
 import { TransferProgress } from '../Transfer/TransferProgress';
 import { useTransferTask } from '../Transfer/useTransferTask';
 import { Banner, Button, EmptyState, Screen, ScreenHeader } from '../ui';
 import { ExportOptions } from './ExportOptions';
+import { IncompleteArchive } from './IncompleteArchive';
 
 export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactElement {
     const { t } = useTranslation();
@@ -18,7 +22,22 @@ export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactEl
     const { data: journalSize, isError, refetch } = useGetJournalSizeQuery();
     const { progress, error, runTask, cancelTask } = useTransferTask();
     const [format, setFormat] = useState<ExportFormat>('zip');
+    const [incompleteFile, setIncompleteFile] = useState<ExportFile | null>(null);
     const header = <ScreenHeader title={t('transfer.export.title')} onBack={navigation.goBack} />;
+
+    function startExport(): Promise<void> {
+        return runTask(async (options) => {
+            const file = await dispatch(createExport(format, options));
+            if (options.signal.aborted) {
+                return;
+            }
+            if (file.omittedMedia) {
+                setIncompleteFile(file);
+            } else {
+                await dispatch(shareExport(file));
+            }
+        });
+    }
 
     if (!journalSize) {
         return <PendingScreen header={header} hasFailed={isError} onRetry={refetch} />;
@@ -39,15 +58,28 @@ export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactEl
             </Screen>
         );
     }
+    if (incompleteFile?.omittedMedia) {
+        return (
+            <IncompleteArchive
+                header={header}
+                omittedMedia={incompleteFile.omittedMedia}
+                onShare={() => dispatch(shareExport(incompleteFile))}
+            />
+        );
+    }
 
+    const errorMessage =
+        error instanceof TransferError
+            ? describeTransferError(t, error)
+            : t('transfer.export.failed');
     const footer =
         progress === null ? (
             <>
-                {error !== null && <Banner variant="error" message={t('transfer.export.failed')} />}
+                {error !== null && <Banner variant="error" message={errorMessage} />}
                 <Button
                     icon="tray-arrow-up"
                     label={t('transfer.export.action', { format: format.toUpperCase() })}
-                    onPress={() => runTask((options) => dispatch(exportJournal(format, options)))}
+                    onPress={startExport}
                 />
             </>
         ) : (

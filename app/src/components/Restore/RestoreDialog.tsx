@@ -8,6 +8,7 @@ import type { RestorePlan } from '../../services/restore.service';
 import { useAppDispatch } from '../../store/hooks';
 import { discardRestore, restoreJournal } from '../../store/transfer.thunks';
 import { describeTransferError } from '../Transfer/describeTransferError';
+import { OmittedMediaBanner } from '../Transfer/OmittedMediaBanner';
 import { TransferProgress } from '../Transfer/TransferProgress';
 import { Banner, Dialog, useSnackbar } from '../ui';
 import { CountComparison } from './CountComparison';
@@ -65,7 +66,7 @@ export function RestoreDialog({
         onCancel();
     }
 
-    const { snapshot, source, currentCounts } = displayedPlan;
+    const { snapshot, source, currentCounts, omittedMedia } = displayedPlan;
     const isReplacing = currentCounts.spotCount > 0;
     return (
         <Dialog
@@ -86,6 +87,12 @@ export function RestoreDialog({
                 incomingCounts={countSnapshot(snapshot)}
                 source={source}
             />
+            {omittedMedia && (
+                <OmittedMediaBanner
+                    omittedMedia={omittedMedia}
+                    message={t('transfer.omittedMedia.restoreMessage')}
+                />
+            )}
             {progress !== null && (
                 <TransferProgress label={t('transfer.restore.restoring')} progress={progress} />
             )}

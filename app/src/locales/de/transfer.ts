@@ -104,6 +104,16 @@ export const transfer: Translation<typeof source> = {
         emptyMessage:
             'Sobald du einen Spot gespeichert hast, kannst du dein Tagebuch überallhin mitnehmen.',
     },
+    omittedMedia: {
+        title_one: '{{count, number}} Foto oder Video ist beschädigt oder fehlt',
+        title_other: '{{count, number}} Fotos oder Videos sind beschädigt oder fehlen',
+        spots: 'Betrifft: {{spotNames}}',
+        exportTitle: 'Der Rest ist bereit',
+        exportMessage:
+            'Das Archiv enthält alles andere, auch all deine Spots, Besuche und Notizen.',
+        exportConfirm: 'Den Rest exportieren',
+        restoreMessage: 'Alles andere lässt sich wiederherstellen.',
+    },
     counts: {
         spotCount: 'Spots',
         visitCount: 'Besuche',

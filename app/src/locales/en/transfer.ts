@@ -97,6 +97,16 @@ export const transfer = {
         emptyTitle: 'Nothing to export yet',
         emptyMessage: 'Once you have saved a spot, you can take your journal anywhere.',
     },
+    omittedMedia: {
+        title_one: '{{count, number}} photo or video is damaged or missing',
+        title_other: '{{count, number}} photos or videos are damaged or missing',
+        spots: 'From: {{spotNames}}',
+        exportTitle: 'The rest is ready',
+        exportMessage:
+            'The archive holds everything else, including all your spots, visits and notes.',
+        exportConfirm: 'Export the rest',
+        restoreMessage: 'Everything else can be restored.',
+    },
     counts: {
         spotCount: 'Spots',
         visitCount: 'Visits',

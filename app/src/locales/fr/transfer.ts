@@ -104,6 +104,15 @@ export const transfer: Translation<typeof source> = {
         emptyTitle: 'Rien à exporter pour l’instant',
         emptyMessage: 'Dès votre premier spot, vous pourrez emporter votre journal partout.',
     },
+    omittedMedia: {
+        title_one: '{{count, number}} photo ou vidéo est endommagée ou manquante',
+        title_other: '{{count, number}} photos ou vidéos sont endommagées ou manquantes',
+        spots: 'Dans : {{spotNames}}',
+        exportTitle: 'Le reste est prêt',
+        exportMessage: 'L’archive contient tout le reste, dont tous vos spots, visites et notes.',
+        exportConfirm: 'Exporter le reste',
+        restoreMessage: 'Tout le reste peut être restauré.',
+    },
     counts: {
         spotCount: 'Spots',
         visitCount: 'Visites',

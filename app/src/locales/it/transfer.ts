@@ -104,6 +104,16 @@ export const transfer: Translation<typeof source> = {
         emptyTitle: 'Ancora niente da esportare',
         emptyMessage: 'Dopo aver salvato uno spot, potrai portare il tuo diario ovunque.',
     },
+    omittedMedia: {
+        title_one: '{{count, number}} foto o video è danneggiato o mancante',
+        title_other: '{{count, number}} foto o video sono danneggiati o mancanti',
+        spots: 'In: {{spotNames}}',
+        exportTitle: 'Il resto è pronto',
+        exportMessage:
+            'L’archivio contiene tutto il resto, compresi tutti i tuoi spot, le visite e le note.',
+        exportConfirm: 'Esporta il resto',
+        restoreMessage: 'Tutto il resto può essere ripristinato.',
+    },
     counts: {
         spotCount: 'Spot',
         visitCount: 'Visite',
