@@ -104,7 +104,7 @@ describe('photoLibraryAdapter', () => {
             ],
             [null, null],
         ])('reads the legacy location %j as %j', async (location, expected) => {
-            getAssetInfo.mockResolvedValue({ location });
+            getAssetInfo.mockResolvedValue({ exif: {}, location });
             expect(await photoLibraryAdapter.readLocation('42')).toEqual(expected);
         });
 
@@ -116,6 +116,13 @@ describe('photoLibraryAdapter', () => {
             );
             await expect(photoLibraryAdapter.readLocation('42')).rejects.toThrow(
                 PhotoLocationDeniedError,
+            );
+        });
+
+        it('rejects when the call resolves without having opened the file', async () => {
+            getAssetInfo.mockResolvedValue({ id: '42' });
+            await expect(photoLibraryAdapter.readLocation('42')).rejects.toThrow(
+                'Cannot open the file of assetId 42',
             );
         });
 

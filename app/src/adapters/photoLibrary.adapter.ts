@@ -49,7 +49,12 @@ function toPhotoPermission({
  */
 async function readAndroidLocation(assetId: string): Promise<Location | null> {
     try {
-        return (await getAssetInfoAsync(assetId)).location ?? null;
+        const { exif, location } = await getAssetInfoAsync(assetId);
+        // The call resolves without `exif` if the file cannot be opened.
+        if (!exif) {
+            throw new Error(`Cannot open the file of assetId ${assetId}`);
+        }
+        return location ?? null;
     } catch (error) {
         if (error instanceof Error && error.message.includes('ACCESS_MEDIA_LOCATION')) {
             throw new PhotoLocationDeniedError();
