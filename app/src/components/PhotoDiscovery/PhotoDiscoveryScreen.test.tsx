@@ -2,10 +2,16 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { addSpot } from '../../../../dev/testing/builders';
 import { createTestContext, type TestContext } from '../../../../dev/testing/createTestContext';
-import { buildPhotos, ORIGIN, toFakePhoto } from '../../../../dev/testing/photoLibraries';
+import {
+    buildPhotos,
+    offsetPosition,
+    ORIGIN,
+    toFakePhoto,
+} from '../../../../dev/testing/photoLibraries';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { runScan } from '../../../../dev/testing/runScan';
 import { loadSpotDetail } from '../../services/spot.service';
+import { loadReviewedSuggestions } from '../../services/suggestion.service';
 
 let context: TestContext;
 
@@ -51,6 +57,22 @@ describe('PhotoDiscoveryScreen', () => {
         await screen.findByText('You’re all caught up');
         await pressButton('Undo');
         expect(await screen.findByText('1–2 July 2020')).toBeOnTheScreen();
+    });
+
+    it.each([
+        [200, 1],
+        [400, 2],
+    ])('with %d ms between two taps dismisses %d suggestion(s)', async (intervalMs, count) => {
+        const photos = [
+            ...buildPhotos('lake', ORIGIN, 5),
+            ...buildPhotos('summit', offsetPosition(ORIGIN, 5000), 3),
+        ];
+        context.photoLibrary.setPhotos(photos.map(toFakePhoto));
+        await openDiscovery();
+        await pressButton(/^Dismiss, 5 photos/);
+        context.clock.advanceTime(intervalMs);
+        await pressButton(/^Dismiss, 3 photos/);
+        expect(await loadReviewedSuggestions(context)).toHaveLength(count);
     });
 
     it('retries a failed scan', async () => {

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SuggestionCandidate } from '../../domain/suggestions';
+import { useDependencies } from '../../providers/DependenciesProvider';
 import { dismissSuggestion, openSuggestion, undoDismissal } from '../../store/discovery.thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCanAddSpot } from '../../store/selectors';
 import { useSnackbar } from '../ui';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export interface SuggestionActions {
     acceptCandidate: (candidate: SuggestionCandidate) => void;
@@ -19,6 +22,8 @@ export function useSuggestionActions(): SuggestionActions {
     const navigation = useNavigation();
     const { showSnackbar } = useSnackbar();
     const canAddSpot = useAppSelector(selectCanAddSpot);
+    const { clock } = useDependencies();
+    const lastDismissedAtRef = useRef(0);
 
     return useMemo(() => {
         function showFailure(): void {
@@ -49,9 +54,14 @@ export function useSuggestionActions(): SuggestionActions {
         }
 
         function dismissCandidate(candidate: SuggestionCandidate): void {
+            // The next card moves into the gap, where the second tap of a double tap would hit it.
+            if (Math.abs(clock.now() - lastDismissedAtRef.current) < DOUBLE_TAP_INTERVAL_MS) {
+                return;
+            }
+            lastDismissedAtRef.current = clock.now();
             dispatch(dismissSuggestion(candidate)).then(offerUndo, showFailure);
         }
 
         return { acceptCandidate, dismissCandidate };
-    }, [canAddSpot, dispatch, navigation, showSnackbar, t]);
+    }, [canAddSpot, clock, dispatch, navigation, showSnackbar, t]);
 }
