@@ -8,10 +8,18 @@ export interface DatedPhoto extends LocatedPhoto {
     localDate: LocalDate;
 }
 
-export interface PhotoDay {
+interface PhotoDay {
     localDate: LocalDate;
     /** Oldest first, never empty. */
     photos: DatedPhoto[];
+}
+
+/** A visit on a photo day, at the time of its first photo. */
+export type PhotoVisit = Pick<Visit, 'localDate' | 'visitedAt'>;
+
+export interface PhotoDaySummary extends PhotoVisit {
+    firstAssetId: string;
+    photoCount: number;
 }
 
 const HOURS_PER_DAY = 24;
@@ -60,9 +68,6 @@ export function selectPhotosAcrossDays(days: readonly PhotoDay[], maxCount: numb
     return quotas.flatMap(({ photos, count }) => sampleEvenly(photos, count));
 }
 
-export function toPastVisit({
-    localDate,
-    photos,
-}: PhotoDay): Pick<Visit, 'localDate' | 'visitedAt'> {
+export function toPastVisit({ localDate, photos }: PhotoDay): PhotoVisit {
     return { localDate, visitedAt: photos[0].takenAt };
 }

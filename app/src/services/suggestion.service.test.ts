@@ -7,11 +7,13 @@ import {
     toFakePhoto,
 } from '../../../dev/testing/photoLibraries';
 import { runScan } from '../../../dev/testing/runScan';
-import { type DatedPhoto, toPastVisit } from '../domain/photoDays';
+import type { DatedPhoto } from '../domain/photoDays';
 import {
+    dismissSuggestion,
     loadSuggestionDetails,
     loadUnvisitedPhotoDays,
     openSuggestion,
+    undoDismissal,
 } from './suggestion.service';
 import { addPastVisits } from './visit.service';
 
@@ -34,6 +36,13 @@ describe('openSuggestion', () => {
         ];
         const firstId = await openSuggestion(context, (await scanPhotos(photos))[0]);
         expect(await openSuggestion(context, (await scanPhotos(photos))[0])).toBe(firstId);
+    });
+
+    it('returns the same id after an undone dismissal', async () => {
+        const [candidate] = await scanPhotos(buildPhotos('lake', ORIGIN, 3));
+        const firstId = await openSuggestion(context, candidate);
+        await undoDismissal(context, await dismissSuggestion(context, candidate));
+        expect(await openSuggestion(context, candidate)).toBe(firstId);
     });
 });
 
@@ -65,6 +74,11 @@ describe('loadSuggestionDetails', () => {
         expect((await loadDetails(40, dayCount))?.addsPastVisitsByDefault).toBe(expected);
     });
 
+    it('offers no past visit for a day in the future', async () => {
+        context.clock.setTime('2020-07-01T20:00:00Z');
+        expect((await loadDetails(2, 2))?.pastVisits).toMatchObject([{ localDate: '2020-07-01' }]);
+    });
+
     it('returns null for an unknown id', async () => {
         expect(await loadSuggestionDetails(context, 'unknown')).toBeNull();
     });
@@ -77,7 +91,7 @@ describe('loadUnvisitedPhotoDays', () => {
 
     it('lists the days with photos within 150 m, newest first', async () => {
         await scanPhotos([
-            ...buildPhotos('near', offsetPosition(ORIGIN, 149), 2, 2),
+            ...buildPhotos('near', offsetPosition(ORIGIN, 105, 105), 2, 2),
             ...buildPhotos('far', offsetPosition(ORIGIN, 0, 151), 3, 3),
         ]);
         expect(await listDates(await addSpot(context, ORIGIN))).toEqual([
@@ -86,11 +100,29 @@ describe('loadUnvisitedPhotoDays', () => {
         ]);
     });
 
+    it('describes a day by its first photo and its photo count', async () => {
+        await scanPhotos(buildPhotos('lake', ORIGIN, 3));
+        expect(await loadUnvisitedPhotoDays(context, await addSpot(context, ORIGIN))).toEqual([
+            {
+                localDate: '2020-07-01',
+                visitedAt: Date.parse('2020-07-01T10:00:00Z'),
+                firstAssetId: 'lake-0',
+                photoCount: 3,
+            },
+        ]);
+    });
+
+    it('finds photos across the antimeridian', async () => {
+        await scanPhotos(buildPhotos('reef', { lat: -16.8, lon: 179.9996 }, 1));
+        const spotId = await addSpot(context, { lat: -16.8, lon: -179.9996 });
+        expect(await listDates(spotId)).toEqual(['2020-07-01']);
+    });
+
     it('omits a day that has a visit', async () => {
         await scanPhotos(buildPhotos('lake', ORIGIN, 2, 2));
         const spotId = await addSpot(context, ORIGIN);
         const [newestDay] = await loadUnvisitedPhotoDays(context, spotId);
-        await addPastVisits(context, spotId, [toPastVisit(newestDay)]);
+        await addPastVisits(context, spotId, [newestDay]);
         expect(await listDates(spotId)).toEqual(['2020-07-01']);
     });
 

@@ -1,11 +1,18 @@
 import { getCentroid, type PhotoCluster } from '../domain/photoClusters';
-import { groupPhotosByDay, type PhotoDay, selectPhotosAcrossDays } from '../domain/photoDays';
+import {
+    type DatedPhoto,
+    groupPhotosByDay,
+    type PhotoDaySummary,
+    type PhotoVisit,
+    selectPhotosAcrossDays,
+    toPastVisit,
+} from '../domain/photoDays';
 import { isFrequentLocation } from '../domain/suggestions';
 import type { Coordinates, SuggestionStatus } from '../domain/types';
 import { isVisitInFuture, MAX_MEDIA_PER_SPOT } from '../domain/validation';
 import type { MediaSource } from '../ports/MediaPicker';
 import { toMediaSource } from '../ports/PhotoLibrary';
-import { listPhotosByAssetId, listPhotosNear } from '../storage/scanIndex.repository';
+import { listPhotoDaysNear, listPhotosByAssetId } from '../storage/scanIndex.repository';
 import { findSpot } from '../storage/spot.repository';
 import {
     deleteSuggestionRow,
@@ -13,6 +20,7 @@ import {
     findSuggestionByCentroid,
     insertSuggestions,
     listReviewedSuggestions,
+    updateSuggestionStatus,
 } from '../storage/suggestion.repository';
 import { listSpotVisits } from '../storage/visit.repository';
 import type { ServiceContext } from './context';
@@ -20,8 +28,10 @@ import type { ServiceContext } from './context';
 /** What the spot form needs in order to accept a suggestion. */
 export interface SuggestionDetails {
     position: Coordinates;
-    days: PhotoDay[];
+    /** Oldest first. */
+    photos: DatedPhoto[];
     defaultPhotos: MediaSource[];
+    pastVisits: PhotoVisit[];
     addsPastVisitsByDefault: boolean;
 }
 
@@ -52,7 +62,7 @@ export function dismissSuggestion(context: ServiceContext, cluster: PhotoCluster
 
 export function undoDismissal(context: ServiceContext, suggestionId: string): Promise<void> {
     return context.database.runTransaction((transaction) =>
-        deleteSuggestionRow(transaction, suggestionId),
+        updateSuggestionStatus(transaction, suggestionId, 'new'),
     );
 }
 
@@ -70,11 +80,16 @@ export function loadSuggestionDetails(
             return null;
         }
         const days = groupPhotosByDay(await listPhotosByAssetId(transaction, suggestion.assetIds));
-        const photos = selectPhotosAcrossDays(days, MAX_MEDIA_PER_SPOT);
+        const now = context.clock.now();
         return {
             position: getCentroid(suggestion),
-            days,
-            defaultPhotos: photos.map((photo) => toMediaSource(context.photoLibrary, photo)),
+            photos: days.flatMap(({ photos }) => photos),
+            defaultPhotos: selectPhotosAcrossDays(days, MAX_MEDIA_PER_SPOT).map((photo) =>
+                toMediaSource(context.photoLibrary, photo),
+            ),
+            pastVisits: days
+                .map(toPastVisit)
+                .filter(({ visitedAt }) => !isVisitInFuture(visitedAt, now)),
             addsPastVisitsByDefault: !isFrequentLocation(days.length),
         };
     });
@@ -84,7 +99,7 @@ export function loadSuggestionDetails(
 export function loadUnvisitedPhotoDays(
     context: ServiceContext,
     spotId: string,
-): Promise<PhotoDay[]> {
+): Promise<PhotoDaySummary[]> {
     return context.database.runTransaction(async (transaction) => {
         const spot = await findSpot(transaction, spotId);
         if (!spot) {
@@ -93,10 +108,10 @@ export function loadUnvisitedPhotoDays(
         const now = context.clock.now();
         const visits = await listSpotVisits(transaction, spotId);
         const visitedDates = new Set(visits.map(({ localDate }) => localDate));
-        const photos = (await listPhotosNear(transaction, spot)).filter(
-            ({ localDate, takenAt }) =>
-                !visitedDates.has(localDate) && !isVisitInFuture(takenAt, now),
+        const days = await listPhotoDaysNear(transaction, spot);
+        return days.filter(
+            ({ localDate, visitedAt }) =>
+                !visitedDates.has(localDate) && !isVisitInFuture(visitedAt, now),
         );
-        return groupPhotosByDay(photos).reverse();
     });
 }

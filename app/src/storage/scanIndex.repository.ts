@@ -1,5 +1,5 @@
-import { calculateDistanceM, EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '../domain/geo';
-import type { DatedPhoto } from '../domain/photoDays';
+import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '../domain/geo';
+import type { DatedPhoto, PhotoDaySummary } from '../domain/photoDays';
 import { SAME_LOCATION_RADIUS_M } from '../domain/proximityGrid';
 import type { Coordinates } from '../domain/types';
 import type { Transaction } from './database';
@@ -33,7 +33,7 @@ export async function listScannedAssetIds(transaction: Transaction): Promise<str
 /** Returns every indexed photo that has a position, newest first. */
 export function listLocatedPhotos(transaction: Transaction): Promise<DatedPhoto[]> {
     return transaction.queryRows<DatedPhoto>(
-        'SELECT * FROM scannedPhotos WHERE lat IS NOT NULL ORDER BY takenAt DESC',
+        'SELECT * FROM scannedPhotos WHERE lat IS NOT NULL ORDER BY takenAt DESC, rowid',
     );
 }
 
@@ -48,15 +48,26 @@ export function listPhotosByAssetId(
     );
 }
 
-export async function listPhotosNear(
+/**
+ * Returns the days, newest first, with photos at `position`. SQLite does the grouping, because a
+ * home can have tens of thousands of photos. Distances use a planar approximation.
+ */
+export function listPhotoDaysNear(
     transaction: Transaction,
     position: Coordinates,
-): Promise<DatedPhoto[]> {
-    const photos = await transaction.queryRows<DatedPhoto>(
-        'SELECT * FROM scannedPhotos WHERE lat BETWEEN ? AND ?',
-        [position.lat - RADIUS_DEGREES, position.lat + RADIUS_DEGREES],
+): Promise<PhotoDaySummary[]> {
+    // In a query with MIN(), SQLite takes the bare column `assetId` from the row with the minimum.
+    return transaction.queryRows<PhotoDaySummary>(
+        `SELECT localDate, MIN(takenAt) AS visitedAt, assetId AS firstAssetId,
+            COUNT(*) AS photoCount
+        FROM (
+            SELECT *, lat - ?1 AS north, MIN(ABS(lon - ?2), 360 - ABS(lon - ?2)) * ?3 AS east
+            FROM scannedPhotos WHERE lat BETWEEN ?1 - ?4 AND ?1 + ?4
+        )
+        WHERE north * north + east * east <= ?4 * ?4
+        GROUP BY localDate ORDER BY localDate DESC`,
+        [position.lat, position.lon, Math.cos(position.lat * RADIANS_PER_DEGREE), RADIUS_DEGREES],
     );
-    return photos.filter((photo) => calculateDistanceM(position, photo) <= SAME_LOCATION_RADIUS_M);
 }
 
 export function deleteScannedPhotos(

@@ -1,4 +1,4 @@
-import type { Coordinates, Suggestion } from '../domain/types';
+import type { Coordinates, Suggestion, SuggestionStatus } from '../domain/types';
 import type { SqlValue } from '../ports/SqlDriver';
 import type { Transaction } from './database';
 import { insertRows } from './sql';
@@ -73,13 +73,22 @@ export function listReviewedSuggestions(transaction: Transaction): Promise<Sugge
     return querySuggestions(transaction, "status != 'new'", []);
 }
 
+export function updateSuggestionStatus(
+    transaction: Transaction,
+    suggestionId: string,
+    status: SuggestionStatus,
+): Promise<void> {
+    return transaction.runStatement('UPDATE suggestions SET status = ? WHERE id = ?', [
+        status,
+        suggestionId,
+    ]);
+}
+
 export function markSuggestionAccepted(
     transaction: Transaction,
     suggestionId: string,
 ): Promise<void> {
-    return transaction.runStatement("UPDATE suggestions SET status = 'accepted' WHERE id = ?", [
-        suggestionId,
-    ]);
+    return updateSuggestionStatus(transaction, suggestionId, 'accepted');
 }
 
 export function deleteSuggestionRow(transaction: Transaction, suggestionId: string): Promise<void> {

@@ -1,5 +1,5 @@
 import type { PhotoCluster } from '../domain/photoClusters';
-import type { PhotoDay } from '../domain/photoDays';
+import type { PhotoDaySummary } from '../domain/photoDays';
 import {
     loadReviewedSuggestions,
     loadSuggestionDetails,
@@ -21,7 +21,7 @@ export const {
         getSuggestionDetails: builder.query<SuggestionDetails | null, string>({
             query: (suggestionId) => (context) => loadSuggestionDetails(context, suggestionId),
         }),
-        getUnvisitedPhotoDays: builder.query<PhotoDay[], string>({
+        getUnvisitedPhotoDays: builder.query<PhotoDaySummary[], string>({
             query: (spotId) => (context) => loadUnvisitedPhotoDays(context, spotId),
             providesTags: ['Journal'],
         }),

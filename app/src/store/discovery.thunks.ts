@@ -1,5 +1,4 @@
 import type { PhotoCluster } from '../domain/photoClusters';
-import { toPastVisit } from '../domain/photoDays';
 import * as photoScanService from '../services/photoScan.service';
 import type { NewSpotInput } from '../services/spot.service';
 import type { SpotChange } from '../services/spotAction';
@@ -25,8 +24,7 @@ export function acceptSuggestion({
         const details = addsPastVisits
             ? await suggestionService.loadSuggestionDetails(context, input.suggestionId)
             : null;
-        const pastVisits = details?.days.map(toPastVisit);
-        return dispatch(createSpot({ ...input, source: 'photo', pastVisits }));
+        return dispatch(createSpot({ ...input, source: 'photo', pastVisits: details?.pastVisits }));
     };
 }
 

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type PhotoDay, toPastVisit } from '../../domain/photoDays';
+import type { PhotoDaySummary } from '../../domain/photoDays';
 import type { Spot } from '../../domain/types';
 import { useFormatters } from '../../locales/useFormatters';
 import { useGetUnvisitedPhotoDaysQuery } from '../../store/discovery.queries';
@@ -29,10 +29,10 @@ export function PhotoDaysCard({ spot }: { spot: Pick<Spot, 'id'> }): ReactElemen
     const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
     const [isSaving, setIsSaving] = useState(false);
 
-    async function addVisits(addedDays: readonly PhotoDay[]): Promise<void> {
+    async function addVisits(addedDays: PhotoDaySummary[]): Promise<void> {
         setIsSaving(true);
         try {
-            const { rewards } = await dispatch(addPastVisits(spot.id, addedDays.map(toPastVisit)));
+            const { rewards } = await dispatch(addPastVisits(spot.id, addedDays));
             showSaveFeedback(t('discovery.photoDays.added', { count: addedDays.length }), rewards);
         } catch {
             showSnackbar({ message: t('common.saveFailed'), variant: 'error' });
@@ -57,11 +57,9 @@ export function PhotoDaysCard({ spot }: { spot: Pick<Spot, 'id'> }): ReactElemen
             {days.slice(0, rowCount).map((day) => (
                 <ListItem
                     key={day.localDate}
-                    leading={
-                        <LibraryImage assetId={day.photos[0].assetId} style={styles.thumbnail} />
-                    }
+                    leading={<LibraryImage assetId={day.firstAssetId} style={styles.thumbnail} />}
                     title={formatDate(day.localDate)}
-                    subtitle={t('common.photoCount', { count: day.photos.length })}
+                    subtitle={t('common.photoCount', { count: day.photoCount })}
                     trailing={
                         <IconButton
                             icon="plus"

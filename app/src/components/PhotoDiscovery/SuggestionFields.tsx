@@ -30,12 +30,19 @@ export function SuggestionFields({
 }: SuggestionFieldsProps): ReactElement | null {
     const { t } = useTranslation();
     const { photoLibrary } = useDependencies();
-    const days = useGetSuggestionDetailsQuery(suggestionId).data?.days;
-    const photos = useMemo(() => days?.flatMap((day) => day.photos) ?? [], [days]);
-    const suggestedIds = useMemo(() => new Set(photos.map(({ assetId }) => assetId)), [photos]);
+    const { data: details } = useGetSuggestionDetailsQuery(suggestionId);
+    const suggestedIds = useMemo(
+        () => new Set(details?.photos.map(({ assetId }) => assetId)),
+        [details],
+    );
     const attachedIds = attachedAssetIds.filter((assetId) => suggestedIds.has(assetId));
     const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
     const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+    if (!details?.photos.length) {
+        return null;
+    }
+    const { photos, pastVisits } = details;
 
     function openSheet(): void {
         setSelectedIds(attachedIds);
@@ -53,9 +60,6 @@ export function SuggestionFields({
         );
     }
 
-    if (!days?.length) {
-        return null;
-    }
     return (
         <Card padded={false}>
             <ListItem
@@ -67,14 +71,18 @@ export function SuggestionFields({
                 })}
                 onPress={openSheet}
             />
-            <Divider />
-            <SwitchItem
-                leading={<IconTile icon="history" />}
-                title={t('discovery.form.pastVisits', { count: days.length })}
-                subtitle={t('discovery.form.pastVisitsHint')}
-                value={addsPastVisits}
-                onValueChange={onChangeAddsPastVisits}
-            />
+            {pastVisits.length > 0 && (
+                <>
+                    <Divider />
+                    <SwitchItem
+                        leading={<IconTile icon="history" />}
+                        title={t('discovery.form.pastVisits', { count: pastVisits.length })}
+                        subtitle={t('discovery.form.pastVisitsHint')}
+                        value={addsPastVisits}
+                        onValueChange={onChangeAddsPastVisits}
+                    />
+                </>
+            )}
             <PhotoSelectionSheet
                 visible={isSheetVisible}
                 photos={photos}
