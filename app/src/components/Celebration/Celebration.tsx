@@ -4,12 +4,12 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, ScrollView, View } from 'react-native';
 import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Achievement } from '../../domain/achievements';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { durations, useAppTheme } from '../../theme';
-import { Button, Text } from '../ui';
+import { Button, Text, useIsShortScreen, useSnackbarDeferral } from '../ui';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { AchievementList } from './AchievementList';
 import { describeCelebration } from './achievementText';
@@ -20,6 +20,7 @@ import { useStyles } from './styles';
 const ENTER_ANIMATION = FadeIn.duration(durations.enter).reduceMotion(ReduceMotion.Never);
 const SINGLE_EMBLEM_SIZE = 200;
 const SUMMARY_EMBLEM_SIZE = 140;
+const SHORT_SCREEN_SCALE = 0.55;
 
 interface CelebrationProps {
     /** Not empty. */
@@ -34,13 +35,15 @@ export function Celebration({ achievements, onDismiss }: CelebrationProps): Reac
     const styles = useStyles();
     const { spacing } = useAppTheme();
     const insets = useSafeAreaInsets();
-    const { height } = useSafeAreaFrame();
+    const isShortScreen = useIsShortScreen();
     const { overline, title, message } = describeCelebration(t, achievements);
     const label = `${overline}: ${title}`;
     const isSummary = achievements.length > 1;
     const kinds = achievements.map((achievement) => achievement.kind);
+    const heroScale = isShortScreen ? SHORT_SCREEN_SCALE : 1;
 
     useAnnouncement(label);
+    useSnackbarDeferral();
 
     useEffect(() => {
         Keyboard.dismiss();
@@ -80,15 +83,12 @@ export function Celebration({ achievements, onDismiss }: CelebrationProps): Reac
                 tabIndex={0}
                 contentContainerStyle={[
                     styles.content,
-                    { paddingTop: insets.top + 2 * spacing.xxl },
+                    { paddingTop: insets.top + 2 * spacing.xxl * heroScale },
                 ]}
             >
                 <CelebrationHero
                     achievement={achievements[0]}
-                    size={Math.min(
-                        isSummary ? SUMMARY_EMBLEM_SIZE : SINGLE_EMBLEM_SIZE,
-                        height / 4,
-                    )}
+                    size={(isSummary ? SUMMARY_EMBLEM_SIZE : SINGLE_EMBLEM_SIZE) * heroScale}
                 />
                 <View style={styles.heading}>
                     <Text variant="subtitle" color="highlight" align="center">
@@ -105,6 +105,9 @@ export function Celebration({ achievements, onDismiss }: CelebrationProps): Reac
                 </View>
                 {isSummary && <AchievementList achievements={achievements} />}
                 {!isSummary && kinds.includes('trophy') && <CollectionProgress />}
+            </ScrollView>
+            <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+                <Button variant="highlight" label={t('common.continue')} onPress={onDismiss} />
                 {kinds.includes('worldTier') ? (
                     <Button
                         variant="inverseText"
@@ -120,10 +123,6 @@ export function Celebration({ achievements, onDismiss }: CelebrationProps): Reac
                         />
                     )
                 )}
-            </ScrollView>
-            {/* The snackbar of the save clears a footer of one button, and would cover a second. */}
-            <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
-                <Button variant="highlight" label={t('common.continue')} onPress={onDismiss} />
             </View>
         </Animated.View>
     );

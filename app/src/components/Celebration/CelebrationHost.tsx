@@ -8,6 +8,7 @@ import { useStyles } from './styles';
 
 /** A celebration waits while one of these routes is open, so that it interrupts no task. */
 const DEFERRING_ROUTE_NAMES: readonly (keyof ReactNavigation.RootParamList)[] = [
+    'Onboarding',
     'SpotEdit',
     'PhotoDiscovery',
 ];

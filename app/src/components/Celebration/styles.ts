@@ -42,5 +42,5 @@ export const useStyles = createUseStyles(({ colors, radii, spacing }) => ({
     },
     listItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     listItemText: { flex: 1 },
-    footer: { paddingHorizontal: spacing.xxl, paddingTop: spacing.md },
+    footer: { gap: spacing.xs, paddingHorizontal: spacing.xxl, paddingTop: spacing.md },
 }));

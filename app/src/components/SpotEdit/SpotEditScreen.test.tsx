@@ -136,7 +136,7 @@ test('a draft is offered after a restart and saves with its photo', async () => 
     await pressControl('Continue');
     await pressControl('Save spot');
 
-    await screen.findByText('Spot saved');
+    await screen.findByTestId('celebration');
     expect(await loadNewestSpot(context)).toMatchObject({
         spot: { name: 'Tansy Hollow', lat: 46.6021, source: 'here' },
         media: [{ kind: 'photo' }],

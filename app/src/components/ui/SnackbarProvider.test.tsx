@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import { renderComponent } from '../../../../dev/testing/renderComponent';
-import { Button, useSnackbar } from '.';
+import { Button, useSnackbar, useSnackbarDeferral } from '.';
 import type { SnackbarOptions } from './Snackbar';
 
 beforeEach(() => jest.useFakeTimers());
@@ -53,4 +54,38 @@ test('pressing the action removes the message', async () => {
     fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
     expect(screen.queryByText('Dismissed')).toBeNull();
+});
+
+describe('a deferred message', () => {
+    function DeferringButton({ onPress }: { onPress: () => void }) {
+        useSnackbarDeferral();
+        return <Button label="Close" onPress={onPress} />;
+    }
+
+    function DeferringOverlay() {
+        const [isOpen, setIsOpen] = useState(true);
+        return isOpen && <DeferringButton onPress={() => setIsOpen(false)} />;
+    }
+
+    beforeEach(async () => {
+        renderComponent(
+            <>
+                <SnackbarTrigger message="Spot saved" />
+                <DeferringOverlay />
+            </>,
+        );
+        await showAndAdvance(0);
+    });
+
+    test('is hidden during the deferral', () => {
+        expect(screen.queryByText('Spot saved')).toBeNull();
+    });
+
+    test('appears after a deferral that exceeds its timeout', async () => {
+        await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+        fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+        expect(screen.getByText('Spot saved')).toBeOnTheScreen();
+    });
 });

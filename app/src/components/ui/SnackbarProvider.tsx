@@ -4,6 +4,7 @@ import {
     type ReactNode,
     useContext,
     useEffect,
+    useLayoutEffect,
     useMemo,
     useState,
 } from 'react';
@@ -22,11 +23,13 @@ interface SnackbarController {
 }
 
 const SnackbarContext = createContext<SnackbarController | null>(null);
+const DeferralContext = createContext<(isDeferred: boolean) => void>(() => undefined);
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const [current, setCurrent] = useState<{ key: number; options: SnackbarOptions } | null>(null);
+    const [isDeferred, setIsDeferred] = useState(false);
     const controller = useMemo(
         () => ({
             showSnackbar: (options: SnackbarOptions): void =>
@@ -36,19 +39,19 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
     );
 
     useEffect(() => {
-        if (current === null) {
+        if (current === null || isDeferred) {
             return undefined;
         }
         const { action, variant } = current.options;
         const durationMs = action || variant === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
         const timer = setTimeout(() => setCurrent(null), durationMs);
         return () => clearTimeout(timer);
-    }, [current]);
+    }, [current, isDeferred]);
 
     return (
         <SnackbarContext value={controller}>
-            {children}
-            {current && (
+            <DeferralContext value={setIsDeferred}>{children}</DeferralContext>
+            {current && !isDeferred && (
                 <KeyboardStickyView offset={{ closed: -insets.bottom }} style={styles.host}>
                     <Snackbar
                         key={current.key}
@@ -67,4 +70,13 @@ export function useSnackbar(): SnackbarController {
         throw new Error('useSnackbar requires a SnackbarProvider ancestor');
     }
     return controller;
+}
+
+/** Defers messages while the caller is mounted. The latest one appears after it unmounts. */
+export function useSnackbarDeferral(): void {
+    const setIsDeferred = useContext(DeferralContext);
+    useLayoutEffect(() => {
+        setIsDeferred(true);
+        return () => setIsDeferred(false);
+    }, [setIsDeferred]);
 }

@@ -32,7 +32,7 @@ export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { SearchBar } from './SearchBar';
 export { SectionHeader } from './SectionHeader';
-export { SnackbarProvider, useSnackbar } from './SnackbarProvider';
+export { SnackbarProvider, useSnackbar, useSnackbarDeferral } from './SnackbarProvider';
 export { SpotCard } from './SpotCard';
 export { SpotCover } from './SpotCover';
 export { StatCard } from './StatCard';
