@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { createNotificationService } from './notifications.adapter';
 
 jest.mock('expo-notifications', () => ({
-    AndroidImportance: { DEFAULT: 5 },
+    AndroidImportance: { NONE: 2, DEFAULT: 5 },
     PermissionStatus: { UNDETERMINED: 'undetermined' },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -11,7 +11,8 @@ jest.mock('expo-notifications', () => ({
     clearLastNotificationResponse: jest.fn(),
     dismissAllNotificationsAsync: jest.fn(),
     getLastNotificationResponse: jest.fn(() => null),
-    getPermissionsAsync: jest.fn(),
+    getNotificationChannelAsync: jest.fn(async () => null),
+    getPermissionsAsync: jest.fn(async () => ({ granted: true })),
     requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
     scheduleNotificationAsync: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
@@ -44,13 +45,20 @@ beforeEach(() => jest.clearAllMocks());
 test.each(['granted', 'denied', 'undetermined'])(
     'reports the permission status %s',
     async (status) => {
-        library.getPermissionsAsync.mockResolvedValue({
+        library.getPermissionsAsync.mockResolvedValueOnce({
             status,
             granted: status === 'granted',
         } as Notifications.NotificationPermissionsStatus);
         expect(await createNotificationService().getPermission()).toBe(status);
     },
 );
+
+test('reports a blocked Android channel as denied', async () => {
+    library.getNotificationChannelAsync.mockResolvedValueOnce({
+        importance: Notifications.AndroidImportance.NONE,
+    } as Notifications.NotificationChannel);
+    expect(await createNotificationService().getPermission()).toBe('denied');
+});
 
 test('creates the channel before requesting the permission', async () => {
     await createNotificationService().requestPermission('Memories');

@@ -22,11 +22,20 @@ async function saveChannel(name: string): Promise<void> {
     });
 }
 
+/** Android lets the user block a channel while the app keeps its permission. iOS has no channels. */
+async function isChannelBlocked(): Promise<boolean> {
+    const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+    return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 export function createNotificationService(): NotificationService {
     let lastTappedId: string | null = null;
 
     return {
-        getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+        async getPermission() {
+            const permission = toPermission(await Notifications.getPermissionsAsync());
+            return (await isChannelBlocked()) ? 'denied' : permission;
+        },
 
         async requestPermission(channelName) {
             // Android 13 shows no permission prompt until the app has a channel.
