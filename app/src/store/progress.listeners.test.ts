@@ -68,6 +68,24 @@ test.each([
     expect(context.notifications.scheduled).toEqual([]);
 });
 
+test('cancels a notification when the setting is disabled while the database is failing', async () => {
+    await launchWithVisitOn('2025-11-01');
+    jest.spyOn(context.database, 'runTransaction').mockRejectedValue(new Error('disk full'));
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    await context.settings.update({ notifications: false });
+    await flushListeners();
+    expect(context.notifications.scheduled).toEqual([]);
+});
+
+test('coalesces a burst of triggers into the running refresh and one more', async () => {
+    const replaceScheduled = jest.spyOn(context.notifications, 'replaceScheduled');
+    for (let index = 0; index < 10; index += 1) {
+        store.dispatch(appForegrounded());
+    }
+    await flushListeners();
+    expect(replaceScheduled).toHaveBeenCalledTimes(2);
+});
+
 test('an upgrade celebrates the world tier already earned', async () => {
     await insertFixtures(context, [
         {

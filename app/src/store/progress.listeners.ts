@@ -11,7 +11,7 @@ import { memoryApi } from './memory.queries';
 import { reminderApi } from './reminder.queries';
 import { selectIsPremium, selectToday } from './selectors';
 import { selectLanguage } from './settings.slice';
-import type { RootState, StartListening } from './types';
+import type { AppThunk, RootState, StartListening } from './types';
 
 const isMemoryTrigger = isAnyOf(appLaunched, appForegrounded, journalChanged, allDataDeleted);
 
@@ -26,6 +26,20 @@ const MEMORY_INPUT_SELECTORS: ((state: RootState) => unknown)[] = [
 /** Matches a change that reported no rewards, such as a restore. */
 function isChangeWithoutRewards(action: UnknownAction): boolean {
     return journalChanged.match(action) && action.payload.rewards === null;
+}
+
+function refreshMemories(): AppThunk {
+    return async (dispatch, _getState, context) => {
+        try {
+            const memories = await generateMemories(context);
+            if (memories.length > 0) {
+                dispatch(memoryApi.util.invalidateTags(['Memories']));
+            }
+        } finally {
+            // Disabling notifications must cancel them even if the database is failing.
+            await scheduleReminders(context);
+        }
+    };
 }
 
 export function registerProgressListeners(startListening: StartListening): void {
@@ -53,13 +67,11 @@ export function registerProgressListeners(startListening: StartListening): void 
         predicate: (action, state, previousState) =>
             isMemoryTrigger(action) ||
             MEMORY_INPUT_SELECTORS.some((selector) => selector(state) !== selector(previousState)),
-        effect: (_action, { dispatch, extra: context }) =>
-            runSerially(async () => {
-                const memories = await generateMemories(context);
-                if (memories.length > 0) {
-                    dispatch(memoryApi.util.invalidateTags(['Memories']));
-                }
-                await scheduleReminders(context);
-            }),
+        effect: async (_action, { dispatch }) => {
+            // A refresh that is still queued will read this change too.
+            if (runSerially.pendingCount === 0) {
+                await runSerially(() => dispatch(refreshMemories()));
+            }
+        },
     });
 }
