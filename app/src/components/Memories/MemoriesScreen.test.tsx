@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { createTestContext, type TestContext } from '../../../../dev/testing/createTestContext';
 import { insertFixtures } from '../../../../dev/testing/progressFixtures';
@@ -7,6 +8,7 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 let context: TestContext;
 
 beforeEach(async () => {
+    jest.mocked(AppState.addEventListener).mockClear();
     context = await createTestContext();
     await insertFixtures(context, [
         { id: 'spot', name: 'Emberlarch Wood', visits: [{ localDate: '2026-06-01' }] },
@@ -23,16 +25,24 @@ async function enableNotifications() {
     await userEvent.press(await screen.findByRole('switch', { name: /Memory notifications/ }));
 }
 
+function enterBackground() {
+    const { calls } = jest.mocked(AppState.addEventListener).mock;
+    return act(async () => calls.forEach(([, listener]) => listener('background')));
+}
+
 test('the empty state names the date of the first memory', async () => {
     await openMemories();
     expect(await screen.findByText(/^Your first one arrives on 1 June 2027\./)).toBeOnTheScreen();
 });
 
-test('the unseen badge clears after the tab has been viewed', async () => {
+test.each([
+    ['another tab opens', () => userEvent.press(screen.getByRole('tab', { name: 'Spots' }))],
+    ['the app enters the background', enterBackground],
+])('the unseen badge of a viewed memory clears when %s', async (_, leaveScreen) => {
     context.clock.setTime('2027-06-01T10:00');
     await openMemories('Memories, 1 new');
     await screen.findByText('On this day, a year ago');
-    await userEvent.press(screen.getByRole('tab', { name: 'Spots' }));
+    await leaveScreen();
     await waitFor(() => expect(screen.queryByLabelText('Memories, 1 new')).toBeNull());
 });
 

@@ -12,7 +12,7 @@ import { MemoryCard } from './MemoryCard';
 import { NotificationSetting } from './NotificationSetting';
 import { PremiumMemoriesCard } from './PremiumMemoriesCard';
 import { useStyles } from './styles';
-import { useMarkSeenOnBlur } from './useMarkSeenOnBlur';
+import { useMarkSeenOnLeave } from './useMarkSeenOnLeave';
 
 export function MemoryList({
     feed: { today, memories, nextMemoryDate },
@@ -23,7 +23,7 @@ export function MemoryList({
     const { formatDate } = useFormatters();
     const styles = useStyles();
     const bottomInset = useBottomInset();
-    useMarkSeenOnBlur(memories);
+    useMarkSeenOnLeave(memories);
 
     function getSectionTitle({ date }: MemoryDetail): string {
         if (date === today) {
