@@ -1,6 +1,7 @@
 /** The Premium policy: every difference between the free tier and Premium is decided here. */
 import { JournalError } from './errors';
 import type { Settings } from './settings';
+import type { Trophy } from './trophies';
 import type { ChallengePeriod, MemoryKind, WorldTier } from './types';
 
 export const FREE_SPOT_LIMIT = 30;
@@ -46,7 +47,7 @@ export function getVisibleWorldTier(earnedTier: WorldTier, isPremium: boolean): 
     return canReachWorldTier(earnedTier, isPremium) ? earnedTier : FREE_MAX_WORLD_TIER;
 }
 
-export function canUnlockTrophy(trophy: { tier: string }, isPremium: boolean): boolean {
+export function canUnlockTrophy(trophy: Pick<Trophy, 'tier'>, isPremium: boolean): boolean {
     return isPremium || trophy.tier !== 'legendary';
 }
 
