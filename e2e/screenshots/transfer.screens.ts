@@ -18,6 +18,10 @@ Caumasee;46,8197;9,2956
 Blausee;;7,6648
 Seealpsee;472,685;9,4003`;
 
+const RATED_LAKES_CSV = `Name,Latitude,Longitude,Date,Rating
+Lac de Taney,46.3447,6.8394,2025-07-19,5
+Oeschinensee,46.4983,7.7269,06/08/2025,4`;
+
 async function launchSettings(app: PreviewApp, options?: Options): Promise<void> {
     await app.open(options);
     await openSettings(app);
@@ -83,6 +87,7 @@ defineScreens('transfer', {
         await openPreview(app, LAKES_CSV);
         await app.getText(app.t('transfer.import.tabs.skipped', { total: 2 })).click();
     },
+    importUnreadDate: (app) => openPreview(app, RATED_LAKES_CSV),
     importOverLimit: (app) => openPreview(app, buildCsv(86)),
     importFull: (app) => openPreview(app, LAKES_CSV, { demo: '1', premium: '0' }),
     importSaving: (app) => importLakes(app, { database: 'stalled' }),

@@ -55,6 +55,14 @@ test('uses the chosen activity only where the file names none', async () => {
     expect(spots.map((spot) => spot.activityId).sort()).toEqual(['campfire', 'sailing']);
 });
 
+test('stores the date and rating of a CSV row', async () => {
+    const context = await createTestContext();
+    await importText(context, 'lat,lon,date,rating\n45,7,2024-05-02T10:00:00Z,4');
+    expect((await createSnapshot(context)).spots).toMatchObject([
+        { createdAt: 1714644000000, rating: 4 },
+    ]);
+});
+
 test('merges a snapshot with its visits and without its media', async () => {
     const context = await createTestContext();
     await addSpot(context);

@@ -91,7 +91,7 @@ function buildSpot(
         lat: imported.lat,
         lon: imported.lon,
         accuracyM: null,
-        rating: null,
+        rating: imported.rating,
         favourite: false,
         note: imported.note,
         createdAt: Math.min(imported.createdAt ?? now, now),

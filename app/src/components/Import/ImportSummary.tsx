@@ -54,6 +54,7 @@ export function ImportSummary({
     const truncatedCount = preview.newSpots.filter(
         (spot) => spot.truncatedFields.length > 0,
     ).length;
+    const unreadCount = preview.newSpots.filter((spot) => spot.unreadFields.length > 0).length;
 
     return (
         <>
@@ -85,6 +86,9 @@ export function ImportSummary({
                     icon="content-cut"
                     message={t('transfer.import.truncatedCount', { count: truncatedCount })}
                 />
+            )}
+            {unreadCount > 0 && (
+                <Banner message={t('transfer.import.unreadCount', { count: unreadCount })} />
             )}
             {preview.addedVisits.length > 0 && (
                 <Banner

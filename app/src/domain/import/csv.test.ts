@@ -50,6 +50,39 @@ test('joins every note column', () => {
     );
 });
 
+test.each(['Date;Rating', 'Créé le;Étoiles', 'Datum;Bewertung (1-5)', 'Data;Voto'])(
+    'reads the columns %s',
+    (labels) => {
+        expect(parseCsv(`lat;lon;${labels}\n45;7;2024-05-02T10:00:00Z;4`).spots).toMatchObject([
+            { createdAt: 1714644000000, rating: 4, note: null, unreadFields: [] },
+        ]);
+    },
+);
+
+test('reports an ambiguous date and an unreadable rating, and keeps them in the note', () => {
+    expect(parseCsv('lat,lon,note,Date,Stars\n45,7,Steep,01/02/2024,great').spots).toMatchObject([
+        {
+            createdAt: null,
+            rating: null,
+            note: 'Steep\n\nDate: 01/02/2024\n\nStars: great',
+            unreadFields: ['date', 'rating'],
+        },
+    ]);
+});
+
+test('does not take the scale of ratings from a total row', () => {
+    expect(parseCsv('name,lat,lon,rating\nA,45,7,4\nB,46,7,5\nTotal,,,9').spots).toMatchObject([
+        { rating: 4 },
+        { rating: 5 },
+    ]);
+});
+
+test.each([',', 'N/A,-', ',0'])('reads the date and rating %j as absent', (cells) => {
+    expect(parseCsv(`lat,lon,date,rating\n45,7,${cells}`).spots).toMatchObject([
+        { createdAt: null, rating: null, note: null, unreadFields: [] },
+    ]);
+});
+
 test.each([
     ['A,,8.25', 'missingPosition'],
     ['A,0,0', 'missingPosition'],

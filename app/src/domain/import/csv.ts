@@ -1,7 +1,9 @@
 import Papa from 'papaparse';
 
 import { TransferError } from '../transferError';
+import { parseDateColumn } from './csvDates';
 import { type CsvHeader, findCsvHeader, hasSeparateCoordinates } from './csvHeader';
+import { parseRatingColumn } from './csvRatings';
 import { assertPointCount } from './limits';
 import {
     isPositionMissing,
@@ -10,8 +12,16 @@ import {
     parseUrlPosition,
 } from './position';
 import { joinDescriptions } from './spotRecords';
-import type { PositionResult, SpotRecord } from './types';
+import type { PositionResult, SpotRecord, ValueField } from './types';
 
+interface DataRow {
+    rowNumber: number;
+    cells: string[];
+    position: PositionResult;
+}
+
+const VALUE_FIELDS: ValueField[] = ['date', 'rating'];
+const ABSENT_VALUE = /^(?:[-–—]*|#?n\/?a|null|none)$/i;
 const INTEGER = /^[+-]?\d+$/;
 
 function getCell(cells: string[], columnIndexes: number[]): string {
@@ -19,11 +29,13 @@ function getCell(cells: string[], columnIndexes: number[]): string {
 }
 
 /** Detects an unquoted delimiter in a value: `46,5,8,25` must not be read as (46, 5). */
-function hasShiftedCells(cells: string[], { cellCount, columns }: CsvHeader): boolean {
-    if (cells.length <= cellCount) {
+function hasShiftedCells(cells: string[], { labels, columns }: CsvHeader): boolean {
+    if (cells.length <= labels.length) {
         return false;
     }
-    return cells.slice(cellCount).some(Boolean) || INTEGER.test(getCell(cells, columns.longitude));
+    return (
+        cells.slice(labels.length).some(Boolean) || INTEGER.test(getCell(cells, columns.longitude))
+    );
 }
 
 function readPosition(cells: string[], header: CsvHeader): PositionResult {
@@ -37,18 +49,34 @@ function readPosition(cells: string[], header: CsvHeader): PositionResult {
     return isPositionMissing(position) ? parseUrlPosition(getCell(cells, columns.url)) : position;
 }
 
-function readRow(cells: string[], header: CsvHeader, rowNumber: number): SpotRecord {
+function readRow(
+    { rowNumber, cells, position }: DataRow,
+    header: CsvHeader,
+    values: Record<ValueField, number | null>,
+): SpotRecord {
+    const { columns, labels } = header;
+    const unreadFields = VALUE_FIELDS.filter(
+        (field) => values[field] === null && !ABSENT_VALUE.test(getCell(cells, columns[field])),
+    );
     return {
         rowNumber,
-        name: getCell(cells, header.columns.name),
-        note: joinDescriptions(header.columns.note.map((index) => cells[index] ?? '')),
-        position: readPosition(cells, header),
+        name: getCell(cells, columns.name),
+        note: joinDescriptions([
+            ...columns.note.map((index) => cells[index] ?? ''),
+            ...unreadFields.map(
+                (field) => `${getCell(labels, columns[field])}: ${getCell(cells, columns[field])}`,
+            ),
+        ]),
+        position,
+        createdAt: values.date,
+        rating: values.rating,
+        unreadFields,
     };
 }
 
-/** Returns the trimmed cells of each non-blank row below the header, by row number. */
-function readDataRows(text: string, header: CsvHeader): Map<number, string[]> {
-    const rows = new Map<number, string[]>();
+/** Returns each non-blank row below the header, with its cells trimmed. */
+function readDataRows(text: string, header: CsvHeader): DataRow[] {
+    const rows: DataRow[] = [];
     let rowNumber = 0;
     Papa.parse<string[]>(text, {
         delimiter: header.delimiter,
@@ -65,12 +93,19 @@ function readDataRows(text: string, header: CsvHeader): Map<number, string[]> {
             }
             const cells = data.map((cell) => cell.trim());
             if (rowNumber > header.rowIndex + 1 && cells.some(Boolean)) {
-                rows.set(rowNumber, cells);
-                assertPointCount(rows.size);
+                rows.push({ rowNumber, cells, position: readPosition(cells, header) });
+                assertPointCount(rows.length);
             }
         },
     });
     return rows;
+}
+
+/** Blanks the cells of skipped rows, so that a total does not affect how the column is read. */
+function getColumnCells(rows: DataRow[], columnIndexes: number[]): string[] {
+    return rows.map(({ cells, position }) =>
+        'reason' in position ? '' : getCell(cells, columnIndexes),
+    );
 }
 
 export function readCsvRecords(rawText: string): SpotRecord[] {
@@ -82,7 +117,10 @@ export function readCsvRecords(rawText: string): SpotRecord[] {
             'No header row names a latitude and a longitude column',
         );
     }
-    return Array.from(readDataRows(text, header), ([rowNumber, cells]) =>
-        readRow(cells, header, rowNumber),
+    const rows = readDataRows(text, header);
+    const dates = parseDateColumn(getColumnCells(rows, header.columns.date));
+    const ratings = parseRatingColumn(getColumnCells(rows, header.columns.rating));
+    return rows.map((row, index) =>
+        readRow(row, header, { date: dates[index], rating: ratings[index] }),
     );
 }

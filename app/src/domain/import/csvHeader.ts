@@ -2,13 +2,14 @@ import Papa from 'papaparse';
 
 import { TransferError } from '../transferError';
 import { NAME_KEYS, normalizeFieldName, NOTE_KEYS } from './fieldNames';
+import type { ValueField } from './types';
 
-type CsvField = 'latitude' | 'longitude' | 'position' | 'url' | 'name' | 'note';
+type CsvField = 'latitude' | 'longitude' | 'position' | 'url' | 'name' | 'note' | ValueField;
 
 export interface CsvHeader {
     delimiter: string;
     rowIndex: number;
-    cellCount: number;
+    labels: string[];
     /** The indexes of the columns that match each field. */
     columns: Record<CsvField, number[]>;
 }
@@ -58,6 +59,22 @@ const POSITION_TIERS = [
 ];
 const URL_TIERS = [['googlemapsurl'], ['url']];
 const NAME_TIERS = NAME_KEYS.map((key) => [key]);
+// prettier-ignore
+const DATE_TIERS = [
+    ['date', 'datum', 'data'],
+    [
+        'created', 'createdat', 'createdon', 'datecreated', 'creationdate', 'dateadded', 'added',
+        'datevisited', 'visitdate', 'visitedon', 'visitedat', 'datetime', 'timestamp',
+        'datedecreation', 'datedajout', 'datedevisite', 'creele', 'erstellt', 'erstelltam',
+        'besuchtam', 'besuchsdatum', 'datadicreazione', 'datavisita', 'creatoil',
+    ],
+];
+// French "Note" also means a rating. It is read as a note, which loses nothing.
+// prettier-ignore
+const RATING_TIERS = [[
+    'rating', 'myrating', 'stars', 'starrating', 'evaluation', 'notation', 'etoiles', 'bewertung',
+    'sterne', 'valutazione', 'voto', 'stelle',
+]];
 
 function findColumns(keys: string[], tiers: string[][]): number[] {
     const tier = tiers.find((tierKeys) => tierKeys.some((key) => keys.includes(key))) ?? [];
@@ -75,6 +92,8 @@ function matchColumns(cells: string[]): CsvHeader['columns'] {
         url: findColumns(keys, URL_TIERS),
         name: findColumns(keys, NAME_TIERS),
         note: findColumns(keys, [NOTE_KEYS]),
+        date: findColumns(keys, DATE_TIERS),
+        rating: findColumns(keys, RATING_TIERS),
     };
 }
 
@@ -118,7 +137,7 @@ export function findCsvHeader(text: string): CsvHeader | null {
             (cells, rowIndex) => ({
                 delimiter,
                 rowIndex,
-                cellCount: cells.length,
+                labels: cells.map((cell) => cell.trim()),
                 columns: matchColumns(cells),
             }),
         ),

@@ -3,7 +3,7 @@ import { TransferError } from '../transferError';
 import { NAME_KEYS, normalizeFieldName, NOTE_KEYS } from './fieldNames';
 import { assertPointCount } from './limits';
 import { isPositionMissing, parsePosition, parseUrlPosition } from './position';
-import { joinDescriptions } from './spotRecords';
+import { joinDescriptions, parseTimestamp } from './spotRecords';
 import type { PositionResult, SpotRecord } from './types';
 
 type JsonObject = Record<string, unknown>;
@@ -72,7 +72,7 @@ function readFeature(feature: unknown, index: number): SpotRecord[] {
         rowNumber: index + 1,
         name: getValues(properties, FEATURE_NAME_KEYS)[0] ?? '',
         note: joinDescriptions(getValues(properties, takeoutUrl ? TAKEOUT_NOTE_KEYS : NOTE_KEYS)),
-        timestamp: getValues(properties, TIMESTAMP_KEYS)[0],
+        createdAt: parseTimestamp(getValues(properties, TIMESTAMP_KEYS)[0]),
     };
     const positions = readPoints(geometry);
     if (positions.length === 0) {

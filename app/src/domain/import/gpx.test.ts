@@ -19,6 +19,8 @@ test('reads the fields of a waypoint', () => {
         note: 'Warm\n\nEarly',
         activityId: 'canoeing',
         createdAt: 1714644000000,
+        rating: null,
+        unreadFields: [],
         truncatedFields: [],
     });
 });

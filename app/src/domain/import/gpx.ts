@@ -1,5 +1,5 @@
 import { parsePosition } from './position';
-import { joinDescriptions } from './spotRecords';
+import { joinDescriptions, parseTimestamp } from './spotRecords';
 import type { SpotRecord } from './types';
 import { findDescendants, getChildText } from './xml';
 
@@ -13,7 +13,7 @@ export function readGpxRecords(root: Element): SpotRecord[] {
             waypoint.getAttribute('lat') ?? '',
             waypoint.getAttribute('lon') ?? '',
         ),
-        timestamp: getChildText(waypoint, 'time'),
+        createdAt: parseTimestamp(getChildText(waypoint, 'time')),
         category: getChildText(waypoint, 'type'),
     }));
 }

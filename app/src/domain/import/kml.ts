@@ -1,5 +1,5 @@
 import { parsePosition } from './position';
-import { joinDescriptions } from './spotRecords';
+import { joinDescriptions, parseTimestamp } from './spotRecords';
 import type { PositionResult, SpotRecord } from './types';
 import { findDescendants, getChildText } from './xml';
 
@@ -38,7 +38,7 @@ export function readKmlRecords(roots: Element[]): SpotRecord[] {
             rowNumber: index + 1,
             name: getChildText(placemark, 'name'),
             note: joinDescriptions([getChildText(placemark, 'description')]),
-            timestamp: timeStamp && getChildText(timeStamp, 'when'),
+            createdAt: parseTimestamp(timeStamp && getChildText(timeStamp, 'when')),
         };
         return readPositions(placemark).map((position) => ({ ...fields, position }));
     });

@@ -17,7 +17,7 @@ function validatePosition(position: Coordinates): PositionResult {
     return position.lat === 0 && position.lon === 0 ? { reason: 'missingPosition' } : position;
 }
 
-function parseDecimal(text: string): number {
+export function parseDecimal(text: string): number {
     return Number(text.replace(',', '.'));
 }
 

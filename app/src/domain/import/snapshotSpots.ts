@@ -18,6 +18,8 @@ export function readSnapshotSpots({ spots, visits }: Snapshot): ImportedSpot[] {
         note: spot.note,
         activityId: spot.activityId,
         createdAt: spot.createdAt,
+        rating: spot.rating,
+        unreadFields: [],
         truncatedFields: [],
         original: { spot, visits: visitsBySpotId.get(spot.id) ?? [] },
     }));

@@ -21,7 +21,8 @@ function truncateText(text: string, maxLength: number): string {
         .trimEnd()}…`;
 }
 
-function parseTimestamp(timestamp: string = ''): number | null {
+/** Returns the instant of an ISO 8601 date and time. */
+export function parseTimestamp(timestamp: string = ''): number | null {
     const instant = ISO_DATE_TIME.test(timestamp) ? Date.parse(timestamp) : NaN;
     // Receivers without a clock write the epoch.
     return instant > 0 ? instant : null;
@@ -50,7 +51,10 @@ function createImportedSpot(record: SpotRecord, name: string, position: Coordina
         lon: position.lon,
         note: truncateText(note, MAX_NOTE_LENGTH) || null,
         activityId: ACTIVITY_IDS_BY_CATEGORY.get(record.category) ?? null,
-        createdAt: parseTimestamp(record.timestamp),
+        createdAt: record.createdAt,
+        // Other apps write 0 for a place without a rating.
+        rating: record.rating || null,
+        unreadFields: record.unreadFields ?? [],
         truncatedFields,
     };
 }

@@ -6,6 +6,8 @@ export type SkipReason =
 
 export type PositionResult = Coordinates | { reason: SkipReason };
 
+export type ValueField = 'date' | 'rating';
+
 /** One record as a format parser reads it, before the journal's text rules are applied. */
 export interface SpotRecord {
     /** One-based: the spreadsheet row of a CSV record, else the record's ordinal in the file. */
@@ -13,8 +15,9 @@ export interface SpotRecord {
     name: string;
     note: string;
     position: PositionResult;
-    /** An ISO 8601 date and time. */
-    timestamp?: string;
+    createdAt: number | null;
+    rating?: number | null;
+    unreadFields?: ValueField[];
     category?: string;
 }
 
@@ -26,6 +29,9 @@ export interface ImportedSpot extends Coordinates {
     note: string | null;
     activityId: ActivityId | null;
     createdAt: number | null;
+    rating: number | null;
+    /** Fields whose value is unreadable or ambiguous. The note keeps their text. */
+    unreadFields: ValueField[];
     /** Fields that were shortened to their limit. */
     truncatedFields: TextField[];
     /** The complete record, when the file is a snapshot. */

@@ -56,6 +56,14 @@ export const transfer: Translation<typeof source> = {
             name: 'Name gekürzt. Der volle Name steht in der Notiz.',
             note: 'Notiz auf {{limit, number}} Zeichen gekürzt.',
         },
+        unreadCount_one:
+            'Bei {{count, number}} Spot ist das Datum oder die Bewertung unklar. Die Angabe kommt in die Notiz.',
+        unreadCount_other:
+            'Bei {{count, number}} Spots ist das Datum oder die Bewertung unklar. Die Angabe kommt in die Notiz.',
+        unread: {
+            date: 'Datum steht in der Notiz. Schreibe es wie 31.05.2026.',
+            rating: 'Bewertung steht in der Notiz. Verwende 1 bis 5.',
+        },
         skipReasons: {
             missingPosition: 'Die Datei nennt keine Position',
             unreadablePosition: 'Die Koordinaten sind unlesbar oder mehrdeutig',

@@ -53,6 +53,14 @@ export const transfer = {
             name: 'Name shortened. The full name starts the note.',
             note: 'Note shortened to {{limit, number}} characters.',
         },
+        unreadCount_one:
+            '{{count, number}} spot has a date or rating that is unclear. It will be kept in the note.',
+        unreadCount_other:
+            '{{count, number}} spots have a date or rating that is unclear. It will be kept in the note.',
+        unread: {
+            date: 'Date kept in the note. Write dates like 2026-05-31.',
+            rating: 'Rating kept in the note. Write ratings from 1 to 5.',
+        },
         skipReasons: {
             missingPosition: 'The file gives no position',
             unreadablePosition: 'The coordinates are unreadable or ambiguous',

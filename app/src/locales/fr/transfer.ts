@@ -56,6 +56,14 @@ export const transfer: Translation<typeof source> = {
             name: 'Nom raccourci. Le nom complet ouvre la note.',
             note: 'Note raccourcie à {{limit, number}} caractères.',
         },
+        unreadCount_one:
+            '{{count, number}} spot a une date ou une évaluation ambiguë, qui sera gardée dans la note.',
+        unreadCount_other:
+            '{{count, number}} spots ont une date ou une évaluation ambiguë, qui sera gardée dans la note.',
+        unread: {
+            date: 'Date gardée dans la note. Écrivez les dates comme 2026-05-31.',
+            rating: 'Évaluation gardée dans la note. Évaluez de 1 à 5.',
+        },
         skipReasons: {
             missingPosition: 'Le fichier n’indique pas de position',
             unreadablePosition: 'Les coordonnées sont illisibles ou ambiguës',

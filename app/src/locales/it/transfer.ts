@@ -58,6 +58,14 @@ export const transfer: Translation<typeof source> = {
             name: 'Nome accorciato. Il nome completo apre la nota.',
             note: 'Nota accorciata a {{limit, number}} caratteri.',
         },
+        unreadCount_one:
+            '{{count, number}} spot ha una data o una valutazione poco chiara, che resterà nella nota.',
+        unreadCount_other:
+            '{{count, number}} spot hanno una data o una valutazione poco chiara, che resterà nella nota.',
+        unread: {
+            date: 'Data conservata nella nota. Scrivi le date come 2026-05-31.',
+            rating: 'Valutazione conservata nella nota. Usa valori da 1 a 5.',
+        },
         skipReasons: {
             missingPosition: 'Il file non indica una posizione',
             unreadablePosition: 'Le coordinate sono illeggibili o ambigue',
