@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Viewport } from '../../scene/view';
 
-/** The island's narrow top rises between the title and the buttons, to this far below the inset. */
-const FRAME_TOP_OFFSET = 66;
+/** The island starts this far below the top inset, clear of the title and the badge. */
+const FRAME_TOP_OFFSET = 80;
 
 /** Its lowest tip may reach behind the card. */
 const FOOTER_OVERLAP = 18;
