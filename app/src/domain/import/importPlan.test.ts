@@ -43,6 +43,17 @@ test('adds the visits of a duplicate to the saved spot', () => {
     ]);
 });
 
+test('matches a spot that received the visits earlier and was then renamed', () => {
+    const journal = {
+        spots: [{ ...LAKE, id: 'other', name: 'Renamed' }],
+        visits: [{ ...SNAPSHOT.visits[0], spotId: 'other' }],
+    };
+    expect(planImport(SNAPSHOT_SPOTS, journal)).toMatchObject({
+        duplicateSpots: [{ name: 'Lac de Taney' }],
+        addedVisits: [],
+    });
+});
+
 test('adds nothing from a snapshot of the same journal', () => {
     expect(planImport(SNAPSHOT_SPOTS, SNAPSHOT)).toMatchObject({ newSpots: [], addedVisits: [] });
 });

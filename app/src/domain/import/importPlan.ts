@@ -33,12 +33,13 @@ function findNewVisits(visits: Visit[], journal: JournalIndex): Visit[] {
 }
 
 /**
- * Separates new spots from duplicates. A duplicate has the id, or the name and position, of a spot
- * in the journal. A file without ids can also repeat one of its own rows.
+ * Separates new spots from duplicates. A duplicate shares its id, a visit, or its name and position
+ * with a spot in the journal. A file without ids can also repeat one of its own rows.
  */
 export function planImport(importedSpots: ImportedSpot[], journal: JournalIndex): ImportPlan {
     const spotIds = new Set(journal.spots.map((spot) => spot.id));
     const spotIdsByKey = new Map(journal.spots.map((spot) => [getSpotKey(spot), spot.id]));
+    const spotIdsByVisitId = new Map(journal.visits.map(({ id, spotId }) => [id, spotId]));
     const seenIdentities = new Set<string>();
     const newSpots: ImportedSpot[] = [];
     const duplicateSpots: ImportedSpot[] = [];
@@ -47,10 +48,14 @@ export function planImport(importedSpots: ImportedSpot[], journal: JournalIndex)
     for (const spot of importedSpots) {
         const key = getSpotKey(spot);
         const identity = spot.original?.spot.id ?? key;
-        const existingSpotId = spotIds.has(identity) ? identity : spotIdsByKey.get(key);
+        const visits = spot.original?.visits ?? [];
+        const visitedSpotId = visits.map(({ id }) => spotIdsByVisitId.get(id)).find(Boolean);
+        const existingSpotId = spotIds.has(identity)
+            ? identity
+            : (visitedSpotId ?? spotIdsByKey.get(key));
         if (existingSpotId !== undefined) {
             duplicateSpots.push(spot);
-            for (const visit of spot.original?.visits ?? []) {
+            for (const visit of visits) {
                 visitsOfExistingSpots.push({ ...visit, spotId: existingSpotId });
             }
         } else if (seenIdentities.has(identity)) {
