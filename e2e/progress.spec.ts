@@ -20,3 +20,20 @@ test('tapping a scheduled notification opens its spot', async ({ app, page }) =>
 
     await expect(page.getByRole('heading', { name: 'Silverthread Falls' })).toBeVisible();
 });
+
+test('a notification tap keeps the open spot on the stack', async ({ app, page }) => {
+    await app.open();
+    await createSpot(app, { name: 'Silverthread Falls' });
+    const [{ id }] = await app.queryRows<{ id: string }>('SELECT id FROM spots');
+    await app.pressButton('Back');
+    await createSpot(app, { name: 'Tansy Hollow' });
+
+    await page.evaluate(
+        (spotId) => window.preview.dependencies.notifications.tapNotification(spotId),
+        id,
+    );
+    await expect(page.getByRole('heading', { name: 'Silverthread Falls' })).toBeVisible();
+    await app.pressButton('Back');
+
+    await expect(page.getByRole('heading', { name: 'Tansy Hollow' })).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useDependencies } from '../../providers/DependenciesProvider';
@@ -11,7 +11,8 @@ export function useNotificationTaps(): void {
     useEffect(
         () =>
             notifications.subscribeToTaps((spotId) =>
-                navigation.navigate('SpotDetail', { spotId }),
+                // `navigate` would reuse an open SpotDetail, and its dialogs would target this spot.
+                navigation.dispatch(StackActions.push('SpotDetail', { spotId })),
             ),
         [notifications, navigation],
     );
