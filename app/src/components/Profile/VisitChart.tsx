@@ -11,6 +11,8 @@ import { CHART_HEIGHT, useStyles } from './styles';
 
 /** Leaves room for the value label above the tallest bar. */
 const DOMAIN_HEADROOM_FACTOR = 1.2;
+/** chart-kit reserves space on the left for hidden axis labels. This margin centres the bars. */
+const RIGHT_MARGIN = 12;
 
 export function VisitChart({ months }: { months: MonthlyVisitCount[] }): ReactElement {
     const { t } = useTranslation();
@@ -51,7 +53,7 @@ export function VisitChart({ months }: { months: MonthlyVisitCount[] }): ReactEl
                         data={months}
                         xKey="monthStart"
                         yKey="visitCount"
-                        width={width}
+                        width={width - RIGHT_MARGIN}
                         height={CHART_HEIGHT}
                         yDomain={[0, maxVisitCount * DOMAIN_HEADROOM_FACTOR]}
                         barRadius={5}
@@ -62,7 +64,7 @@ export function VisitChart({ months }: { months: MonthlyVisitCount[] }): ReactEl
                         formatXLabel={(_, index) =>
                             formatDate(months[index].monthStart, 'month').charAt(0).toUpperCase()
                         }
-                        formatYLabel={(value) => formatNumber(value)}
+                        formatYLabel={(value) => formatNumber(Math.round(value))}
                         theme={{
                             background: colors.surface,
                             plotBackground: colors.surface,
