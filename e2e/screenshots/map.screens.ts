@@ -64,7 +64,8 @@ defineScreens('map', {
     offline: async (app) => {
         await startOnMap(app, { demo: '1' });
         await app.setOptions({ network: 'airplane' });
-        await panMap(app, -140, -220);
+        await panMap(app, 150, 0);
+        await panMap(app, 150, 0);
     },
     outsideCoverage: async (app) => {
         await startOnMap(app);

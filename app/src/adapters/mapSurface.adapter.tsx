@@ -28,6 +28,8 @@ import type { NativeTileFiles } from './tileCache.adapter';
 const TILE_MAX_AGE_S = 30 * 24 * 60 * 60;
 /** Higher than any map zoom, so that the grey tile is never enlarged. */
 const GREY_TILE_NATIVE_ZOOM = 30;
+/** Lifts the provider's logo above the credit. The equal top inset keeps the map centred. */
+const MAP_PADDING = { top: 44, right: 0, bottom: 44, left: 0 };
 
 function toLatLng({ lat, lon }: Coordinates): LatLng {
     return { latitude: lat, longitude: lon };
@@ -119,6 +121,7 @@ export function createMapSurface(tileFiles: NativeTileFiles): ComponentType<MapS
                 initialRegion={toRegion(initialViewport, size)}
                 // The prop is deprecated on Apple Maps, which has its own limit.
                 maxZoomLevel={Platform.select({ android: MAX_ZOOM })}
+                mapPadding={MAP_PADDING}
                 rotateEnabled={false}
                 pitchEnabled={false}
                 toolbarEnabled={false}

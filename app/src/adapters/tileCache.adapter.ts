@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 
 import { type CachedTileInfo, selectTilesToEvict } from '../domain/tileCachePolicy';
 import type { TileCache } from '../ports/TileCache';
@@ -115,8 +116,9 @@ export const tileCache: TileCache = {
     },
 
     async getByteCount(): Promise<number> {
-        const directory = getRootDirectory();
-        return directory.exists ? (directory.size ?? 0) : 0;
+        // `Directory.size` would traverse thousands of files on the JavaScript thread.
+        const info = await getInfoAsync(getRootDirectory().uri);
+        return info.exists ? info.size : 0;
     },
 
     async prune(maxByteCount: number): Promise<void> {

@@ -6,9 +6,9 @@ const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 const MIN_ARRIVAL_RADIUS_M = 10;
 const MAX_ARRIVAL_RADIUS_M = 30;
 
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
-export interface Guidance {
+interface Guidance {
     distanceM: number;
     /** Degrees clockwise from north. */
     bearingDegrees: number;

@@ -8,7 +8,7 @@ const MAX_OVERZOOM = 4;
 const MIN_CHIP_COUNT = 3;
 const MAX_RECENT_LAYER_COUNT = 3;
 
-export type FallbackReason = 'outsideBounds' | 'zoomTooLow' | 'zoomTooHigh';
+type FallbackReason = 'outsideBounds' | 'zoomTooLow' | 'zoomTooHigh';
 
 function coversPosition(layer: MapLayer, position: Coordinates): boolean {
     const excludedAreas = layer.kind === 'national' ? (layer.excludedAreas ?? []) : [];

@@ -7,13 +7,13 @@ import { AERIAL_SOURCE, OUTDOOR_SOURCE } from './tileSources/worldwide';
 
 const FREE_COUNTRY: CountryCode = 'FR';
 
-export interface WorldwideLayer extends TileSource {
+interface WorldwideLayer extends TileSource {
     kind: 'outdoor' | 'aerial';
     country: null;
     premiumOnly: false;
 }
 
-export interface NationalLayer extends NationalTileSource {
+interface NationalLayer extends NationalTileSource {
     kind: 'national';
     premiumOnly: boolean;
 }

@@ -23,7 +23,7 @@ const OVERSCAN = 64;
 
 const MAP_SPOT_FIELDS = ['id', 'name', 'activityId', 'lat', 'lon'] as const;
 
-export type MapSpot = Pick<SpotSummary, (typeof MAP_SPOT_FIELDS)[number]>;
+type MapSpot = Pick<SpotSummary, (typeof MAP_SPOT_FIELDS)[number]>;
 
 export interface SpotMarker extends Coordinates {
     kind: 'spot';
@@ -38,7 +38,7 @@ export interface ClusterMarker extends Coordinates {
     spotCount: number;
 }
 
-export type ClusterExpansion =
+type ClusterExpansion =
     | { kind: 'zoom'; viewport: Viewport }
     /** The spots overlap at every zoom. */
     | { kind: 'list'; spotIds: string[] };
@@ -70,7 +70,7 @@ export function createSpotIndex(spots: readonly MapSpot[]): SpotIndex {
     return { clusters: new Supercluster<SpotProperties>(options).load(features), centralMeridian };
 }
 
-/** Returns whether an index of `first` is valid for `second`, as it is after a visit or a rating. */
+/** Returns whether an index of `first` is valid for `second`, as it is after a new visit. */
 export function haveSameMarkers(first: readonly MapSpot[], second: readonly MapSpot[]): boolean {
     if (first === second || first.length !== second.length) {
         return first === second;

@@ -1,35 +1,24 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SpotSummary } from '../../domain/types';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useDependencies } from '../../providers/DependenciesProvider';
-import type { LocateResult } from '../../services/location.service';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { locateDevice } from '../../store/location.thunks';
+import { useAppSelector } from '../../store/hooks';
 import { selectSpotById } from '../../store/spots.slice';
 import { useLivePosition } from '../MapCanvas/useSensor';
+import { useLocateRequest } from '../SpotList/useLocateRequest';
 import { EmptyState, LoadingState, Screen, ScreenHeader, SpotCard } from '../ui';
 import { CompassGuidance } from './CompassGuidance';
 
 function CompassContent({ spot }: { spot: SpotSummary }): ReactElement {
     const { t } = useTranslation();
     const { clock, systemLinks } = useDependencies();
-    const dispatch = useAppDispatch();
     const fix = useLivePosition();
     const [openedAt] = useState(() => clock.now());
-    const [status, setStatus] = useState<LocateResult['status'] | 'locating'>('locating');
+    const { status, retryRequest } = useLocateRequest();
     const isStale = fix === null || fix.timestamp < openedAt - millisecondsInMinute;
-
-    useEffect(() => {
-        if (status === 'locating') {
-            dispatch(locateDevice()).then(
-                (result) => setStatus(result.status),
-                () => setStatus('timeout'),
-            );
-        }
-    }, [dispatch, status]);
 
     // A stale fix is better than none while a new one can still arrive.
     const isBlocked = status === 'denied' || status === 'servicesOff';
@@ -40,7 +29,7 @@ function CompassContent({ spot }: { spot: SpotSummary }): ReactElement {
         return <LoadingState label={t('directions.compass.locating')} />;
     }
 
-    const retryAction = { label: t('common.retry'), onPress: () => setStatus('locating') };
+    const retryAction = { label: t('common.retry'), onPress: retryRequest };
     const settingsAction = {
         label: t('common.openSettings'),
         onPress: () => void systemLinks.openSettings(),

@@ -52,11 +52,12 @@ export function LayerTile({
             <Text
                 variant="label"
                 color={isSelected ? 'link' : 'onSurface'}
-                maxFontSizeMultiplier={1.3}
+                numberOfLines={1}
+                adjustsFontSizeToFit
             >
                 {title}
             </Text>
-            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
                 {subtitle}
             </Text>
         </PressableScale>

@@ -30,7 +30,7 @@ export const useStyles = createUseStyles((theme) => ({
         borderRadius: theme.radii.full,
         backgroundColor: theme.colors.link,
     },
-    badge: { position: 'absolute', bottom: theme.spacing.sm, left: theme.spacing.sm },
+    badge: { position: 'absolute', bottom: theme.spacing.sm, alignSelf: 'center' },
     countryList: { marginHorizontal: -theme.spacing.md },
     countryCode: {
         width: 40,

@@ -11,7 +11,7 @@ export const GRID_SIZE = TILE_CELL_COUNT + 2 * MARGIN_CELL_COUNT + 1;
 /** Row-major samples on a GRID_SIZE × GRID_SIZE grid. */
 export type Field = Float32Array;
 
-export interface TerrainFields {
+interface TerrainFields {
     /** 0 on the valley floor, about 1 on summits. */
     elevation: Field;
     /** Rivers, roads and trails follow the zero isoline of their field. */
