@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type Control, useFormState, useWatch } from 'react-hook-form';
 
 import type { DraftTarget, DraftValues } from '../../domain/drafts';
@@ -21,22 +21,37 @@ export function useDraftAutosave<Values extends DraftValues, Output>(
 ): DraftAutosave {
     const dispatch = useAppDispatch();
     const [initialTarget] = useState(target);
+    const [isDiscarded, setIsDiscarded] = useState(false);
+    const previousWriteRef = useRef(Promise.resolve());
     const values = useWatch({ control }) as Values;
     const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
     const hasChanges = isRestored || isDirty;
-    // Saving deletes the draft, and a later write would create it again.
-    const isPaused = isSubmitting || isSubmitSuccessful;
+    // Saving and discarding delete the draft, and a later write would create it again.
+    const isPaused = isSubmitting || isSubmitSuccessful || isDiscarded;
 
+    // Typing can be faster than a commit. Skipping superseded values prevents a backlog, which
+    // would delay saving and be lost if the app is killed.
     useEffect(() => {
-        if (!isPaused) {
-            dispatch(
-                hasChanges ? saveDraft(initialTarget, values) : discardDraft(initialTarget),
-            ).catch(ignoreWriteError);
+        if (isPaused) {
+            return undefined;
         }
+        let isSuperseded = false;
+        const write = hasChanges ? saveDraft(initialTarget, values) : discardDraft(initialTarget);
+        previousWriteRef.current = previousWriteRef.current
+            .then(() => (isSuperseded ? undefined : dispatch(write)))
+            .catch(ignoreWriteError);
+        return () => {
+            isSuperseded = true;
+        };
     }, [dispatch, initialTarget, values, hasChanges, isPaused]);
+
+    function discardChanges(): void {
+        setIsDiscarded(true);
+        dispatch(discardDraft(initialTarget)).catch(ignoreWriteError);
+    }
 
     return {
         hasUnsavedChanges: hasChanges && !isSubmitSuccessful,
-        discardChanges: () => void dispatch(discardDraft(initialTarget)).catch(ignoreWriteError),
+        discardChanges,
     };
 }
