@@ -21,6 +21,9 @@ import { useStyles } from './styles';
 import { Timeline } from './Timeline';
 import { VisitStats } from './VisitStats';
 
+/** A longer name would take more than two lines in the display variant. */
+const LONG_NAME_LENGTH = 32;
+
 interface SpotDetailContentProps {
     detail: SpotDetail;
     /** Opens the visit sheet on mount. */
@@ -75,7 +78,10 @@ export function SpotDetailContent({
                 />
                 <Card style={styles.summary}>
                     <ActivityLabel activityId={spot.activityId} />
-                    <Text role="heading" variant="display">
+                    <Text
+                        role="heading"
+                        variant={spot.name.length > LONG_NAME_LENGTH ? 'headline' : 'display'}
+                    >
                         {spot.name}
                     </Text>
                     {spot.rating !== null && <Rating value={spot.rating} size={22} />}

@@ -39,6 +39,7 @@ export function Screen({
     const insets = useSafeAreaInsets();
     const bottomInset = useBottomInset();
     const [footerHeight, setFooterHeight] = useState(0);
+    const [isScrolled, setIsScrolled] = useState(false);
     const bottomPadding = { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) };
     const safeAreaPadding = {
         paddingTop: insets.top + spacing.sm,
@@ -49,12 +50,15 @@ export function Screen({
     return (
         <View style={[styles.screen, safeAreaPadding]}>
             {header}
+            {scrollable && isScrolled && <View style={styles.scrollEdge} />}
             {scrollable ? (
                 <KeyboardAwareScrollView
                     ref={scrollRef}
                     tabIndex={0}
                     bottomOffset={spacing.xxl + (footer ? footerHeight : 0)}
                     keyboardShouldPersistTaps="handled"
+                    keyboardDismissMode="interactive"
+                    onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
                     contentContainerStyle={[
                         styles.scrollContent,
                         padded && styles.padded,
