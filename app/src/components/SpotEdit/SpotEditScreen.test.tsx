@@ -144,6 +144,18 @@ test('a draft is offered after a restart and saves with its photo', async () => 
     expect(context.documents.listPaths()).toHaveLength(2);
 });
 
+test('opening the form hides the draft reminder', async () => {
+    await fillNewSpot();
+    await quitApp();
+    await renderSpotList(context);
+    await screen.findByRole('button', { name: 'Continue' });
+
+    await pressControl('Spot here');
+
+    await screen.findByRole('button', { name: 'Finish that spot' });
+    expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
+});
+
 test('saving leaves no draft', async () => {
     await fillNewSpot();
 

@@ -1,10 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { conflictsWithDraft, type SpotFormValues } from '../../domain/spotForm';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useStoredDraft } from '../JournalForm/useStoredDraft';
-import { EmptyState, ErrorState, LoadingState, Screen, ScreenHeader } from '../ui';
+import { EmptyState, ErrorState, LoadingState, Screen, ScreenHeader, useSnackbar } from '../ui';
 import { SpotForm } from './SpotForm';
 import { useSpotFormDefaults } from './useSpotFormDefaults';
 
@@ -15,6 +15,10 @@ export function SpotEditScreen({ navigation, route }: RootScreenProps<'SpotEdit'
     const storedDraft = useStoredDraft<SpotFormValues>({ form: 'spot', spotId });
     const [draftChoice, setDraftChoice] = useState<'resume' | 'replace' | null>(null);
     const draft = draftChoice === 'replace' ? null : storedDraft;
+    const { hideSnackbar } = useSnackbar();
+
+    // A message from the previous screen, such as the draft reminder, would cover the form.
+    useEffect(hideSnackbar, [hideSnackbar]);
 
     const header = (
         <ScreenHeader

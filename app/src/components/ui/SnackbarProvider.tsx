@@ -20,6 +20,7 @@ const LONG_DURATION_MS = 7000;
 interface SnackbarController {
     /** Shows a message, replacing the current one. */
     showSnackbar: (options: SnackbarOptions) => void;
+    hideSnackbar: () => void;
 }
 
 const SnackbarContext = createContext<SnackbarController | null>(null);
@@ -34,6 +35,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
         () => ({
             showSnackbar: (options: SnackbarOptions): void =>
                 setCurrent((previous) => ({ key: (previous?.key ?? 0) + 1, options })),
+            hideSnackbar: (): void => setCurrent(null),
         }),
         [],
     );
