@@ -16,7 +16,6 @@ export const common: Translation<typeof source> = {
     skip: 'Überspringen',
     undo: 'Rückgängig',
     ok: 'OK',
-    add: 'Hinzufügen',
     remove: 'Entfernen',
     discard: 'Verwerfen',
     keepEditing: 'Weiter bearbeiten',

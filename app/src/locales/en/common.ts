@@ -13,7 +13,6 @@ export const common = {
     skip: 'Skip',
     undo: 'Undo',
     ok: 'OK',
-    add: 'Add',
     remove: 'Remove',
     discard: 'Discard',
     keepEditing: 'Keep editing',

@@ -16,7 +16,6 @@ export const common: Translation<typeof source> = {
     skip: 'Passer',
     undo: 'Annuler',
     ok: 'OK',
-    add: 'Ajouter',
     remove: 'Retirer',
     discard: 'Abandonner',
     keepEditing: 'Continuer la saisie',

@@ -16,7 +16,6 @@ export const common: Translation<typeof source> = {
     skip: 'Salta',
     undo: 'Annulla',
     ok: 'OK',
-    add: 'Aggiungi',
     remove: 'Rimuovi',
     discard: 'Scarta',
     keepEditing: 'Continua a modificare',
