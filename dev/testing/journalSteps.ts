@@ -6,6 +6,8 @@ import { loadSpotDetail, loadSpotSummaries } from '../../app/src/services/spot.s
 import type { TestContext } from './createTestContext';
 import { renderApp } from './renderApp';
 
+const TAB_TRANSITION_MS = 60;
+
 /** Presses the last match, which is the one in the topmost dialog. */
 export async function pressControl(name: string | RegExp, role: string = 'button'): Promise<void> {
     const controls = await screen.findAllByRole(role, { name });
@@ -19,9 +21,15 @@ export async function enterText(label: string, text: string): Promise<void> {
     await act(async () => fireEvent.changeText(input, text));
 }
 
+/** Waits inside `act` for the timer with which the tab navigator ends its transition. */
+export async function openTab(name: string | RegExp): Promise<void> {
+    await pressControl(name, 'tab');
+    await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
+}
+
 export async function renderSpotList(context: TestContext): Promise<void> {
     await renderApp(context);
-    await pressControl('Spots', 'tab');
+    await openTab('Spots');
 }
 
 /** Opens the spot that `addSpot` creates by default. */

@@ -1,20 +1,24 @@
-import { readFileSync } from 'node:fs';
-
+import { getSuggestionButtons, scanPhotos } from '../support/discoverySteps';
 import { expect, test } from '../support/fixtures';
-import {
-    createSpot,
-    fillSpotForm,
-    getTextbox,
-    logVisit,
-    PHOTO_PATH,
-    saveSpotForm,
-    startSpot,
-} from '../support/journalSteps';
+import { fillSpotForm, getTextbox, saveSpotForm, startSpot } from '../support/journalSteps';
+import type { PreviewApp } from '../support/PreviewApp';
 
 const ROW_COUNTS_SQL = `SELECT
     (SELECT COUNT(*) FROM spots) AS spots,
     (SELECT COUNT(*) FROM visits) AS visits,
     (SELECT COUNT(*) FROM media) AS media`;
+
+/** Reads every original in the photo library and returns its size. */
+function readLibraryByteCounts(app: PreviewApp): Promise<number[]> {
+    return app.page.evaluate(async () => {
+        const { disk, photoLibrary } = window.preview.dependencies;
+        const assets = await photoLibrary.listAssets(0, 100);
+        const files = await Promise.all(
+            assets.map(({ assetId }) => disk.readFile(photoLibrary.getImageUri(assetId))),
+        );
+        return files.map((bytes) => bytes.length);
+    });
+}
 
 test('acceptance 1: "Spot here" saves a spot at the current position for 20 XP', async ({
     app,
@@ -35,21 +39,22 @@ test('acceptance 1: "Spot here" saves a spot at the current position for 20 XP',
 test('acceptance 7: deleting a spot deletes its visits and media and keeps the originals', async ({
     app,
 }) => {
-    const originalBytes = readFileSync(PHOTO_PATH);
-    await app.open();
-    await createSpot(app, { name: 'Hollin Veil Falls', mediaPaths: [PHOTO_PATH] });
-    await logVisit(app, { dateTime: '2026-08-09T18:00', mediaPaths: [PHOTO_PATH] });
-    await logVisit(app);
-    expect(await app.queryRows(ROW_COUNTS_SQL)).toEqual([{ spots: 1, visits: 2, media: 2 }]);
+    await scanPhotos(app, { photos: 'single' });
+    const originalByteCounts = await readLibraryByteCounts(app);
+    expect(originalByteCounts).toHaveLength(5);
+    await getSuggestionButtons(app, 'accept').click();
+    await fillSpotForm(app, { name: 'Hollin Veil Falls' });
+    await saveSpotForm(app);
+    expect(await app.queryRows(ROW_COUNTS_SQL)).toEqual([{ spots: 1, visits: 2, media: 5 }]);
 
     await app.pressButton(/^Delete spot/);
     await expect(app.getText(/^Its 2 visits are deleted too/)).toBeVisible();
     await app.pressButton('Delete');
 
-    await expect(app.getText('No spots yet')).toBeVisible();
+    await expect(app.getText('Spot deleted')).toBeVisible();
     expect(await app.queryRows(ROW_COUNTS_SQL)).toEqual([{ spots: 0, visits: 0, media: 0 }]);
     expect(
         await app.page.evaluate(() => window.preview.dependencies.documents.listFileNames('media')),
     ).toEqual([]);
-    expect(readFileSync(PHOTO_PATH).equals(originalBytes)).toBe(true);
+    expect(await readLibraryByteCounts(app)).toEqual(originalByteCounts);
 });

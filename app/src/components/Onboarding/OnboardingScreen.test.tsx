@@ -1,6 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createTestContext, type TestContext } from '../../../../dev/testing/createTestContext';
+import { pressControl } from '../../../../dev/testing/journalSteps';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 let context: TestContext;
@@ -11,13 +13,9 @@ beforeEach(async () => {
     context.photoLibrary.permission = 'undetermined';
 });
 
-async function pressButton(name: string) {
-    await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openSetupStep() {
     await renderApp(context);
-    await pressButton('Skip');
+    await pressControl('Skip');
 }
 
 test('the three panels lead to the setup step', async () => {
@@ -25,7 +23,7 @@ test('the three panels lead to the setup step', async () => {
 
     const headings = [];
     for (const name of ['Next', 'Next', 'Get started']) {
-        await pressButton(name);
+        await pressControl(name);
         headings.push(screen.getAllByRole('heading')[0].props.children);
     }
 
@@ -36,10 +34,23 @@ test('the three panels lead to the setup step', async () => {
     ]);
 });
 
+if (Platform.OS === 'android') {
+    test('the back button returns to the previous panel', async () => {
+        await renderApp(context);
+        await pressControl('Next');
+
+        await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+        expect(screen.getByRole('heading')).toHaveTextContent(
+            'Keep the places worth finding again',
+        );
+    });
+}
+
 test('onboarding completes without requesting a permission', async () => {
     await openSetupStep();
 
-    await pressButton('Continue');
+    await pressControl('Continue');
     await screen.findByRole('tab', { name: 'Spots' });
 
     expect([context.location.permission, context.photoLibrary.permission]).toEqual([
@@ -51,7 +62,7 @@ test('onboarding completes without requesting a permission', async () => {
 test('choosing a language translates the screen', async () => {
     await openSetupStep();
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Italiano' }));
+    await pressControl('Italiano', 'radio');
 
     expect(await screen.findByText('Prima di partire')).toBeOnTheScreen();
 });
@@ -59,7 +70,7 @@ test('choosing a language translates the screen', async () => {
 test('a granted permission is shown as allowed', async () => {
     await openSetupStep();
 
-    await pressButton('Allow location access');
+    await pressControl('Allow location access');
 
     expect(await screen.findByText('Allowed')).toBeOnTheScreen();
 });
@@ -68,8 +79,8 @@ test('a denied permission links to the system settings', async () => {
     context.photoLibrary.promptAnswer = 'denied';
     await openSetupStep();
 
-    await pressButton('Allow photo access');
-    await pressButton('Open settings');
+    await pressControl('Allow photo access');
+    await pressControl('Open settings');
 
     expect(context.system.settingsOpenCount).toBe(1);
 });

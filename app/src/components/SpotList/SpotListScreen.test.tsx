@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { addSpot, addVisit } from '../../../../dev/testing/builders';
 import { createTestContext, type TestContext } from '../../../../dev/testing/createTestContext';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { enterText, pressControl, renderSpotList } from '../../../../dev/testing/journalSteps';
 
 let context: TestContext;
 
@@ -20,17 +20,8 @@ beforeEach(async () => {
     await addSpot(context, { name: 'Zürichsee', activityId: 'sailing', lat: 47.25, lon: 8.68 });
 });
 
-async function openSpotList() {
-    await renderApp(context);
-    await userEvent.press(await screen.findByRole('tab', { name: 'Spots' }));
-}
-
 function getListedNames() {
     return screen.queryAllByText(/^(Two Heron Cove|Zürichsee)$/).map((text) => text.props.children);
-}
-
-async function pressControl(role: string, name: string) {
-    await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function requestCoveDeletion() {
@@ -41,81 +32,81 @@ async function requestCoveDeletion() {
 }
 
 test('typing narrows the list', async () => {
-    await openSpotList();
+    await renderSpotList(context);
 
-    fireEvent.changeText(screen.getByLabelText('Search by name'), 'zurich');
+    await enterText('Search by name', 'zurich');
 
     expect(getListedNames()).toEqual(['Zürichsee']);
 });
 
 test('the no-result state restores the whole list', async () => {
-    await openSpotList();
-    fireEvent.changeText(screen.getByLabelText('Search by name'), 'volcano');
-    await pressControl('checkbox', 'Favourites');
+    await renderSpotList(context);
+    await enterText('Search by name', 'volcano');
+    await pressControl('Favourites', 'checkbox');
 
-    await pressControl('button', 'Show all spots');
+    await pressControl('Show all spots');
 
     expect(screen.getByText('2 spots')).toBeOnTheScreen();
 });
 
 test('the activity sheet filters the list', async () => {
-    await openSpotList();
+    await renderSpotList(context);
 
-    await pressControl('button', 'Filter by activity');
-    await pressControl('radio', 'Canoeing');
+    await pressControl('Filter by activity');
+    await pressControl('Canoeing', 'radio');
 
     expect(getListedNames()).toEqual(['Two Heron Cove']);
 });
 
 test('sorting by distance requests the position and shows it on the cards', async () => {
     context.location.permission = 'undetermined';
-    await openSpotList();
+    await renderSpotList(context);
 
-    await pressControl('button', 'Sort by: Date added');
-    await pressControl('radio', 'Nearest');
+    await pressControl('Sort by: Date added');
+    await pressControl('Nearest', 'radio');
 
     expect(await screen.findByText('· 882 m')).toBeOnTheScreen();
 });
 
 test('sorting by distance without permission links to the system settings', async () => {
     context.location.permission = 'denied';
-    await openSpotList();
-    await pressControl('button', 'Sort by: Date added');
-    await pressControl('radio', 'Nearest');
+    await renderSpotList(context);
+    await pressControl('Sort by: Date added');
+    await pressControl('Nearest', 'radio');
 
-    await pressControl('button', 'Open settings');
+    await pressControl('Open settings');
 
     expect(context.system.settingsOpenCount).toBe(1);
 });
 
 test('the heart on a card adds the spot to the favourites', async () => {
-    await openSpotList();
+    await renderSpotList(context);
 
     await userEvent.press(screen.getAllByRole('button', { name: 'Add to favourites' })[0]);
     await screen.findByRole('button', { name: 'Remove from favourites' });
-    await pressControl('checkbox', 'Favourites');
+    await pressControl('Favourites', 'checkbox');
 
     expect(getListedNames()).toEqual(['Zürichsee']);
 });
 
 test('the screen reader action deletes a spot after confirmation', async () => {
-    await openSpotList();
+    await renderSpotList(context);
     await requestCoveDeletion();
 
-    await pressControl('button', 'Delete');
+    await pressControl('Delete');
     await screen.findByText('Spot deleted');
 
     expect(getListedNames()).toEqual(['Zürichsee']);
 });
 
 test('a failed deletion is reported in the dialog', async () => {
-    await openSpotList();
+    await renderSpotList(context);
     await requestCoveDeletion();
     jest.spyOn(await context.openSqlDriver(), 'runStatement').mockRejectedValue(
         new Error('disk I/O error'),
     );
 
-    await pressControl('button', 'Delete');
+    await pressControl('Delete');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(
         'Could not delete. Please try again.',
