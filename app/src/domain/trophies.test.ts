@@ -1,6 +1,6 @@
 import { createI18n } from '../locales/i18n';
 import { LANGUAGES } from './settings';
-import { TROPHIES } from './trophies';
+import { isUnlocked, selectPreviewTrophies, TROPHIES } from './trophies';
 
 test('there are 119 trophies with distinct ids', () => {
     expect(TROPHIES).toHaveLength(119);
@@ -14,6 +14,23 @@ test('the trophies use 33 rules', () => {
 test('each trophy has its own icon', () => {
     expect(new Set(TROPHIES.map(({ icon }) => icon)).size).toBe(119);
 });
+
+test.each([
+    [1, [true, false, false, false]],
+    [50, [true, true, false, false]],
+    [118, [true, true, true, false]],
+])(
+    'with %i unlocked trophies, a preview of four has the unlock states %j',
+    (unlockedCount, expected) => {
+        const statuses = TROPHIES.map((trophy, index) => ({
+            ...trophy,
+            progress: 0,
+            unlockedAt: index < unlockedCount ? 1000 : null,
+            requiresPremium: false,
+        }));
+        expect(selectPreviewTrophies(statuses, 4).map(isUnlocked)).toEqual(expected);
+    },
+);
 
 describe.each(LANGUAGES)('in language %s', (language) => {
     const { t } = createI18n(language);

@@ -179,9 +179,9 @@ export function compareTrophyTiers(left: Trophy, right: Trophy): number {
     return TROPHY_TIERS.indexOf(right.tier) - TROPHY_TIERS.indexOf(left.tier);
 }
 
-/** Returns the completed fraction after one more step, which is 1 for a threshold of 1. */
-function getNextCompletion({ progress, threshold }: TrophyStatus): number {
-    return Math.min(1, (progress + 1) / threshold);
+/** Adds 1 to both terms of the fraction, so that 0 / 1 ranks between 1 / 10 and 8 / 10. */
+function getCompletionScore({ progress, threshold }: TrophyStatus): number {
+    return (progress + 1) / (threshold + 1);
 }
 
 /**
@@ -192,9 +192,25 @@ export function compareTrophyStatuses(left: TrophyStatus, right: TrophyStatus): 
     return (
         (right.unlockedAt ?? 0) - (left.unlockedAt ?? 0) ||
         Number(left.requiresPremium) - Number(right.requiresPremium) ||
-        getNextCompletion(right) - getNextCompletion(left) ||
+        getCompletionScore(right) - getCompletionScore(left) ||
         (left.unlockedAt === null
             ? compareTrophyTiers(right, left)
             : compareTrophyTiers(left, right))
+    );
+}
+
+/**
+ * Selects `count` of `trophies`, which are in display order: half unlocked and half locked, unless
+ * one group has too few.
+ */
+export function selectPreviewTrophies(
+    trophies: readonly TrophyStatus[],
+    count: number,
+): TrophyStatus[] {
+    const lockedTrophies = trophies.filter((trophy) => !isUnlocked(trophy));
+    const maxUnlockedCount = Math.max(count / 2, count - lockedTrophies.length);
+    return [...trophies.filter(isUnlocked).slice(0, maxUnlockedCount), ...lockedTrophies].slice(
+        0,
+        count,
     );
 }

@@ -187,6 +187,15 @@ test('lists the newest unlock first, then the locked trophy closest to unlocking
     ]);
 });
 
+test('lists a trophy at 13 / 15 before those at 0 / 1', async () => {
+    const context = await createTestContext();
+    await insertFixtures(context, JOURNAL_BUILDERS.spotCount(13));
+    await grantEarnedRewards(context);
+    expect(
+        (await loadTrophies(context)).find(({ unlockedAt }) => unlockedAt === null),
+    ).toMatchObject({ id: 'spotCount15' });
+});
+
 test('lists trophies that were unlocked together by descending tier', async () => {
     const context = await createTestContext();
     await insertFixtures(context, JOURNAL_BUILDERS.spotCount(30));

@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { isUnlocked, type TrophyId, type TrophyStatus } from '../../domain/trophies';
+import {
+    isUnlocked,
+    selectPreviewTrophies,
+    type TrophyId,
+    type TrophyStatus,
+} from '../../domain/trophies';
 import { TrophySheet } from '../Trophies/TrophySheet';
 import { CompactTrophyTile } from '../Trophies/TrophyTile';
 import { useColumnCount } from '../Trophies/useColumnCount';
@@ -11,13 +17,15 @@ import { useStyles } from './styles';
 
 const MIN_TILE_WIDTH = 82;
 
-/** The first row of `trophies`: the newest unlocked ones, then those closest to unlocking. */
+/** Two rows of `trophies`: the newest unlocked ones, then those closest to unlocking. */
 export function TrophyPreview({ trophies }: { trophies: TrophyStatus[] }): ReactElement {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const styles = useStyles();
     const columnCount = useColumnCount(MIN_TILE_WIDTH);
     const [selectedId, setSelectedId] = useState<TrophyId | null>(null);
+    const previewTrophies = selectPreviewTrophies(trophies, 2 * columnCount);
+    const rows = [previewTrophies.slice(0, columnCount), previewTrophies.slice(columnCount)];
 
     return (
         <>
@@ -29,9 +37,17 @@ export function TrophyPreview({ trophies }: { trophies: TrophyStatus[] }): React
                 })}
                 onPressDetail={() => navigation.navigate('Trophies')}
             />
-            <Card padded={false} style={styles.trophyRow}>
-                {trophies.slice(0, columnCount).map((trophy) => (
-                    <CompactTrophyTile key={trophy.id} trophy={trophy} onSelect={setSelectedId} />
+            <Card padded={false} style={styles.trophyGrid}>
+                {rows.map((row, rowIndex) => (
+                    <View key={rowIndex} style={styles.trophyRow}>
+                        {row.map((trophy) => (
+                            <CompactTrophyTile
+                                key={trophy.id}
+                                trophy={trophy}
+                                onSelect={setSelectedId}
+                            />
+                        ))}
+                    </View>
                 ))}
             </Card>
             <TrophySheet

@@ -23,7 +23,8 @@ export const useStyles = createUseStyles(({ spacing }) => ({
         gap: spacing.xs,
     },
     lockedChallengeText: { flexGrow: 1, flexBasis: 160 },
-    trophyRow: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+    trophyGrid: { gap: spacing.md, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+    trophyRow: { flexDirection: 'row' },
     chart: { height: CHART_HEIGHT, pointerEvents: 'none' },
     emptyChart: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 }));

@@ -79,9 +79,16 @@ export function CompactTrophyTile({ trophy, onSelect }: TrophyTileProps): ReactE
             style={styles.compactTile}
         >
             <Medal tier={trophy.tier} icon={trophy.icon} size={56} isLocked={isLocked} />
-            <Text variant="caption" color={isLocked ? 'textSecondary' : 'onSurface'} align="center">
-                {getTrophyName(t, trophy)}
-            </Text>
+            <View style={styles.tileText}>
+                <Text
+                    variant="caption"
+                    color={isLocked ? 'textSecondary' : 'onSurface'}
+                    align="center"
+                >
+                    {getTrophyName(t, trophy)}
+                </Text>
+                {isLocked && <ProgressCount progress={trophy.progress} target={trophy.threshold} />}
+            </View>
         </PressableScale>
     );
 }
