@@ -38,7 +38,7 @@ export const memories: Translation<typeof source> = {
     },
     notifications: {
         title: 'Notifications de souvenirs',
-        subtitle: 'À 9 h, les jours de souvenir',
+        subtitle: 'À 9\u00a0h, quand un souvenir vous attend',
         denied: 'Les notifications de Fernmark sont désactivées sur ce téléphone.',
         anniversary: {
             title: 'Ce jour-là',

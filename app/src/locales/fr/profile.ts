@@ -4,11 +4,11 @@ import type { Translation } from '../translation';
 export const profile: Translation<typeof source> = {
     title: 'Profil',
     level: 'Niveau {{level}}',
-    xpSummary: '{{xp, number}} XP · niveau {{nextLevel}} dans {{remainingXp, number}}',
+    xpSummary: '{{xp, number}} XP · niveau {{nextLevel}} dans {{remainingXp, number}}\u00a0XP',
     levelProgress: 'Progression vers le niveau {{nextLevel}}',
     streak: {
-        weekCount_one: 'Série de {{count}} semaine',
-        weekCount_other: 'Série de {{count}} semaines',
+        weekCount_one: '{{count}} semaine de suite',
+        weekCount_other: '{{count}} semaines de suite',
         notStarted: 'Pas encore de série',
         ended: 'Série terminée',
         hints: {

@@ -47,7 +47,7 @@ export const trophies: Translation<typeof source> = {
         summary: 'Quelle belle moisson',
         rewardCount: '{{count}} nouvelles récompenses',
         collection: 'Votre collection',
-        collectionCount: '{{unlockedCount}} sur {{totalCount}} trophées',
+        collectionCount: '{{unlockedCount}} sur {{totalCount}}',
         seeTrophies: 'Voir tous les trophées',
         seeWorld: 'Voir mon monde',
     },

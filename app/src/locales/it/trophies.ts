@@ -46,7 +46,7 @@ export const trophies: Translation<typeof source> = {
         summary: 'Che bel raccolto',
         rewardCount: '{{count}} nuovi premi',
         collection: 'La tua collezione',
-        collectionCount: '{{unlockedCount}} su {{totalCount}} trofei',
+        collectionCount: '{{unlockedCount}} su {{totalCount}}',
         seeTrophies: 'Vedi tutti i trofei',
         seeWorld: 'Vedi il mio mondo',
     },
