@@ -1,4 +1,6 @@
 import asyncio
+import errno
+from unittest.mock import Mock
 
 import pytest
 
@@ -20,7 +22,16 @@ def test_content_resembling_the_boundary_survives_any_chunk_size(tmp_path, chunk
     assert (tmp_path / "file").read_bytes() == content
 
 
-def test_checksum_covers_more_chunks_than_the_queues_hold(tmp_path):
+def test_checksum_covers_more_batches_than_the_queues_hold(tmp_path, monkeypatch):
+    monkeypatch.setattr("fernmark_api.backup.file_writer.MIN_BATCH_BYTES", 3000)
     chunks = split_into_chunks(b"a" * 1_000_000, 1000)
     checksum = asyncio.run(write_durable_file(tmp_path / "file", chunks))
     assert checksum == Checksum(1_000_000, "7707d6ae4e027c70eea2a935c2296f21")
+
+
+def test_write_error_ends_an_upload_that_fills_the_queues(tmp_path, monkeypatch):
+    write_batch = Mock(side_effect=OSError(errno.ENOSPC, "No space left"))
+    monkeypatch.setattr("fernmark_api.backup.file_writer.write_batch", write_batch)
+    chunks = split_into_chunks(bytes(20_000_000), 250_000)
+    with pytest.raises(OSError, match="No space left"):
+        asyncio.run(write_durable_file(tmp_path / "file", chunks))

@@ -3,16 +3,19 @@
 import asyncio
 import hashlib
 import os
-from collections.abc import AsyncIterator, Callable
+import sys
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from pathlib import Path
 from typing import BinaryIO
 
-# uvicorn delivers chunks of about 256 KB at most.
-MAX_QUEUED_CHUNKS = 16
+# Each batch costs two thread switches, and a slow connection delivers chunks of a few kilobytes.
+MIN_BATCH_BYTES = 500_000
+MAX_QUEUED_BATCHES = 8
 
-# None marks the end of the stream.
-ChunkQueue = asyncio.Queue[bytes | None]
+Batch = list[bytes]
+# An empty batch marks the end of the stream.
+BatchQueue = asyncio.Queue[Batch]
 
 
 @dataclass(frozen=True)
@@ -21,48 +24,61 @@ class Checksum:
     md5: str
 
 
-async def consume_chunks(queue: ChunkQueue, process_chunk: Callable[[bytes], object]) -> None:
-    """Call `process_chunk` in order, in a worker thread, with one thread switch per batch."""
+async def collect_batches(chunks: AsyncIterator[bytes]) -> AsyncIterator[Batch]:
+    """Group `chunks` into batches, followed by an empty one."""
+    batch: Batch = []
+    byte_count = 0
+    async for chunk in chunks:
+        batch.append(chunk)
+        byte_count += len(chunk)
+        if byte_count >= MIN_BATCH_BYTES:
+            yield batch
+            batch, byte_count = [], 0
+    if batch:
+        yield batch
+    yield []
 
-    def process_batch(batch: list[bytes | None]) -> None:
-        for chunk in filter(None, batch):
-            process_chunk(chunk)
 
-    while True:
-        batch = [await queue.get()]
-        batch.extend(queue.get_nowait() for _ in range(queue.qsize()))
-        await asyncio.to_thread(process_batch, batch)
-        if batch[-1] is None:
-            return
+async def hash_batches(queue: BatchQueue) -> Checksum:
+    digest = hashlib.md5(usedforsecurity=False)
+    byte_count = 0
+
+    def hash_batch(batch: Batch) -> None:
+        for chunk in batch:
+            digest.update(chunk)
+
+    while batch := await queue.get():
+        await asyncio.to_thread(hash_batch, batch)
+        byte_count += sum(map(len, batch))
+    return Checksum(byte_count, digest.hexdigest())
 
 
-def sync_file(file: BinaryIO) -> None:
+def write_batch(file: BinaryIO, batch: Batch) -> None:
+    file.writelines(batch)
     file.flush()
-    os.fsync(file.fileno())
+    if sys.platform == "linux":
+        # Starts the writeback, so that little is left for fsync, and frees the page cache.
+        os.posix_fadvise(file.fileno(), 0, 0, os.POSIX_FADV_DONTNEED)
 
 
-async def write_chunks(queue: ChunkQueue, file: BinaryIO) -> None:
-    await consume_chunks(queue, file.write)
-    await asyncio.to_thread(sync_file, file)
+async def write_batches(queue: BatchQueue, file: BinaryIO) -> None:
+    while batch := await queue.get():
+        await asyncio.to_thread(write_batch, file, batch)
+    await asyncio.to_thread(os.fsync, file)
 
 
 async def write_durable_file(path: Path, chunks: AsyncIterator[bytes]) -> Checksum:
     """Create `path` from `chunks` and fsync it. After an error the caller deletes `path`."""
-    digest = hashlib.md5(usedforsecurity=False)
-    byte_count = 0
-    hash_queue, write_queue = ChunkQueue(MAX_QUEUED_CHUNKS), ChunkQueue(MAX_QUEUED_CHUNKS)
+    hash_queue, write_queue = BatchQueue(MAX_QUEUED_BATCHES), BatchQueue(MAX_QUEUED_BATCHES)
     with await asyncio.to_thread(lambda: path.open("xb")) as file:
         try:
             async with asyncio.TaskGroup() as tasks:
-                tasks.create_task(consume_chunks(hash_queue, digest.update))
-                tasks.create_task(write_chunks(write_queue, file))
-                async for chunk in chunks:
-                    byte_count += len(chunk)
-                    await hash_queue.put(chunk)
-                    await write_queue.put(chunk)
-                await write_queue.put(None)
-                await hash_queue.put(None)
+                hash_task = tasks.create_task(hash_batches(hash_queue))
+                tasks.create_task(write_batches(write_queue, file))
+                async for batch in collect_batches(chunks):
+                    await hash_queue.put(batch)
+                    await write_queue.put(batch)
         except ExceptionGroup as errors:
             # The first error cancelled the other tasks, and callers handle it by its type.
             raise errors.exceptions[0] from None
-    return Checksum(byte_count, digest.hexdigest())
+    return hash_task.result()
