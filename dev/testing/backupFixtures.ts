@@ -62,10 +62,11 @@ export function runBackup(
 /** Performs the steps of the restore screen. `snapshotIndex` 0 is the newest snapshot. */
 export async function runRestore(context: TestContext, snapshotIndex: number = 0): Promise<void> {
     const { summary } = context.server.snapshots[snapshotIndex];
-    await commitRestore(
-        context,
-        await stageBackup(context, summary.revision, buildTransferOptions()),
-    );
+    const plan = await stageBackup(context, summary.revision, buildTransferOptions());
+    if (plan.omittedMedia) {
+        throw new Error(`The plan omits ${plan.omittedMedia.mediaCount} media files`);
+    }
+    await commitRestore(context, plan);
     await recordRestore(context, summary);
 }
 

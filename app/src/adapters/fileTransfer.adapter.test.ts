@@ -7,8 +7,9 @@ const mockCreateDirectory = jest.fn();
 jest.mock('expo-file-system', () => ({
     UploadType: { MULTIPART: 1 },
     File: class {
-        static downloadFileAsync = (...parameters: unknown[]): unknown =>
-            mockDownload(...parameters);
+        static downloadFileAsync(...parameters: unknown[]): unknown {
+            return mockDownload(...parameters);
+        }
         upload = mockUpload;
         parentDirectory = { create: mockCreateDirectory };
     },

@@ -74,6 +74,24 @@ it('reports a disk that fills up during the download', async () => {
     await expect(runRestore(newPhone)).rejects.toMatchObject({ code: 'diskFull' });
 });
 
+describe('a file that the server cannot deliver intact', () => {
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => jest.useRealTimers());
+
+    it.each([
+        ['missing', (mediaId: string) => newPhone.server.media.delete(mediaId)],
+        ['damaged', (mediaId: string) => newPhone.server.media.set(mediaId, Uint8Array.of(1))],
+    ])('is named and omitted from the plan when it is %s', async (_name, damageFile) => {
+        damageFile([...newPhone.server.media.keys()][0]);
+        const [plan] = await Promise.all([
+            stageBackup(newPhone, 1, buildTransferOptions()),
+            jest.advanceTimersByTimeAsync(5000),
+        ]);
+        expect(plan.omittedMedia).toEqual({ mediaCount: 1, spotNames: ['Cove'] });
+        expect(plan.snapshot.media).toHaveLength(1);
+    });
+});
+
 it('reuses the files of an earlier download', async () => {
     await stageBackup(newPhone, 1, buildTransferOptions());
     takeRoutes(newPhone.server);

@@ -1,14 +1,14 @@
 /** Downloads an online backup into staging. restore.service.ts then replaces the journal. */
 import { getAccount } from '../api/account.api';
 import * as backupApi from '../api/backup.api';
-import { BackupError } from '../domain/backupError';
+import { BackupError, hasBackupErrorCode } from '../domain/backupError';
+import { omitMedia } from '../domain/omittedMedia';
 import { parseSnapshot, type SnapshotMedia } from '../domain/snapshot';
 import { recordBackup, type SnapshotSummary } from './backup.service';
 import type { ServiceContext } from './context';
 import {
     discardRestore,
     getStagedPath,
-    hasIntactFile,
     listMissingMedia,
     prepareRestore,
     type RestorePlan,
@@ -38,26 +38,45 @@ function assertFreeSpace({ fileTransfer }: ServiceContext, requiredByteCount: nu
     }
 }
 
-async function stageMedia(
+/** Resolves with the MD5 of the staged file, or with `null` if the server has no such file. */
+async function downloadFile(
     context: ServiceContext,
     media: SnapshotMedia,
     options: backupApi.FileOptions,
-): Promise<void> {
+): Promise<string | null> {
     const path = getStagedPath(media);
     try {
         await backupApi.downloadMedia(context, media.id, path, options);
     } catch (error) {
+        if (hasBackupErrorCode(error, 'notFound')) {
+            return null;
+        }
         // The native download reports a full disk and a lost connection alike.
         await context.documents.deleteFile(path);
         assertFreeSpace(context, media.byteCount);
         throw error;
     }
-    if (!(await hasIntactFile(context.documents, path, media))) {
-        throw new BackupError(
-            'corruptTransfer',
-            `The download of media ${media.id} does not have md5 ${media.md5}`,
-        );
-    }
+    return (await context.documents.getChecksum(path)).md5;
+}
+
+/** Resolves with those of `mediaList` whose file is missing or damaged on the server. */
+async function stageMedia(
+    context: ServiceContext,
+    session: TransferSession,
+    mediaList: SnapshotMedia[],
+): Promise<SnapshotMedia[]> {
+    assertFreeSpace(context, sumByteCounts(mediaList));
+    const receivedMd5ById = new Map<string, string | null>();
+    await session.transferFiles(mediaList, async (media, options) => {
+        const previousMd5 = receivedMd5ById.get(media.id);
+        const md5 = await downloadFile(context, media, options);
+        receivedMd5ById.set(media.id, md5);
+        // The same wrong content twice was not damaged in transit, so no retry can fix it.
+        if (md5 !== null && md5 !== media.md5 && md5 !== previousMd5) {
+            throw new BackupError('corruptTransfer', `Media ${media.id} arrived with md5 ${md5}`);
+        }
+    });
+    return mediaList.filter(({ id, md5 }) => receivedMd5ById.get(id) !== md5);
 }
 
 /** Never changes the journal. After a failure the verified files stay, so a new call resumes. */
@@ -74,13 +93,13 @@ export async function stageBackup(
             ),
         );
         const missingMedia = await listMissingMedia(context, snapshot);
-        assertFreeSpace(context, sumByteCounts(missingMedia));
-        await session.transferFiles(missingMedia, (media, fileOptions) =>
-            stageMedia(context, media, fileOptions),
+        const { snapshot: restorableSnapshot, omittedMedia } = omitMedia(
+            snapshot,
+            await stageMedia(context, session, missingMedia),
         );
-        const plan = await prepareRestore(context, snapshot, 'backup');
+        const plan = await prepareRestore(context, restorableSnapshot, 'backup');
         session.assertNotAborted();
-        return plan;
+        return { ...plan, omittedMedia };
     } finally {
         if (options.signal.aborted) {
             await discardRestore(context);

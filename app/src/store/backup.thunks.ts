@@ -25,11 +25,13 @@ function runBackup(signal: AbortSignal, replacedEtag?: string): AppThunk<BackupO
     return async (dispatch, _getState, context) => {
         dispatch(backupStarted());
         try {
-            const call = backupService.backUpJournal(context, {
-                signal,
-                replacedEtag,
-                onStatus: (status) => dispatch(backupProgressed(status)),
-            });
+            const call = context.wakeLock.keepAwake(() =>
+                backupService.backUpJournal(context, {
+                    signal,
+                    replacedEtag,
+                    onStatus: (status) => dispatch(backupProgressed(status)),
+                }),
+            );
             const conflict = await dispatch(awaitAuthorizedCall(call));
             if (signal.aborted) {
                 return 'cancelled';
@@ -87,8 +89,12 @@ export function checkForConflict(): AppThunk {
 }
 
 export function stageBackup(revision: number, options: TransferOptions): AppThunk<RestorePlan> {
-    return (dispatch, _getState, context) =>
-        dispatch(awaitAuthorizedCall(cloudRestoreService.stageBackup(context, revision, options)));
+    return (dispatch, _getState, context) => {
+        const call = context.wakeLock.keepAwake(() =>
+            cloudRestoreService.stageBackup(context, revision, options),
+        );
+        return dispatch(awaitAuthorizedCall(call));
+    };
 }
 
 export function recordRestore(summary: backupService.SnapshotSummary): AppThunk {

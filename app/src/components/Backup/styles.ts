@@ -9,7 +9,7 @@ export const useStyles = createUseStyles((theme) => ({
         alignItems: 'center',
         gap: theme.spacing.md,
         flexGrow: 1,
-        flexBasis: 210,
+        flexBasis: 180,
     },
     headingTexts: { flex: 1 },
     actions: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },

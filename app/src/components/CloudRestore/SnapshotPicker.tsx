@@ -52,9 +52,12 @@ export function SnapshotPicker({ header, backups }: SnapshotPickerProps): ReactE
 
     async function completeRestore(): Promise<void> {
         setPlan(null);
-        await dispatch(recordRestore(selectedSnapshot)).catch(() =>
-            showSnackbar({ variant: 'error', message: t('common.saveFailed') }),
-        );
+        // An incomplete journal stays unlinked, so it cannot replace the backup without a question.
+        if (!plan?.omittedMedia) {
+            await dispatch(recordRestore(selectedSnapshot)).catch(() =>
+                showSnackbar({ variant: 'error', message: t('common.saveFailed') }),
+            );
+        }
         await waitForOverlayDismissal();
         navigation.goBack();
     }

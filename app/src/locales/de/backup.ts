@@ -82,7 +82,7 @@ export const backup: Translation<typeof source> = {
             'Du wurdest abgemeldet, deshalb gibt es keine neuen Backups. Das Tagebuch auf diesem Handy ist unverändert.',
         premiumRequired:
             'Dieses Konto hat kein aktives Premium. Vorhandene Backups bleiben erhalten.',
-        notFound: 'Dieses Backup liegt nicht mehr vollständig auf dem Server. Wähle ein anderes.',
+        notFound: 'Dieses Backup liegt nicht mehr auf dem Server. Wähle ein anderes.',
         concurrentChange:
             'Dein Tagebuch hat sich während des Backups mehrmals geändert. Versuche es erneut.',
         quotaExceeded:

@@ -75,7 +75,7 @@ export const backup = {
         signInRequired:
             'You’ve been signed out, so backups have stopped. The journal on this phone is untouched.',
         premiumRequired: 'This account has no active Premium. Any backups it holds are kept.',
-        notFound: 'This backup is no longer complete on the server. Choose another one.',
+        notFound: 'This backup is no longer on the server. Choose another one.',
         concurrentChange: 'Your journal kept changing during the backup. Try again.',
         quotaExceeded:
             'Your backup storage is full. Remove some recently added videos or photos and try again.',

@@ -80,7 +80,7 @@ export const backup: Translation<typeof source> = {
             'Votre session a pris fin et les sauvegardes sont interrompues. Le journal de ce téléphone est intact.',
         premiumRequired:
             'Ce compte n’a pas de Premium actif. Ses éventuelles sauvegardes sont conservées.',
-        notFound: 'Cette sauvegarde n’est plus complète sur le serveur. Choisissez-en une autre.',
+        notFound: 'Cette sauvegarde n’est plus sur le serveur. Choisissez-en une autre.',
         concurrentChange: 'Votre journal a changé plusieurs fois pendant la sauvegarde. Réessayez.',
         quotaExceeded:
             'Votre espace de sauvegarde est plein. Retirez des vidéos ou photos ajoutées récemment et réessayez.',

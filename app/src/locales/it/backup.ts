@@ -80,7 +80,7 @@ export const backup: Translation<typeof source> = {
             'La sessione è terminata e i backup sono fermi. Il diario su questo telefono è intatto.',
         premiumRequired:
             'Questo account non ha Premium attivo. Gli eventuali backup vengono conservati.',
-        notFound: 'Questo backup non è più completo sul server. Scegline un altro.',
+        notFound: 'Questo backup non è più sul server. Scegline un altro.',
         concurrentChange: 'Il diario è cambiato più volte durante il backup. Riprova.',
         quotaExceeded:
             'Lo spazio per il backup è pieno. Rimuovi alcuni video o foto aggiunti di recente e riprova.',
