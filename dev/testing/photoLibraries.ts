@@ -100,3 +100,12 @@ export function generateTrailLibrary(photoCount: number, seed: number): LocatedP
         return position;
     });
 }
+
+/** 40% of the photos cover one town, which gives hundreds of frequent locations. */
+export function generateTownLibrary(photoCount: number, seed: number): LocatedPhoto[] {
+    const getRandomNumber = createRandomGenerator(seed);
+    const trailPhotos = generateTrailLibrary(photoCount, seed);
+    return generatePhotos(photoCount, (index) =>
+        index % 250 < 100 ? scatterPosition(ORIGIN, 1200, getRandomNumber) : trailPhotos[index],
+    );
+}

@@ -4,6 +4,7 @@ import {
     type CartesianPoint,
     extractIndexesAround,
     type Grid,
+    SAME_LOCATION_RADIUS_M,
     toCoordinates,
 } from './proximityGrid';
 import { sampleEvenly } from './sampling';
@@ -85,7 +86,7 @@ function createCluster(
  */
 export function clusterPhotos(photos: readonly LocatedPhoto[]): PhotoCluster[] {
     const usablePhotos = photos.filter(isUsablePhotoPosition);
-    const grid = buildGrid(usablePhotos);
+    const grid = buildGrid(usablePhotos, SAME_LOCATION_RADIUS_M);
     const cells = [...grid.cells.values()].sort((first, second) => second.length - first.length);
     const clusters: PhotoCluster[] = [];
     for (const cell of cells) {

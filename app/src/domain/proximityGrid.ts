@@ -5,10 +5,8 @@
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from './geo';
 import type { Coordinates } from './types';
 
-/** Positions at most this far apart count as the same location. Also the edge length of a cell. */
+/** Positions at most this far apart count as the same location. */
 export const SAME_LOCATION_RADIUS_M = 150;
-/** Compared with squared chord lengths. At 150 m a chord is 4 nm shorter than its arc. */
-const SQUARED_RADIUS = SAME_LOCATION_RADIUS_M ** 2;
 
 /** Metres from the centre of the Earth. */
 export interface CartesianPoint {
@@ -19,6 +17,8 @@ export interface CartesianPoint {
 
 /** Points are stored in typed arrays, because one object per point makes garbage collection slow. */
 export interface Grid {
+    /** The search radius, and the edge length of a cell. At least 100, for `AXIS_STRIDE`. */
+    radiusM: number;
     xs: Float64Array;
     ys: Float64Array;
     zs: Float64Array;
@@ -55,14 +55,14 @@ export function toCoordinates({ x, y, z }: CartesianPoint): Coordinates {
 }
 
 /** `| 0` is faster than `Math.floor` in an interpreter, and only widens the cells at index 0. */
-function getCellKey({ x, y, z }: CartesianPoint): number {
-    const xIndex = (x / SAME_LOCATION_RADIUS_M) | 0;
-    const yIndex = (y / SAME_LOCATION_RADIUS_M) | 0;
-    const zIndex = (z / SAME_LOCATION_RADIUS_M) | 0;
+function getCellKey({ x, y, z }: CartesianPoint, radiusM: number): number {
+    const xIndex = (x / radiusM) | 0;
+    const yIndex = (y / radiusM) | 0;
+    const zIndex = (z / radiusM) | 0;
     return (xIndex * AXIS_STRIDE + yIndex) * AXIS_STRIDE + zIndex;
 }
 
-export function buildGrid(positions: readonly Coordinates[]): Grid {
+export function buildGrid(positions: readonly Coordinates[], radiusM: number): Grid {
     const xs = new Float64Array(positions.length);
     const ys = new Float64Array(positions.length);
     const zs = new Float64Array(positions.length);
@@ -72,7 +72,7 @@ export function buildGrid(positions: readonly Coordinates[]): Grid {
         xs[index] = point.x;
         ys[index] = point.y;
         zs[index] = point.z;
-        const key = getCellKey(point);
+        const key = getCellKey(point, radiusM);
         const cell = cells.get(key);
         if (cell) {
             cell.push(index);
@@ -80,16 +80,18 @@ export function buildGrid(positions: readonly Coordinates[]): Grid {
             cells.set(key, [index]);
         }
     }
-    return { xs, ys, zs, cells };
+    return { radiusM, xs, ys, zs, cells };
 }
 
 /** Removes from the cells, and returns, the indexes of all points within the radius of `centre`. */
 export function extractIndexesAround(
-    { xs, ys, zs, cells }: Grid,
+    { radiusM, xs, ys, zs, cells }: Grid,
     centre: CartesianPoint,
 ): number[] {
     const { x, y, z } = centre;
-    const centreKey = getCellKey(centre);
+    const centreKey = getCellKey(centre, radiusM);
+    // Compared with squared chord lengths. At 150 m a chord is 4 nm shorter than its arc.
+    const squaredRadius = radiusM * radiusM;
     const extracted: number[] = [];
     for (let neighbour = 0; neighbour < NEIGHBOUR_KEY_OFFSETS.length; neighbour += 1) {
         const cell = cells.get(centreKey + NEIGHBOUR_KEY_OFFSETS[neighbour]);
@@ -102,7 +104,7 @@ export function extractIndexesAround(
             const deltaX = xs[index] - x;
             const deltaY = ys[index] - y;
             const deltaZ = zs[index] - z;
-            if (deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ <= SQUARED_RADIUS) {
+            if (deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ <= squaredRadius) {
                 extracted.push(index);
             } else {
                 cell[remainingCount] = index;
@@ -112,4 +114,16 @@ export function extractIndexesAround(
         cell.length = remainingCount;
     }
     return extracted;
+}
+
+/** Returns the indexes of the `positions` that lie within `radiusM` of any of the `centres`. */
+export function findIndexesNear(
+    positions: readonly Coordinates[],
+    centres: readonly Coordinates[],
+    radiusM: number,
+): Set<number> {
+    const grid = buildGrid(positions, radiusM);
+    return new Set(
+        centres.flatMap((centre) => extractIndexesAround(grid, toCartesianPoint(centre))),
+    );
 }

@@ -1,7 +1,6 @@
-import { calculateDistanceM } from './geo';
 import { clusterPhotos, getCentroid, type PhotoCluster } from './photoClusters';
 import type { DatedPhoto } from './photoDays';
-import { buildGrid, extractIndexesAround, toCartesianPoint } from './proximityGrid';
+import { findIndexesNear, SAME_LOCATION_RADIUS_M } from './proximityGrid';
 import type { Coordinates, LocalDate } from './types';
 
 /** A cluster that becomes a stored `Suggestion` when the user opens or dismisses it. */
@@ -25,14 +24,7 @@ export function isFrequentLocation(dayCount: number): boolean {
 }
 
 /** Many photos on few days indicate an outing; a few photos on each of many days, a routine. */
-function calculateScore(
-    candidate: SuggestionCandidate,
-    frequentPositions: readonly Coordinates[],
-): number {
-    const centroid = getCentroid(candidate);
-    const isInNeighbourhood = frequentPositions.some(
-        (position) => calculateDistanceM(position, centroid) <= NEIGHBOURHOOD_RADIUS_M,
-    );
+function calculateScore(candidate: SuggestionCandidate, isInNeighbourhood: boolean): number {
     const score = candidate.assetIds.length / Math.sqrt(candidate.localDates.length);
     return isInNeighbourhood ? score * NEIGHBOURHOOD_SCORE_FACTOR : score;
 }
@@ -41,8 +33,16 @@ function rankCandidates(candidates: readonly SuggestionCandidate[]): SuggestionC
     const frequentPositions = candidates
         .filter(({ localDates }) => isFrequentLocation(localDates.length))
         .map(getCentroid);
+    const neighbourhoodIndexes = findIndexesNear(
+        candidates.map(getCentroid),
+        frequentPositions,
+        NEIGHBOURHOOD_RADIUS_M,
+    );
     return candidates
-        .map((candidate) => ({ candidate, score: calculateScore(candidate, frequentPositions) }))
+        .map((candidate, index) => ({
+            candidate,
+            score: calculateScore(candidate, neighbourhoodIndexes.has(index)),
+        }))
         .sort(
             (first, second) =>
                 second.score - first.score || second.candidate.lastAt - first.candidate.lastAt,
@@ -71,9 +71,11 @@ export function selectSuggestionSections(
     spots: readonly Coordinates[],
     reviewed: readonly PhotoCluster[],
 ): SuggestionSections {
-    const grid = buildGrid(candidates.map(getCentroid));
-    const knownPoints = [...spots, ...reviewed.map(getCentroid)].map(toCartesianPoint);
-    const knownIndexes = new Set(knownPoints.flatMap((point) => extractIndexesAround(grid, point)));
+    const knownIndexes = findIndexesNear(
+        candidates.map(getCentroid),
+        [...spots, ...reviewed.map(getCentroid)],
+        SAME_LOCATION_RADIUS_M,
+    );
     const reviewedAssetIds = new Set(reviewed.flatMap(({ assetIds }) => assetIds));
     const visible = candidates.filter(({ assetIds }, index) => {
         const reviewedCount = assetIds.filter((assetId) => reviewedAssetIds.has(assetId)).length;
