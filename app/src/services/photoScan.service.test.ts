@@ -61,6 +61,17 @@ describe('scanPhotoLibrary', () => {
         expect(events.slice(0, 5)).toEqual(['progress', 'timer', 'progress', 'timer', 'progress']);
     });
 
+    it('reads the locations inside the wake lock', async () => {
+        fillLibrary(3);
+        const readCounts: number[] = [];
+        jest.spyOn(context.wakeLock, 'keepAwake').mockImplementation((task) => {
+            readCounts.push(context.photoLibrary.locationReadCount);
+            return task().finally(() => readCounts.push(context.photoLibrary.locationReadCount));
+        });
+        await runScan(context);
+        expect(readCounts).toEqual([0, 3]);
+    });
+
     it('skips photos without a usable position', async () => {
         fillLibrary(0, [
             { assetId: 'screenshot', takenAt: 1, position: null },

@@ -209,7 +209,8 @@ export async function scanPhotoLibrary(
     publisher.addPhotos(await context.database.runTransaction(listLocatedPhotos));
     publisher.publishCandidates();
     try {
-        return await indexLibrary(context, publisher, options);
+        // A first scan outlasts the screen timeout, and a locked phone suspends the app.
+        return await context.wakeLock.keepAwake(() => indexLibrary(context, publisher, options));
     } catch (error) {
         if (error instanceof PhotoLocationDeniedError) {
             return 'locationDenied';
