@@ -15,7 +15,8 @@ import { useColumnCount } from '../Trophies/useColumnCount';
 import { Card, SectionHeader } from '../ui';
 import { useStyles } from './styles';
 
-const MIN_TILE_WIDTH = 82;
+/** Fits the longest word of a trophy name. */
+const MIN_TILE_WIDTH = 89;
 
 /** Two rows of `trophies`: the newest unlocked ones, then those closest to unlocking. */
 export function TrophyPreview({ trophies }: { trophies: TrophyStatus[] }): ReactElement {

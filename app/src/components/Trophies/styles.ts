@@ -13,7 +13,15 @@ export const useStyles = createUseStyles(({ colors, radii, spacing }) => ({
         borderColor: colors.surface,
         backgroundColor: colors.textSecondary,
     },
-    unlockedCount: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+    // Wraps with large text or three digits, which leaves the title enough width.
+    unlockedCount: {
+        maxWidth: 72,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        justifyContent: 'flex-end',
+        columnGap: spacing.xs,
+    },
     summary: { paddingHorizontal: spacing.lg, gap: spacing.sm },
     grid: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
     emptyState: { marginTop: spacing.xxl },
