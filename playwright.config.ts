@@ -1,11 +1,19 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
 import { PREVIEW_URL, WEB_SERVERS } from './e2e/support/servers';
 
-const chromiumPath =
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
+/** In order of preference: the headless shell is the fastest. */
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
+function findChromium(): string {
+    const [path] = spawnSync('which', CHROMIUM_COMMANDS, { encoding: 'utf8' }).stdout.split('\n');
+    if (!path) {
+        throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH. Set CHROMIUM_PATH.`);
+    }
+    return path;
+}
 
 export default defineConfig({
     testDir: 'e2e',
@@ -25,7 +33,7 @@ export default defineConfig({
         screenshot: 'only-on-failure',
         contextOptions: { reducedMotion: 'reduce' },
         launchOptions: {
-            executablePath: chromiumPath,
+            executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
             // No host name resolves, so a test can never reach a real tile server.
             args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--no-proxy-server'],
         },
