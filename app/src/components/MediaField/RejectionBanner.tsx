@@ -5,7 +5,14 @@ import { MAX_MEDIA_PER_SPOT, MAX_VIDEO_DURATION_S } from '../../domain/validatio
 import type { MediaRejection } from '../../services/mediaFile.service';
 import { Banner } from '../ui';
 
-/** Names each item that was not added, on one line per reason. */
+const MAX_NAME_COUNT = 8;
+
+function formatNames(rejections: MediaRejection[]): string {
+    const names = rejections.slice(0, MAX_NAME_COUNT).map((rejection) => rejection.fileName);
+    return (rejections.length > MAX_NAME_COUNT ? [...names, '…'] : names).join(', ');
+}
+
+/** Names the items that were not added, on one line per reason. */
 export function RejectionBanner({ rejections }: { rejections: MediaRejection[] }): ReactElement {
     const { t } = useTranslation();
     const reasons = [...new Set(rejections.map((rejection) => rejection.reason))];
@@ -13,10 +20,7 @@ export function RejectionBanner({ rejections }: { rejections: MediaRejection[] }
         t(`media.rejections.${reason}`, {
             minutes: MAX_VIDEO_DURATION_S / 60,
             limit: MAX_MEDIA_PER_SPOT,
-            names: rejections
-                .filter((rejection) => rejection.reason === reason)
-                .map((rejection) => rejection.fileName)
-                .join(', '),
+            names: formatNames(rejections.filter((rejection) => rejection.reason === reason)),
         }),
     );
     return (
