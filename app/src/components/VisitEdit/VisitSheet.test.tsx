@@ -41,7 +41,7 @@ test('the preview shows the streak and the XP of the attached photos', async () 
 test('a backdated visit is saved on the chosen day', async () => {
     await pressControl('Log visit');
     await screen.findByText('Your 2nd visit');
-    await chooseDate('2026-05-24T12:30');
+    await chooseDate('2026-05-24T10:30Z');
     await screen.findByText('Your 1st visit');
 
     await pressControl('Save visit');
