@@ -25,7 +25,10 @@ defineScreens('discovery', {
     notAsked: (app) => openDiscovery(app, { photoAccess: 'undetermined' }),
     denied: (app) => openDiscovery(app, { photoAccess: 'denied' }),
     limited: (app) => scanPhotos(app, { photoAccess: 'limited' }),
-    locationDenied: (app) => openDiscovery(app, { photos: 'locationDenied' }),
+    locationDenied: async (app) => {
+        await openDiscovery(app, { photos: 'locationDenied' });
+        await app.getText(app.t('discovery.locationDenied.title')).waitFor();
+    },
     loading: (app) => openWithDatabase(app, 'stalled'),
     error: (app) => openWithDatabase(app, 'failing'),
     scanning: startSlowScan,
@@ -53,6 +56,7 @@ defineScreens('discovery', {
     dismissed: async (app) => {
         await scanPhotos(app, { photos: 'single' });
         await getSuggestionButtons(app, 'dismiss').click();
+        await app.getText(app.t('discovery.empty.nothingNewTitle')).waitFor();
     },
     map: async (app) => {
         await scanPhotos(app, { photos: 'single' });

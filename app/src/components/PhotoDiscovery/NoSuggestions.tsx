@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDependencies } from '../../providers/DependenciesProvider';
 import { useSpotCreation } from '../SpotHere/useSpotCreation';
 import { EmptyState, type IconName } from '../ui';
 import type { PhotoScan } from './usePhotoScan';
@@ -23,12 +24,25 @@ function getEmptyReason({ status, progress, candidates }: PhotoScan): EmptyReaso
     return candidates?.length === 0 ? 'noLocations' : 'nothingNew';
 }
 
-export function NoSuggestions({ scan }: { scan: PhotoScan }): ReactElement | null {
+export function NoSuggestions({ scan }: { scan: PhotoScan }): ReactElement {
     const { t } = useTranslation();
     const { createSpotByTyping } = useSpotCreation();
+    const { systemLinks } = useDependencies();
+    const manualAction = { label: t('discovery.addManually'), onPress: createSpotByTyping };
     if (scan.status === 'locationDenied') {
-        // `AccessBanner` gives the cause and the remedy.
-        return null;
+        return (
+            <EmptyState
+                title={t('discovery.locationDenied.title')}
+                message={t('discovery.locationDenied.message')}
+                icon="map-marker-off-outline"
+                primaryAction={{
+                    label: t('common.openSettings'),
+                    icon: 'cog-outline',
+                    onPress: () => void systemLinks.openSettings(),
+                }}
+                secondaryAction={manualAction}
+            />
+        );
     }
     const reason = getEmptyReason(scan);
     return (
@@ -37,11 +51,7 @@ export function NoSuggestions({ scan }: { scan: PhotoScan }): ReactElement | nul
             message={t(`discovery.empty.${reason}Message`)}
             families={['water', 'peaks', 'meadow']}
             icon={REASON_ICONS[reason]}
-            secondaryAction={
-                scan.status === 'completed'
-                    ? { label: t('discovery.addManually'), onPress: createSpotByTyping }
-                    : undefined
-            }
+            secondaryAction={scan.status === 'completed' ? manualAction : undefined}
         />
     );
 }

@@ -1,14 +1,18 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addSpot } from '../../../../dev/testing/builders';
 import { createTestContext, type TestContext } from '../../../../dev/testing/createTestContext';
+import {
+    pressControl,
+    renderSpotDetail,
+    renderSpotList,
+} from '../../../../dev/testing/journalSteps';
 import {
     buildPhotos,
     offsetPosition,
     ORIGIN,
     toFakePhoto,
 } from '../../../../dev/testing/photoLibraries';
-import { renderApp } from '../../../../dev/testing/renderApp';
 import { runScan } from '../../../../dev/testing/runScan';
 import { loadSpotDetail } from '../../services/spot.service';
 import { loadReviewedSuggestions } from '../../services/suggestion.service';
@@ -20,25 +24,16 @@ beforeEach(async () => {
     context.photoLibrary.setPhotos(buildPhotos('lake', ORIGIN, 5, 2).map(toFakePhoto));
 });
 
-async function pressButton(name: string | RegExp) {
-    await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function openSpotList() {
-    await renderApp(context);
-    await userEvent.press(await screen.findByRole('tab', { name: 'Spots' }));
-}
-
 async function openDiscovery() {
-    await openSpotList();
-    await pressButton('Scan my photos');
+    await renderSpotList(context);
+    await pressControl('Scan my photos');
 }
 
 describe('PhotoDiscoveryScreen', () => {
     it('scans after the user has granted access from the explanation', async () => {
         context.photoLibrary.permission = 'undetermined';
         await openDiscovery();
-        await pressButton('Continue');
+        await pressControl('Continue');
         expect(await screen.findByText('1–2 July 2020')).toBeOnTheScreen();
     });
 
@@ -47,15 +42,15 @@ describe('PhotoDiscoveryScreen', () => {
         context.photoLibrary.selectedCount = 2;
         await openDiscovery();
         await screen.findByRole('button', { name: /^Accept, 2 photos/ });
-        await pressButton('Choose more photos');
+        await pressControl('Choose more photos');
         expect(await screen.findByRole('button', { name: /^Accept, 5 photos/ })).toBeOnTheScreen();
     });
 
     it('brings a dismissed suggestion back on undo', async () => {
         await openDiscovery();
-        await pressButton(/^Dismiss, /);
+        await pressControl(/^Dismiss, /);
         await screen.findByText('You’re all caught up');
-        await pressButton('Undo');
+        await pressControl('Undo');
         expect(await screen.findByText('1–2 July 2020')).toBeOnTheScreen();
     });
 
@@ -69,10 +64,19 @@ describe('PhotoDiscoveryScreen', () => {
         ];
         context.photoLibrary.setPhotos(photos.map(toFakePhoto));
         await openDiscovery();
-        await pressButton(/^Dismiss, 5 photos/);
+        await pressControl(/^Dismiss, 5 photos/);
         context.clock.advanceTime(intervalMs);
-        await pressButton(/^Dismiss, 3 photos/);
+        await pressControl(/^Dismiss, 3 photos/);
         expect(await loadReviewedSuggestions(context)).toHaveLength(count);
+    });
+
+    it('links to the settings when the system withholds locations', async () => {
+        context.photoLibrary.isLocationDenied = true;
+        const openSettings = jest.spyOn(context.systemLinks, 'openSettings');
+        await openDiscovery();
+        await screen.findByText('Photo locations are hidden');
+        await pressControl('Open settings');
+        expect(openSettings).toHaveBeenCalledTimes(1);
     });
 
     it('retries a failed scan', async () => {
@@ -81,14 +85,14 @@ describe('PhotoDiscoveryScreen', () => {
         );
         await openDiscovery();
         await screen.findByText('The scan could not finish');
-        await pressButton('Try again');
+        await pressControl('Try again');
         expect(await screen.findByText('Library scanned')).toBeOnTheScreen();
     });
 
     it('opens Premium instead of the form when the free journal is full', async () => {
         await Promise.all(Array.from({ length: 30 }, () => addSpot(context)));
         await openDiscovery();
-        await pressButton(/^Accept, /);
+        await pressControl(/^Accept, /);
         expect(await screen.findByText('Room for every spot')).toBeOnTheScreen();
     });
 });
@@ -97,9 +101,8 @@ describe('PhotoDaysCard', () => {
     it('adds every photo day as a visit in one tap', async () => {
         const spotId = await addSpot(context, ORIGIN);
         await runScan(context);
-        await openSpotList();
-        await pressButton(/^Two Heron Cove/);
-        await pressButton('Add as 2 visits');
+        await renderSpotDetail(context);
+        await pressControl('Add as 2 visits');
         await waitFor(() => expect(screen.queryByText('You were here on these days')).toBeNull());
         expect((await loadSpotDetail(context, spotId))?.visits).toHaveLength(2);
     });

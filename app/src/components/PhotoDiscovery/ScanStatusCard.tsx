@@ -69,7 +69,7 @@ export function ScanStatusCard({ scan }: { scan: PhotoScan }): ReactElement {
             )}
             <View style={styles.privacy}>
                 <Icon name="lock-outline" size={16} color="inversePrimary" />
-                <Text variant="caption" color="inversePrimary" style={styles.texts}>
+                <Text variant="caption" color="inversePrimary" style={styles.privacyText}>
                     {t('discovery.scan.privacy')}
                 </Text>
             </View>

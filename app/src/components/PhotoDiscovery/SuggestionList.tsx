@@ -79,7 +79,7 @@ export function SuggestionList({ scan, candidates, reviewed }: SuggestionListPro
     const header = (
         <View style={styles.header}>
             <ScanStatusCard scan={scan} />
-            <AccessBanner scan={scan} />
+            {(count > 0 || scan.status !== 'locationDenied') && <AccessBanner scan={scan} />}
             {count > 0 && (
                 <SectionHeader
                     title={t('discovery.suggestions.title')}
