@@ -41,6 +41,7 @@ export default defineConfig({
     projects: [
         { name: 'e2e', testIgnore: 'screenshots/**' },
         { name: 'screenshots', testMatch: 'screenshots/*.screens.ts' },
+        { name: 'stills', testMatch: 'screenshots/*.stills.ts' },
     ],
     webServer: WEB_SERVERS,
 });

@@ -23,7 +23,9 @@ function readExportedJson<Content>(path: string): Content {
 function checkBundle(platform: string): void {
     const { bundle, assets } =
         readExportedJson<ExportMetadata>('metadata.json').fileMetadata[platform];
-    const { sources } = readExportedJson<{ sources: string[] }>(`${bundle}.map`);
+    const { sources, debugId } = readExportedJson<{ sources: string[]; debugId: string }>(
+        `${bundle}.map`,
+    );
 
     assert.match(bundle, /\.hbc$/, `The ${platform} bundle is not Hermes bytecode`);
     assert.ok(
@@ -35,6 +37,10 @@ function checkBundle(platform: string): void {
         [],
     );
     assert.equal(assets.filter((asset) => asset.ext === 'ttf').length, EXPECTED_FONT_COUNT);
+    assert.ok(
+        readFileSync(`${EXPORT_DIRECTORY}/${bundle}`).includes(`sentry-dbid-${debugId}`),
+        `The ${platform} bundle lacks the debug id of its source map`,
+    );
     console.log(`${platform}: ${sources.length} modules, none from dev/`);
 }
 
