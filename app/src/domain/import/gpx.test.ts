@@ -31,6 +31,10 @@ test('ignores track and route points', () => {
     expect(parseGpx(body)).toMatchObject({ spots: [{ lat: 5, lon: 6 }], skippedRows: [] });
 });
 
+test('reads the waypoints after a track whose end tag contains whitespace', () => {
+    expect(parseGpx('<trk><trkseg></trkseg\n></trk><wpt lat="5" lon="6"/>').spots).toHaveLength(1);
+});
+
 test('keeps track markup inside CDATA as text', () => {
     expect(parseWaypoint('<name><![CDATA[a <trkseg> b]]></name>').name).toBe('a <trkseg> b');
 });

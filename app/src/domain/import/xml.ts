@@ -5,14 +5,19 @@ import { assertPointCount } from './limits';
 
 const POINT_START_TAG = /<(?:\w+:)?(?:wpt|Placemark)[\s/>]/g;
 
+const LITERAL_SECTION = /(<!--[\s\S]*?(?:-->|$)|<!\[CDATA\[[\s\S]*?(?:\]\]>|$))/;
+const PATH_ELEMENT = /<(?:trkseg|rte)>[\s\S]*?(?:<\/(?:trkseg|rte)\s*>|$)/;
+const UNUSED_TEXT_ELEMENT = /<(?:ele|sym|styleUrl)>[^<]*<\/(?:ele|sym|styleUrl)>\s*/;
 // Comments and CDATA sections are matched first and kept, so that markup inside them stays text.
-const TRACK_SEGMENT =
-    /(<!--[\s\S]*?(?:-->|$)|<!\[CDATA\[[\s\S]*?(?:\]\]>|$))|<trkseg>[\s\S]*?(?:<\/trkseg>|$)/g;
+const UNUSED_MARKUP = new RegExp(
+    [LITERAL_SECTION, PATH_ELEMENT, UNUSED_TEXT_ELEMENT].map(({ source }) => source).join('|'),
+    'g',
+);
 
 /**
- * Returns the root element of a GPX or KML document. Track segments, which make up most of a
- * typical GPX file and hold no spots, are dropped before the tree is built. xmldom resolves
- * neither external nor user-defined entities.
+ * Returns the root element of a GPX or KML document. Tracks, routes and other unused elements make
+ * up most of a typical file, and are dropped before the tree is built. xmldom resolves neither
+ * external nor user-defined entities.
  */
 export function parseXml(text: string): Element {
     assertPointCount(text.match(POINT_START_TAG)?.length ?? 0);
@@ -23,7 +28,7 @@ export function parseXml(text: string): Element {
         },
     });
     const root = parser.parseFromString(
-        text.replace(TRACK_SEGMENT, '$1'),
+        text.replace(UNUSED_MARKUP, '$1'),
         'text/xml',
     ).documentElement;
     if (!root) {
