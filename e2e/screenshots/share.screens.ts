@@ -1,3 +1,4 @@
+import type { PreviewOptions } from '../../dev/preview/previewOptions';
 import { expect } from '../support/fixtures';
 import { createSpot, openSpot } from '../support/journalSteps';
 import type { PreviewApp } from '../support/PreviewApp';
@@ -18,9 +19,12 @@ async function openDemoCard(app: PreviewApp): Promise<void> {
     await waitForCard(app);
 }
 
-async function openLongNameCard(app: PreviewApp): Promise<void> {
-    await app.open();
+async function openLongNameCard(app: PreviewApp, options?: Partial<PreviewOptions>): Promise<void> {
+    await app.open(options);
     await createSpot(app, { name: LONG_NAME });
+    // The snackbar of the new spot would cover the card's options.
+    await app.restart();
+    await openSpot(app, LONG_NAME);
     await app.pressButton(app.t('common.share'));
     await waitForCard(app);
 }
@@ -39,8 +43,7 @@ defineScreens('share', {
     },
     longNameWithoutRating: openLongNameCard,
     async offline(app) {
-        await openLongNameCard(app);
-        await app.setOptions({ network: 'airplane' });
+        await openLongNameCard(app, { network: 'airplane' });
         await includeLocation(app);
         await waitForCard(app);
     },

@@ -31,7 +31,7 @@ export function WorldShareCard({
         <>
             <CardPicture uri={imageUri} familyId="forest" />
             <LinearGradient
-                colors={['transparent', colors.scrim, colors.imageOverlay]}
+                colors={['transparent', colors.imageOverlay, colors.inverseSurfaceVariant]}
                 locations={[0, 0.4, 1]}
                 style={[styles.caption, styles.worldCaption]}
             >
