@@ -8,7 +8,6 @@ import { useAppDispatch } from '../../store/hooks';
 import { useGetJournalSizeQuery } from '../../store/transfer.queries';
 import { createExport, shareExport } from '../../store/transfer.thunks';
 import { describeTransferError } from '../Transfer/describeTransferError';
-import { OmittedMediaBanner } from '../Transfer/OmittedMediaBanner';
 import { PendingScreen } from '../Transfer/PendingScreen';
 import { TransferProgress } from '../Transfer/TransferProgress';
 import { useTransferTask } from '../Transfer/useTransferTask';

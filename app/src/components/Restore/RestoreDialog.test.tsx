@@ -28,6 +28,8 @@ test('a failed restore says that nothing changed and can be repeated', async () 
 
     context.disk.isFull = false;
     await pressControl('Replace');
+    // Closes the celebration of the trophies that the restored journal has earned.
+    await pressControl('Continue');
 
     expect(await screen.findByText('Journal restored')).toBeOnTheScreen();
 });
