@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createTestContext, type TestContext } from '../../../../dev/testing/createTestContext';
+import { openTab } from '../../../../dev/testing/journalSteps';
 import { insertFixtures } from '../../../../dev/testing/progressFixtures';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
@@ -17,7 +18,7 @@ beforeEach(async () => {
 
 async function openMemories(tabName = 'Memories') {
     await renderApp(context);
-    await userEvent.press(await screen.findByRole('tab', { name: tabName }));
+    await openTab(tabName);
 }
 
 async function enableNotifications() {
@@ -36,7 +37,7 @@ test('the empty state names the date of the first memory', async () => {
 });
 
 test.each([
-    ['another tab opens', () => userEvent.press(screen.getByRole('tab', { name: 'Spots' }))],
+    ['another tab opens', () => openTab('World')],
     ['the app enters the background', enterBackground],
 ])('the unseen badge of a viewed memory clears when %s', async (_, leaveScreen) => {
     context.clock.setTime('2027-06-01T10:00');

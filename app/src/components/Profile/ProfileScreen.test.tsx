@@ -1,10 +1,12 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { addSpot, addVisit } from '../../../../dev/testing/builders';
 import { createTestContext, type TestContext } from '../../../../dev/testing/createTestContext';
+import { openTab } from '../../../../dev/testing/journalSteps';
 import { insertFixtures } from '../../../../dev/testing/progressFixtures';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { grantEarnedRewards } from '../../services/reward.service';
+import { loadTrophies } from '../../services/trophy.service';
 
 let context: TestContext;
 
@@ -14,8 +16,16 @@ beforeEach(async () => {
 
 async function openProfile() {
     await renderApp(context);
-    await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+    await openTab('Profile');
     await screen.findByText('Challenges');
+}
+
+async function earnLegendaryTrophy() {
+    await insertFixtures(context, [
+        { lat: 46, lon: 8 },
+        { lat: -41, lon: 174 },
+    ]);
+    await grantEarnedRewards(context);
 }
 
 test('shows the XP and the streak', async () => {
@@ -44,13 +54,20 @@ test('a trophy opens its details', async () => {
     expect(await screen.findByText('Unlocked on 17 October 2026')).toBeOnTheScreen();
 });
 
+test('a celebration does not interrupt onboarding', async () => {
+    await context.settings.update({ onboardingCompleted: false });
+    await earnLegendaryTrophy();
+    await renderApp(context);
+    await act(() => context.billing.grantPremium());
+    await waitFor(async () =>
+        expect((await loadTrophies(context))[0].id).toBe('spotDistanceKm5000'),
+    );
+    expect(screen.queryByTestId('celebration')).toBeNull();
+});
+
 describe('after an upgrade that unlocks a legendary trophy', () => {
     beforeEach(async () => {
-        await insertFixtures(context, [
-            { lat: 46, lon: 8 },
-            { lat: -41, lon: 174 },
-        ]);
-        await grantEarnedRewards(context);
+        await earnLegendaryTrophy();
         await openProfile();
         await act(() => context.billing.grantPremium());
         await screen.findByRole('heading', { name: 'Ends of the Earth' });
