@@ -7,7 +7,7 @@ export const TILE_SIZE = 256;
 const MAX_MERCATOR_LATITUDE = 85.0511287798;
 
 /** A Web Mercator position in the unit square, with (0, 0) in the north-west. */
-interface WorldPoint {
+export interface WorldPoint {
     x: number;
     y: number;
 }

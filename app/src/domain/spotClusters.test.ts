@@ -113,7 +113,7 @@ describe('expandCluster', () => {
     test('zooms to the first level that separates the spots', () => {
         const index = createSpotIndex(NEARBY_SPOTS);
         const [cluster] = getMarkers(index, { ...NEARBY_CENTER, zoom: 8 }, PHONE_MAP_SIZE, null);
-        expect(expandCluster(index, cluster as ClusterMarker, 8)).toMatchObject({
+        expect(expandCluster(cluster as ClusterMarker, 8)).toMatchObject({
             kind: 'zoom',
             viewport: { zoom: 13 },
         });
@@ -122,10 +122,7 @@ describe('expandCluster', () => {
     test('lists every spot of one position', () => {
         const index = createSpotIndex(buildSpots(...Array(25).fill([46.5, 8.25])));
         const [cluster] = getMarkers(index, { ...NEARBY_CENTER, zoom: 8 }, PHONE_MAP_SIZE, null);
-        expect(expandCluster(index, cluster as ClusterMarker, 8)).toHaveProperty(
-            'spotIds.length',
-            25,
-        );
+        expect(expandCluster(cluster as ClusterMarker, 8)).toHaveProperty('spotIds.length', 25);
     });
 
     test('keeps spots of one position clustered beyond the maximum zoom', () => {
@@ -136,7 +133,7 @@ describe('expandCluster', () => {
             PHONE_MAP_SIZE,
             null,
         );
-        expect(expandCluster(index, cluster as ClusterMarker, 20).kind).toBe('list');
+        expect(expandCluster(cluster as ClusterMarker, 20).kind).toBe('list');
     });
 });
 

@@ -1,29 +1,29 @@
-import Supercluster, { type ClusterFeature, type PointFeature } from 'supercluster';
-
 import { wrapDegrees } from './angles';
-import { TILE_SIZE } from './mercator';
-import type { Coordinates, SpotSummary } from './types';
 import {
-    createViewport,
-    getEnclosingBounds,
-    getViewportBounds,
-    getZoomLevel,
-    type MapSize,
-    MAX_ZOOM,
-    type Viewport,
-} from './viewport';
+    type Cluster,
+    type ClusterIndex,
+    clusterPoints,
+    createClusterIndex,
+    queryClusters,
+} from './clusterIndex';
+import { getWorldSize, projectPosition, unprojectPoint, type WorldPoint } from './mercator';
+import type { Coordinates, SpotSummary } from './types';
+import { createViewport, getZoomLevel, type MapSize, MAX_ZOOM, type Viewport } from './viewport';
 
 export const MAX_MARKER_COUNT = 150;
 
 /** The selected spot and the user's position each take one more marker. */
 const MAX_QUERY_RESULT_COUNT = MAX_MARKER_COUNT - 2;
-const CLUSTER_RADIUS = 56;
 /** Markers this far outside the view are mounted too, so that a short pan reveals them. */
 const OVERSCAN = 64;
 
 const MAP_SPOT_FIELDS = ['id', 'name', 'activityId', 'lat', 'lon'] as const;
 
 type MapSpot = Pick<SpotSummary, (typeof MAP_SPOT_FIELDS)[number]>;
+
+interface SpotPoint extends WorldPoint {
+    spot: MapSpot;
+}
 
 export interface SpotMarker extends Coordinates {
     kind: 'spot';
@@ -34,8 +34,8 @@ export interface SpotMarker extends Coordinates {
 export interface ClusterMarker extends Coordinates {
     kind: 'cluster';
     key: string;
-    clusterId: number;
     spotCount: number;
+    points: readonly SpotPoint[];
 }
 
 type ClusterExpansion =
@@ -43,31 +43,15 @@ type ClusterExpansion =
     /** The spots overlap at every zoom. */
     | { kind: 'list'; spotIds: string[] };
 
-type SpotProperties = { spot: MapSpot };
-type SpotFeature = PointFeature<SpotProperties>;
+export type SpotIndex = ClusterIndex<SpotPoint>;
 
-export interface SpotIndex {
-    clusters: Supercluster<SpotProperties>;
-    /** Indexed longitudes are relative to this meridian. */
-    centralMeridian: number;
-}
-
-/**
- * supercluster never merges points across ±180°, so the spots are indexed relative to their
- * central meridian, which puts that seam in the widest gap between them.
- */
 export function createSpotIndex(spots: readonly MapSpot[]): SpotIndex {
-    const centralMeridian = spots.length > 0 ? getCentralMeridian(spots) : 0;
-    const features = spots.map((spot): SpotFeature => ({
-        type: 'Feature',
-        geometry: {
-            type: 'Point',
-            coordinates: [wrapDegrees(spot.lon - centralMeridian), spot.lat],
-        },
-        properties: { spot },
-    }));
-    const options = { radius: CLUSTER_RADIUS, extent: TILE_SIZE, maxZoom: MAX_ZOOM, nodeSize: 16 };
-    return { clusters: new Supercluster<SpotProperties>(options).load(features), centralMeridian };
+    return createClusterIndex(
+        spots.map((spot) => {
+            const { x, y } = projectPosition(spot);
+            return { x, y, spot };
+        }),
+    );
 }
 
 /** Returns whether an index of `first` is valid for `second`, as it is after a new visit. */
@@ -82,30 +66,23 @@ export function haveSameMarkers(first: readonly MapSpot[], second: readonly MapS
     );
 }
 
-function getCentralMeridian(spots: readonly MapSpot[]): number {
-    const [west, , east] = getEnclosingBounds(spots);
-    return (west + east) / 2;
-}
-
 function createSpotMarker(spot: MapSpot): SpotMarker {
     return { kind: 'spot', key: spot.id, lat: spot.lat, lon: spot.lon, spot };
 }
 
-function createMarker(
-    { geometry, properties }: SpotFeature | ClusterFeature<object>,
-    centralMeridian: number,
-): SpotMarker | ClusterMarker {
-    if ('spot' in properties) {
-        return createSpotMarker(properties.spot);
+function createMarker(cluster: Cluster<SpotPoint>): SpotMarker | ClusterMarker {
+    const { points } = cluster;
+    if (points.length === 1) {
+        return createSpotMarker(points[0].spot);
     }
-    const [relativeLon, lat] = geometry.coordinates;
+    const { lat, lon } = unprojectPoint(cluster);
     return {
         kind: 'cluster',
-        key: `cluster-${properties.cluster_id}`,
+        key: `cluster-${points[0].spot.id}`,
         lat,
-        lon: wrapDegrees(relativeLon + centralMeridian),
-        clusterId: properties.cluster_id,
-        spotCount: properties.point_count,
+        lon: wrapDegrees(lon),
+        spotCount: points.length,
+        points,
     };
 }
 
@@ -115,22 +92,24 @@ function createMarker(
  * has its own marker.
  */
 export function getMarkers(
-    { clusters, centralMeridian }: SpotIndex,
+    index: SpotIndex,
     viewport: Viewport,
     size: MapSize,
     selectedSpot: MapSpot | null,
 ): (SpotMarker | ClusterMarker)[] {
-    const bounds = getViewportBounds(
-        { ...viewport, lon: viewport.lon - centralMeridian },
-        { width: size.width + 2 * OVERSCAN, height: size.height + 2 * OVERSCAN },
-    );
-    let zoomLevel = Math.min(getZoomLevel(viewport.zoom), MAX_ZOOM);
-    let features = clusters.getClusters(bounds, zoomLevel);
-    while (features.length > MAX_QUERY_RESULT_COUNT && zoomLevel > 0) {
+    const worldSize = getWorldSize(viewport.zoom);
+    const area = {
+        ...projectPosition(viewport),
+        halfWidth: (size.width / 2 + OVERSCAN) / worldSize,
+        halfHeight: (size.height / 2 + OVERSCAN) / worldSize,
+    };
+    let zoomLevel = Math.max(0, Math.min(getZoomLevel(viewport.zoom), MAX_ZOOM));
+    let clusters = queryClusters(index, zoomLevel, area);
+    while (clusters.length > MAX_QUERY_RESULT_COUNT && zoomLevel > 0) {
         zoomLevel -= 1;
-        features = clusters.getClusters(bounds, zoomLevel);
+        clusters = queryClusters(index, zoomLevel, area);
     }
-    const markers = features.map((feature) => createMarker(feature, centralMeridian));
+    const markers = clusters.map(createMarker);
     if (selectedSpot && !markers.some(({ key }) => key === selectedSpot.id)) {
         markers.push(createSpotMarker(selectedSpot));
     }
@@ -138,18 +117,12 @@ export function getMarkers(
 }
 
 /** Returns what a press on `cluster` leads to while the map is at `currentZoom`. */
-export function expandCluster(
-    { clusters }: SpotIndex,
-    cluster: ClusterMarker,
-    currentZoom: number,
-): ClusterExpansion {
-    const zoom = Math.max(
-        clusters.getClusterExpansionZoom(cluster.clusterId),
-        getZoomLevel(currentZoom) + 1,
-    );
-    if (zoom <= MAX_ZOOM) {
-        return { kind: 'zoom', viewport: createViewport(cluster, zoom) };
+export function expandCluster(cluster: ClusterMarker, currentZoom: number): ClusterExpansion {
+    const { x } = projectPosition(cluster);
+    for (let zoom = getZoomLevel(currentZoom) + 1; zoom <= MAX_ZOOM; zoom += 1) {
+        if (clusterPoints(cluster.points, zoom, x).length > 1) {
+            return { kind: 'zoom', viewport: createViewport(cluster, zoom) };
+        }
     }
-    const leaves = clusters.getLeaves(cluster.clusterId, Infinity);
-    return { kind: 'list', spotIds: leaves.map(({ properties }) => properties.spot.id) };
+    return { kind: 'list', spotIds: cluster.points.map(({ spot }) => spot.id) };
 }

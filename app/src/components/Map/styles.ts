@@ -4,6 +4,11 @@ import { createUseStyles, lightTheme } from '../../theme';
 
 export const CLUSTER_SIZE = 52;
 
+/** Includes the margins of the Google or Apple logo. */
+const PROVIDER_LOGO_HEIGHT = 36;
+
+export const pinStyles = StyleSheet.create({ scaledFromTip: { transformOrigin: '50% 92%' } });
+
 export const clusterStyles = StyleSheet.create({
     ring: {
         width: CLUSTER_SIZE,
@@ -26,11 +31,8 @@ export const clusterStyles = StyleSheet.create({
 export const useStyles = createUseStyles((theme) => ({
     statusBarScrim: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
     overlay: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
-    footer: {
-        gap: theme.spacing.md,
-        paddingHorizontal: theme.spacing.lg,
-        pointerEvents: 'box-none',
-    },
+    footer: { paddingHorizontal: theme.spacing.lg, pointerEvents: 'box-none' },
+    footerControls: { gap: theme.spacing.md, pointerEvents: 'box-none' },
     footerRow: {
         flexDirection: 'row',
         alignItems: 'flex-end',
@@ -38,7 +40,7 @@ export const useStyles = createUseStyles((theme) => ({
         gap: theme.spacing.md,
         pointerEvents: 'box-none',
     },
-    showSpotsChip: { alignSelf: 'center' },
+    showSpotsChip: { alignSelf: 'center', marginBottom: PROVIDER_LOGO_HEIGHT },
     floating: theme.shadows.md,
     spotList: { flexGrow: 0 },
     spotListContent: { gap: theme.spacing.sm },

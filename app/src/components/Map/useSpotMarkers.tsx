@@ -20,6 +20,7 @@ import { getPinSize, PIN_ANCHOR_Y, SELECTED_PIN_SCALE, SpotPin } from '../MapCan
 import type { MapController } from '../MapCanvas/useMapController';
 import { useSelectionHandler } from '../ui';
 import { ClusterBadge } from './ClusterBadge';
+import { SelectedPin } from './SelectedPin';
 import { CLUSTER_SIZE } from './styles';
 
 interface SpotMarkerOptions {
@@ -51,7 +52,7 @@ export function useSpotMarkers({
     const index = useSpotIndex();
     const selectSpot = useSelectionHandler(onSelectSpot);
     const openCluster = useSelectionHandler((cluster: ClusterMarker) => {
-        const expansion = expandCluster(index, cluster, viewport.zoom);
+        const expansion = expandCluster(cluster, viewport.zoom);
         if (expansion.kind === 'zoom') {
             animateTo(expansion.viewport);
         } else {
@@ -67,7 +68,11 @@ export function useSpotMarkers({
             key: `${spot.id}-${familyId}-${scale}`,
             position: spot,
             label: spot.name,
-            content: <SpotPin familyId={familyId} scale={scale} />,
+            content: isSelected ? (
+                <SelectedPin familyId={familyId} />
+            ) : (
+                <SpotPin familyId={familyId} scale={scale} />
+            ),
             size: getPinSize(scale),
             anchorY: PIN_ANCHOR_Y,
             zIndex: isSelected ? 2 : 1,
