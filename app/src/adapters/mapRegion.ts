@@ -1,12 +1,21 @@
 import { Platform } from 'react-native';
-import type { Region } from 'react-native-maps';
+import type { LatLng, Region } from 'react-native-maps';
 
 import { wrapDegrees } from '../domain/angles';
 import { getWorldSize, projectPosition, TILE_SIZE, unprojectPoint } from '../domain/mercator';
+import type { Coordinates } from '../domain/types';
 import type { MapSize, Viewport } from '../domain/viewport';
 
 /** Both platforms fit a region into the view, so in a flat region only the width sets the zoom. */
 const REGION_ASPECT_RATIO = 100;
+
+export function toLatLng({ lat, lon }: Coordinates): LatLng {
+    return { latitude: lat, longitude: lon };
+}
+
+export function toCoordinates({ latitude, longitude }: LatLng): Coordinates {
+    return { lat: latitude, lon: longitude };
+}
 
 export function toRegion({ lat, lon, zoom }: Viewport, { width }: MapSize): Region {
     // A span of 360° or more is invalid on both platforms.

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform, Text } from 'react-native';
-import MapView, { Marker, UrlTile, WMSTile } from 'react-native-maps';
+import MapView, { Circle, Marker, UrlTile, WMSTile } from 'react-native-maps';
 
 import { getLayer } from '../../../dev/testing/mapFixtures';
 import type { MapSurfaceHandle, MapSurfaceProps } from '../ports/MapSurface';
@@ -23,6 +23,7 @@ const MapSurface = createMapSurface({
 
 const PROPS: MapSurfaceProps = {
     size: { width: 256, height: 512 },
+    bottomInset: 0,
     initialViewport: { lat: 46, lon: 8, zoom: 3 },
     layer: getLayer('outdoor'),
     isOffline: false,
@@ -30,6 +31,8 @@ const PROPS: MapSurfaceProps = {
     circle: null,
     onViewportChange: () => {},
 };
+
+const REGION = { latitude: 0, longitude: 0, latitudeDelta: 1, longitudeDelta: 45 };
 
 const PIN = {
     key: 'pin',
@@ -50,16 +53,16 @@ function renderSurface(props: Partial<MapSurfaceProps> = {}) {
     return { ref, animateToRegion, map: screen.UNSAFE_getByType(MapView) };
 }
 
+function renderReadySurface() {
+    const surface = renderSurface();
+    fireEvent(surface.map, 'mapReady');
+    return surface;
+}
+
 function reportRegion(region: object) {
     const onViewportChange = jest.fn();
     const { map } = renderSurface({ onViewportChange });
-    fireEvent(map, 'regionChangeComplete', {
-        latitude: 0,
-        longitude: 0,
-        latitudeDelta: 1,
-        longitudeDelta: 45,
-        ...region,
-    });
+    fireEvent(map, 'regionChangeComplete', { ...REGION, ...region });
     return onViewportChange.mock.calls[0]?.[0];
 }
 
@@ -111,6 +114,37 @@ describe('tiles', () => {
             screen.UNSAFE_getAllByType(UrlTile).map((overlay) => overlays.includes(overlay)),
         ).toEqual([true, false]);
     });
+
+    test('a WMS overlay is replaced when the connection returns', () => {
+        const layer = getLayer('si-gurs');
+        renderSurface({ layer, isOffline: true });
+        const overlay = screen.UNSAFE_getByType(WMSTile);
+        screen.rerender(<MapSurface {...PROPS} layer={layer} />);
+        expect(screen.UNSAFE_getByType(WMSTile) === overlay).toBe(false);
+    });
+
+    test('the accuracy circle is mounted again above a new layer', () => {
+        const circle = { center: PIN.position, radiusM: 9, fillColor: 'red', strokeColor: 'red' };
+        renderSurface({ circle });
+        const overlay = screen.UNSAFE_getByType(Circle);
+        screen.rerender(<MapSurface {...PROPS} circle={circle} layer={getLayer('aerial')} />);
+        expect(screen.UNSAFE_getByType(Circle) === overlay).toBe(false);
+    });
+});
+
+describe('padding', () => {
+    test('the bottom inset is applied at both ends, which preserves the centre', () => {
+        expect(renderSurface({ bottomInset: 180 }).map.props.mapPadding).toEqual({
+            top: 180,
+            right: 0,
+            bottom: 180,
+            left: 0,
+        });
+    });
+
+    test('the padding never fills the map', () => {
+        expect(renderSurface({ bottomInset: 300 }).map.props.mapPadding.bottom).toBe(230);
+    });
 });
 
 describe('viewport', () => {
@@ -150,6 +184,30 @@ describe('viewport', () => {
         fireEvent(map, 'mapReady');
         expect(animateToRegion.mock.calls).toMatchObject([[{ latitude: 10, longitude: 20 }, 0]]);
     });
+
+    test('a move without effect is repeated on a recreated map', () => {
+        const { ref, map, animateToRegion } = renderReadySurface();
+        ref.current?.moveTo({ lat: 10, lon: 20, zoom: 3 }, 0);
+        fireEvent(map, 'mapReady');
+        expect(animateToRegion).toHaveBeenCalledTimes(2);
+    });
+
+    test('a completed move is not repeated on a recreated map', () => {
+        const { ref, map, animateToRegion } = renderReadySurface();
+        ref.current?.moveTo({ lat: 0, lon: 0, zoom: 3 }, 0);
+        fireEvent(map, 'regionChangeComplete', REGION);
+        fireEvent(map, 'mapReady');
+        expect(animateToRegion).toHaveBeenCalledTimes(1);
+    });
+
+    test.each([
+        ['the current viewport', 3, 0],
+        ['another zoom', 4, 400],
+    ])('a move to %s (zoom %i) lasts %i ms', (_description, zoom, expectedDurationMs) => {
+        const { ref, animateToRegion } = renderReadySurface();
+        ref.current?.moveTo({ lat: 46, lon: 8, zoom }, 400);
+        expect(animateToRegion).toHaveBeenCalledWith(expect.anything(), expectedDurationMs);
+    });
 });
 
 describe('markers and gestures', () => {
@@ -161,6 +219,13 @@ describe('markers and gestures', () => {
             anchor: { x: 0.5, y: 1 },
             centerOffset: { x: 0, y: -24 },
         });
+    });
+
+    test('a screen reader can activate a marker by its label', () => {
+        const onPress = jest.fn();
+        renderSurface({ markers: [{ ...PIN, onPress }] });
+        fireEvent(screen.getByRole('button', { name: 'Pin' }), 'accessibilityTap');
+        expect(onPress).toHaveBeenCalledTimes(1);
     });
 
     test('a marker stops redrawing after its layout', () => {

@@ -1,16 +1,16 @@
 import {
     type ComponentType,
+    Fragment,
     type ReactElement,
     useImperativeHandle,
     useRef,
     useState,
 } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, {
     Circle,
-    type LatLng,
+    type EdgePadding,
     type MapPressEvent,
-    Marker,
     type Region,
     UrlTile,
     WMSTile,
@@ -18,53 +18,35 @@ import MapView, {
 
 import { TILE_SIZE } from '../domain/mercator';
 import { getLayerDirectoryName } from '../domain/tileCachePolicy';
-import type { Coordinates } from '../domain/types';
-import { MAX_ZOOM, type Viewport } from '../domain/viewport';
-import type { MapSurfaceProps, SurfaceMarker } from '../ports/MapSurface';
-import { toRegion, toViewport } from './mapRegion';
+import { isCenteredOn, type MapSize, MAX_ZOOM, type Viewport } from '../domain/viewport';
+import type { MapSurfaceProps } from '../ports/MapSurface';
+import { NativeMarker } from './mapMarker';
+import { toCoordinates, toLatLng, toRegion, toViewport } from './mapRegion';
 import type { NativeTileFiles } from './tileCache.adapter';
 
 /** An older tile is still shown, and is refreshed in the background. */
 const TILE_MAX_AGE_S = 30 * 24 * 60 * 60;
 /** Higher than any map zoom, so that the grey tile is never enlarged. */
 const GREY_TILE_NATIVE_ZOOM = 30;
-/** Lifts the provider's logo above the credit. The equal top inset keeps the map centred. */
-const MAP_PADDING = { top: 44, right: 0, bottom: 44, left: 0 };
+/** Google Maps throws when the padding leaves no space to fit a region into. */
+const MAX_PADDING_RATIO = 0.45;
+const ZOOM_EPSILON = 0.01;
 
-function toLatLng({ lat, lon }: Coordinates): LatLng {
-    return { latitude: lat, longitude: lon };
+/** Keeps the provider's logo and legal link visible. The equal top padding preserves the centre. */
+function getMapPadding(bottomInset: number, { height }: MapSize): EdgePadding {
+    const padding = Math.round(Math.min(bottomInset, height * MAX_PADDING_RATIO));
+    return { top: padding, right: 0, bottom: padding, left: 0 };
 }
 
-function toCoordinates({ latitude, longitude }: LatLng): Coordinates {
-    return { lat: latitude, lon: longitude };
-}
-
-function NativeMarker({ marker }: { marker: SurfaceMarker }): ReactElement {
-    const { position, label, content, size, anchorY, zIndex, onPress } = marker;
-    const [hasLayout, setHasLayout] = useState(false);
-    return (
-        <Marker
-            coordinate={toLatLng(position)}
-            // Google Maps reads only `anchor`, and Apple Maps only `centerOffset`.
-            anchor={{ x: 0.5, y: anchorY }}
-            centerOffset={{ x: 0, y: (0.5 - anchorY) * size.height }}
-            zIndex={zIndex}
-            tracksViewChanges={!hasLayout}
-            accessibilityLabel={label}
-            stopPropagation
-            onPress={onPress}
-        >
-            <View collapsable={false} style={size} onLayout={() => setHasLayout(true)}>
-                {content}
-            </View>
-        </Marker>
-    );
+function isSameViewport(first: Viewport, second: Viewport): boolean {
+    return isCenteredOn(first, second) && Math.abs(first.zoom - second.zoom) < ZOOM_EPSILON;
 }
 
 export function createMapSurface(tileFiles: NativeTileFiles): ComponentType<MapSurfaceProps> {
     return function NativeMapSurface({
         ref,
         size,
+        bottomInset,
         initialViewport,
         layer,
         isOffline,
@@ -77,31 +59,41 @@ export function createMapSurface(tileFiles: NativeTileFiles): ComponentType<MapS
         const mapRef = useRef<MapView>(null);
         const isReadyRef = useRef(false);
         const pendingViewportRef = useRef<Viewport | null>(null);
+        const currentViewportRef = useRef(initialViewport);
         const [greyTileUri] = useState(() => tileFiles.ensureGreyTile());
         const LayerTile = layer.protocol === 'wms' ? WMSTile : UrlTile;
 
         function moveTo(viewport: Viewport, durationMs: number): void {
+            pendingViewportRef.current = viewport;
             if (isReadyRef.current) {
-                mapRef.current?.animateToRegion(toRegion(viewport, size), durationMs);
-            } else {
-                // Android drops a camera command that arrives before the map is ready.
-                pendingViewportRef.current = viewport;
+                // iOS suppresses region events until an animation ends, and an empty one may not.
+                const isEmptyMove = isSameViewport(currentViewportRef.current, viewport);
+                mapRef.current?.animateToRegion(
+                    toRegion(viewport, size),
+                    isEmptyMove ? 0 : durationMs,
+                );
             }
         }
 
+        // Android drops a move before the map is ready. It also recreates the map with its
+        // earlier camera when the screen is shown again, and then reports it ready once more.
         function handleMapReady(): void {
             isReadyRef.current = true;
             if (pendingViewportRef.current) {
                 moveTo(pendingViewportRef.current, 0);
-                pendingViewportRef.current = null;
             }
         }
 
         function handleRegionChange(region: Region): void {
             // A map without a layout has an empty region, from which no zoom follows.
-            if (region.longitudeDelta !== 0) {
-                onViewportChange(toViewport(region, size));
+            if (region.longitudeDelta === 0) {
+                return;
             }
+            if (isReadyRef.current) {
+                pendingViewportRef.current = null;
+            }
+            currentViewportRef.current = toViewport(region, size);
+            onViewportChange(currentViewportRef.current);
         }
 
         function handlePress({ nativeEvent }: MapPressEvent): void {
@@ -121,7 +113,7 @@ export function createMapSurface(tileFiles: NativeTileFiles): ComponentType<MapS
                 initialRegion={toRegion(initialViewport, size)}
                 // The prop is deprecated on Apple Maps, which has its own limit.
                 maxZoomLevel={Platform.select({ android: MAX_ZOOM })}
-                mapPadding={MAP_PADDING}
+                mapPadding={getMapPadding(bottomInset, size)}
                 rotateEnabled={false}
                 pitchEnabled={false}
                 toolbarEnabled={false}
@@ -140,26 +132,32 @@ export function createMapSurface(tileFiles: NativeTileFiles): ComponentType<MapS
                     shouldReplaceMapContent
                     zIndex={-2}
                 />
-                {/* Native props update one at a time, so a change of layer needs a new overlay. */}
-                <LayerTile
-                    key={layer.id}
-                    urlTemplate={layer.urlTemplate}
-                    tileSize={TILE_SIZE}
-                    maximumNativeZ={layer.maxNativeZoom}
-                    tileCachePath={tileFiles.getLayerDirectoryPath(getLayerDirectoryName(layer))}
-                    tileCacheMaxAge={TILE_MAX_AGE_S}
-                    offlineMode={isOffline}
-                    shouldReplaceMapContent
-                    zIndex={-1}
-                />
-                {circle && (
-                    <Circle
-                        center={toLatLng(circle.center)}
-                        radius={circle.radiusM}
-                        fillColor={circle.fillColor}
-                        strokeColor={circle.strokeColor}
+                {/*
+                 * Native props update one at a time, and Android's WMS overlay ignores updates, so
+                 * each change needs a new overlay. iOS adds it on top, so the circle is added again.
+                 */}
+                <Fragment key={`${layer.id}-${isOffline}`}>
+                    <LayerTile
+                        urlTemplate={layer.urlTemplate}
+                        tileSize={TILE_SIZE}
+                        maximumNativeZ={layer.maxNativeZoom}
+                        tileCachePath={tileFiles.getLayerDirectoryPath(
+                            getLayerDirectoryName(layer),
+                        )}
+                        tileCacheMaxAge={TILE_MAX_AGE_S}
+                        offlineMode={isOffline}
+                        shouldReplaceMapContent
+                        zIndex={-1}
                     />
-                )}
+                    {circle && (
+                        <Circle
+                            center={toLatLng(circle.center)}
+                            radius={circle.radiusM}
+                            fillColor={circle.fillColor}
+                            strokeColor={circle.strokeColor}
+                        />
+                    )}
+                </Fragment>
                 {markers.map((marker) => (
                     <NativeMarker key={marker.key} marker={marker} />
                 ))}

@@ -32,6 +32,8 @@ export interface MapSurfaceHandle {
 export interface MapSurfaceProps {
     ref?: Ref<MapSurfaceHandle>;
     size: MapSize;
+    /** The height that controls cover at the bottom. The provider's logo must stay above it. */
+    bottomInset: number;
     initialViewport: Viewport;
     layer: MapLayer;
     /** Restricts tiles to the cache. Missing tiles are grey. */

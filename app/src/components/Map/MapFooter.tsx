@@ -19,6 +19,8 @@ interface MapFooterProps {
     hasMarkers: boolean;
     selectedSpot: SpotSummary | null;
     onOpenSpot: (spotId: string) => void;
+    /** Receives the height of the controls that span the map's width. */
+    onHeightChange: (height: number) => void;
 }
 
 export function MapFooter({
@@ -26,6 +28,7 @@ export function MapFooter({
     hasMarkers,
     selectedSpot,
     onOpenSpot,
+    onHeightChange,
 }: MapFooterProps): ReactElement {
     const styles = useStyles();
     const { t } = useTranslation();
@@ -43,27 +46,32 @@ export function MapFooter({
                     style={styles.showSpotsChip}
                 />
             )}
-            <View style={styles.footerRow}>
-                <MapAttribution layer={displayedLayer} />
-                <SpotHereButton variant="accent" />
+            <View
+                style={styles.footerControls}
+                onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+            >
+                <View style={styles.footerRow}>
+                    <MapAttribution layer={displayedLayer} />
+                    <SpotHereButton variant="accent" />
+                </View>
+                {spots.length === 0 && (
+                    <Banner
+                        variant="info"
+                        icon="gesture-tap-hold"
+                        message={t('map.emptyHint')}
+                        style={styles.floating}
+                    />
+                )}
+                {selectedSpot && (
+                    <SpotCard
+                        variant="compact"
+                        spot={selectedSpot}
+                        distanceM={position && calculateDistanceM(position, selectedSpot)}
+                        onPress={() => onOpenSpot(selectedSpot.id)}
+                        style={styles.floating}
+                    />
+                )}
             </View>
-            {spots.length === 0 && (
-                <Banner
-                    variant="info"
-                    icon="gesture-tap-hold"
-                    message={t('map.emptyHint')}
-                    style={styles.floating}
-                />
-            )}
-            {selectedSpot && (
-                <SpotCard
-                    variant="compact"
-                    spot={selectedSpot}
-                    distanceM={position && calculateDistanceM(position, selectedSpot)}
-                    onPress={() => onOpenSpot(selectedSpot.id)}
-                    style={styles.floating}
-                />
-            )}
         </View>
     );
 }

@@ -33,9 +33,10 @@ export function SpotMap({ requestedSpotId, onRequestHandled }: SpotMapProps): Re
     const { t } = useTranslation();
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
-    const bottomInset = useBottomInset();
+    const footerOffset = useBottomInset() + spacing.md;
     const dispatch = useAppDispatch();
     const { createSpotAt } = useSpotCreation();
+    const [footerHeight, setFooterHeight] = useState(0);
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const [listedSpotIds, setListedSpotIds] = useState<string[]>([]);
     const [selectedSpotId, setSelectedSpotId] = useState(requestedSpotId);
@@ -67,7 +68,8 @@ export function SpotMap({ requestedSpotId, onRequestHandled }: SpotMapProps): Re
     }, [requestedSpotId]);
 
     useEffect(() => {
-        void dispatch(updateSettings({ mapViewport: viewport }));
+        // The viewport applies even when the write fails, and the next one is written again.
+        dispatch(updateSettings({ mapViewport: viewport })).catch(() => undefined);
     }, [dispatch, viewport]);
 
     function openSpot(spotId: string): void {
@@ -79,6 +81,7 @@ export function SpotMap({ requestedSpotId, onRequestHandled }: SpotMapProps): Re
         <MapCanvas
             controller={controller}
             markers={markers}
+            bottomInset={footerOffset + footerHeight}
             onPress={() => setSelectedSpotId(undefined)}
             onLongPress={createSpotAt}
         >
@@ -91,7 +94,7 @@ export function SpotMap({ requestedSpotId, onRequestHandled }: SpotMapProps): Re
                     styles.overlay,
                     {
                         paddingTop: insets.top + spacing.sm,
-                        paddingBottom: bottomInset + spacing.md,
+                        paddingBottom: footerOffset,
                     },
                 ]}
             >
@@ -109,6 +112,7 @@ export function SpotMap({ requestedSpotId, onRequestHandled }: SpotMapProps): Re
                     hasMarkers={markers.length > 0}
                     selectedSpot={selectedSpot}
                     onOpenSpot={openSpot}
+                    onHeightChange={setFooterHeight}
                 />
             </View>
             <LayerPicker

@@ -12,7 +12,7 @@ import { markerStyles, USER_DOT_SIZE, useStyles } from './styles';
 import type { MapController } from './useMapController';
 import { useLivePosition } from './useSensor';
 
-interface MapCanvasProps extends Pick<MapSurfaceProps, 'onPress' | 'onLongPress'> {
+interface MapCanvasProps extends Pick<MapSurfaceProps, 'bottomInset' | 'onPress' | 'onLongPress'> {
     controller: MapController;
     markers?: readonly SurfaceMarker[];
     /** Overlay controls. */
@@ -48,6 +48,7 @@ function createAccuracyCircle(position: PositionFix | null): SurfaceCircle | nul
 export function MapCanvas({
     controller,
     markers = [],
+    bottomInset,
     onPress,
     onLongPress,
     children,
@@ -71,6 +72,7 @@ export function MapCanvas({
             <MapSurface
                 ref={surfaceRef}
                 size={size}
+                bottomInset={bottomInset}
                 initialViewport={initialViewport}
                 layer={displayedLayer}
                 isOffline={!isOnline}

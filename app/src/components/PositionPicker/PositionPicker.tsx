@@ -16,6 +16,9 @@ import { useMapController } from '../MapCanvas/useMapController';
 import { Button, Screen, ScreenHeader, SnackbarProvider, Text } from '../ui';
 import { useStyles } from './styles';
 
+/** The height of a two-line credit and its margin. */
+const ATTRIBUTION_INSET = 52;
+
 interface PositionPickerProps {
     /** With `null`, the map opens where the Map tab does. */
     initialPosition: Coordinates | null;
@@ -64,6 +67,7 @@ function PickerMap({
             <SnackbarProvider>
                 <MapCanvas
                     controller={controller}
+                    bottomInset={ATTRIBUTION_INSET}
                     onPress={(point) => animateTo(createViewport(point, viewport.zoom))}
                 >
                     <CenteredPin familyId={familyId} scale={SELECTED_PIN_SCALE} />
