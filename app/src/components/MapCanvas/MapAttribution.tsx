@@ -5,6 +5,7 @@ import { formatAttribution, type MapLayer } from '../../domain/mapLayers';
 import { selectNow } from '../../store/device.slice';
 import { useAppSelector } from '../../store/hooks';
 import { Dialog, Icon, PressableScale, Text } from '../ui';
+import { SourceLogo } from './SourceLogo';
 import { useStyles } from './styles';
 
 /** The short credit, which opens the full attribution and the licence. */
@@ -23,6 +24,7 @@ export function MapAttribution({ layer }: { layer: MapLayer }): ReactElement {
                 onPress={() => setIsOpen(true)}
                 style={styles.attribution}
             >
+                {layer.logoUrl !== undefined && <SourceLogo url={layer.logoUrl} />}
                 <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.credit}>
                     {credit}
                 </Text>

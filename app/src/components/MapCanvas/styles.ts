@@ -68,5 +68,6 @@ export const useStyles = createUseStyles((theme) => ({
         borderRadius: 6,
         backgroundColor: theme.colors.surface,
     },
+    sourceLogo: { width: 20, height: 20 },
     credit: { flexShrink: 1, fontSize: 10, lineHeight: 13 },
 }));

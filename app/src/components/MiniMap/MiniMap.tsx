@@ -10,6 +10,7 @@ import type { Coordinates } from '../../domain/types';
 import { createViewport, DETAIL_ZOOM, type MapSize, type Viewport } from '../../domain/viewport';
 import { selectNow } from '../../store/device.slice';
 import { useAppSelector } from '../../store/hooks';
+import { SourceLogo } from '../MapCanvas/SourceLogo';
 import { CenteredPin } from '../MapCanvas/SpotPin';
 import { useMapLayers } from '../MapCanvas/useMapLayers';
 import { Text } from '../ui';
@@ -44,7 +45,11 @@ function StaticMap({
     const now = useAppSelector(selectNow);
     const images = useTileImages(layer, viewport, { width, height });
     const [settledUris, setSettledUris] = useState<string[]>([]);
-    const isLoaded = images?.every(({ uri }) => settledUris.includes(uri)) ?? false;
+    const { logoUrl } = layer;
+    const isLoaded =
+        images !== null &&
+        images.every(({ uri }) => settledUris.includes(uri)) &&
+        (logoUrl === undefined || settledUris.includes(logoUrl));
     const isLarge = width >= MIN_LARGE_WIDTH;
     const notifyLoad = useEffectEvent(() => onLoad?.());
 
@@ -80,6 +85,9 @@ function StaticMap({
             ))}
             <CenteredPin familyId={familyId} scale={isLarge ? 1 : 0.75} />
             <View style={styles.credit}>
+                {logoUrl !== undefined && (
+                    <SourceLogo url={logoUrl} onSettle={() => markSettled(logoUrl)} />
+                )}
                 <Text
                     variant="caption"
                     align="right"

@@ -103,6 +103,7 @@ export const NON_EUROPEAN_SOURCES: NationalTileSource[] = [
         defaultViewport: { lat: 1.35, lon: 103.82, zoom: 11 },
         credit: 'OneMap © Singapore Land Authority',
         attribution: 'OneMap © contributors | Singapore Land Authority',
+        logoUrl: 'https://www.onemap.gov.sg/web-assets/images/logo/om_logo.png',
         licence: 'OneMap Terms of Use (royalty-free, revocable)',
     },
     {
@@ -118,6 +119,7 @@ export const NON_EUROPEAN_SOURCES: NationalTileSource[] = [
         defaultViewport: { lat: 22.35, lon: 114.15, zoom: 11 },
         credit: 'Map from Lands Department',
         attribution: 'Map from Lands Department © The Government of the Hong Kong SAR',
+        logoUrl: 'https://api.hkmapservice.gov.hk/mapapi/landsdlogo.jpg',
         licence: 'CSDI Portal Terms and Conditions of Use',
     },
 ];

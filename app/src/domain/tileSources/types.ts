@@ -38,6 +38,8 @@ export interface TileSource {
     /** Short form of `attribution`, always visible on the map. Both may contain `{year}`. */
     credit: string;
     attribution: string;
+    /** The publisher's logo, where its terms require one beside the credit. */
+    logoUrl?: string;
     /** `null` for a source from the app config. */
     licence: string | null;
 }
