@@ -1,4 +1,3 @@
-import { addRecentLayer } from '../domain/layerSelection';
 import type { MapLayer } from '../domain/mapLayers';
 import type { PositionedTile } from '../domain/tiles';
 import type { Unsubscribe } from '../ports/LocationService';
@@ -8,14 +7,6 @@ import { selectIsOnline } from './device.slice';
 import { recordPosition } from './location.thunks';
 import { viewportDisplayed } from './map.events';
 import type { AppThunk } from './types';
-
-export function activateLayer(layer: MapLayer): AppThunk {
-    return (_dispatch, _getState, { settings }) =>
-        settings.update({
-            activeLayerId: layer.id,
-            recentLayerIds: addRecentLayer(settings.get().recentLayerIds, layer),
-        });
-}
 
 export function loadTileImages(
     layer: MapLayer,

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import Supercluster from 'supercluster';
 
 import { FakeMapSurface } from '../../../../dev/fakes/FakeMapSurface';
@@ -7,6 +7,7 @@ import { createTestContext, type TestContext } from '../../../../dev/testing/cre
 import { pressControl } from '../../../../dev/testing/journalSteps';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { openServiceContext } from '../../services/context';
+import { SourceLogo } from '../MapCanvas/SourceLogo';
 
 async function renderMap(context: TestContext) {
     await renderApp(context);
@@ -29,6 +30,15 @@ test('a press on a pin shows the spot with its distance', async () => {
     expect(screen.getByText(/2\.1\skm/)).toBeVisible();
 });
 
+test('the map is told the height that the selected-spot card covers', async () => {
+    const context = await createTestContext();
+    await addSpot(context);
+    await renderMap(context);
+    await pressControl('Two Heron Cove');
+    fireEvent(screen.getByText(/2\.1\skm/), 'layout', { nativeEvent: { layout: { height: 160 } } });
+    expect(getSurface().props.bottomInset).toBe(184);
+});
+
 test('each of two spots at one position can be opened', async () => {
     const context = await createTestContext();
     await addSpot(context);
@@ -45,8 +55,8 @@ test('panning does not rebuild the cluster index', async () => {
     await addSpot(context);
     const loadIndex = jest.spyOn(Supercluster.prototype, 'load');
     await renderMap(context);
-    await moveMap(46.7, 8.3, 10);
-    await moveMap(46.5, 8.1, 12);
+    await moveMap(46.7, 8.3, 14);
+    await moveMap(46.62, 8.24, 14);
     expect(loadIndex).toHaveBeenCalledTimes(1);
 });
 
@@ -63,6 +73,25 @@ test('the outdoor layer replaces a national layer outside its country', async ()
     expect(getSurface().props.layer.id).toBe('ch-swisstopo');
     await moveMap(41.9, 12.5, 10);
     expect(getSurface().props.layer.id).toBe('outdoor');
+});
+
+test('a layer that cannot be saved is displayed with an error', async () => {
+    const context = await createTestContext();
+    await renderMap(context);
+    jest.spyOn(context.keyValueStore, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+    await pressControl('France', 'radio');
+    expect(getSurface().props.layer.id).toBe('fr-ign');
+    expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+});
+
+test('the credit of Singapore has the logo that its terms require', async () => {
+    const mapViewport = { lat: 1.35, lon: 103.82, zoom: 12 };
+    await renderMap(
+        await createTestContext({ premium: true, activeLayerId: 'sg-onemap', mapViewport }),
+    );
+    expect(screen.UNSAFE_getByType(SourceLogo).props.url).toBe(
+        'https://www.onemap.gov.sg/web-assets/images/logo/om_logo.png',
+    );
 });
 
 test('the locate button centres the map on the user', async () => {

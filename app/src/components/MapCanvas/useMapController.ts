@@ -4,14 +4,18 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'react-redux';
 
-import { getDisplayedLayer, getViewportForLayer } from '../../domain/layerSelection';
+import {
+    addRecentLayer,
+    getDisplayedLayer,
+    getViewportForLayer,
+} from '../../domain/layerSelection';
 import type { MapLayer } from '../../domain/mapLayers';
 import { chooseInitialViewport, type MapSize, type Viewport } from '../../domain/viewport';
 import type { MapSurfaceHandle } from '../../ports/MapSurface';
 import { useAppDispatch } from '../../store/hooks';
 import { viewportDisplayed } from '../../store/map.events';
-import { activateLayer } from '../../store/map.thunks';
 import type { RootState } from '../../store/types';
+import { useUpdateSettings } from '../Settings/useUpdateSettings';
 import { useMapLayers } from './useMapLayers';
 
 const ANIMATION_DURATION_MS = 400;
@@ -34,6 +38,7 @@ export interface MapController {
 export function useMapController(requestedViewport: Viewport | null): MapController {
     const store = useStore<RootState>();
     const dispatch = useAppDispatch();
+    const updateSettings = useUpdateSettings();
     const { catalog, activeLayer } = useMapLayers();
     const isMotionReduced = useReducedMotion();
     const frame = useSafeAreaFrame();
@@ -55,7 +60,10 @@ export function useMapController(requestedViewport: Viewport | null): MapControl
         if (target) {
             jumpTo(target);
         }
-        void dispatch(activateLayer(layer));
+        updateSettings({
+            activeLayerId: layer.id,
+            recentLayerIds: addRecentLayer(store.getState().settings.recentLayerIds, layer),
+        });
     }
 
     function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
