@@ -1,10 +1,8 @@
 import { removePngMetadata } from '../domain/pngMetadata';
 import { SHARE_CARD_FILE_NAME, SHARE_CARD_SIZE } from '../domain/shareCard';
-import { summarizeYears, type YearReview } from '../domain/yearReview';
+import type { YearReview } from '../domain/yearReview';
 import type { CapturedView } from '../ports/ViewCapture';
-import { listMedia } from '../storage/media.repository';
-import { listSpots } from '../storage/spot.repository';
-import { listVisits } from '../storage/visit.repository';
+import { listYearReviews } from '../storage/yearReview.repository';
 import type { ServiceContext } from './context';
 import { consumeTemporaryFile, getTransferPath } from './transferFiles';
 
@@ -22,11 +20,6 @@ export async function shareCard(context: ServiceContext, cardView: CapturedView)
     await shareSheet.shareFile(cache.getUri(path), 'image/png');
 }
 
-export async function loadYearReviews({ database }: ServiceContext): Promise<YearReview[]> {
-    const journal = await database.runTransaction(async (transaction) => ({
-        spots: await listSpots(transaction),
-        visits: await listVisits(transaction),
-        media: await listMedia(transaction),
-    }));
-    return summarizeYears(journal);
+export function loadYearReviews({ database }: ServiceContext): Promise<YearReview[]> {
+    return database.runTransaction(listYearReviews);
 }
