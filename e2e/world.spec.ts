@@ -18,20 +18,28 @@ async function dragScene(page: Page) {
     await page.mouse.up();
 }
 
-/** Returns the number of GL frames that start during the next `durationMs`. */
-function countFrames(page: Page, durationMs: number) {
+/** Returns the names of the GL methods called during the next `durationMs`, one per call. */
+function recordGlCalls(page: Page, durationMs: number) {
     return page.evaluate(async (timeout) => {
         const { prototype } = WebGL2RenderingContext;
-        const { clear } = prototype;
-        let frameCount = 0;
-        prototype.clear = function (mask) {
-            frameCount += 1;
-            clear.call(this, mask);
-        };
+        const descriptors = Object.getOwnPropertyDescriptors(prototype);
+        const methodNames: string[] = [];
+        for (const [name, { value: method }] of Object.entries(descriptors)) {
+            if (typeof method === 'function') {
+                Reflect.set(prototype, name, function (this: unknown, ...parameters: unknown[]) {
+                    methodNames.push(name);
+                    return Reflect.apply(method, this, parameters);
+                });
+            }
+        }
         await new Promise((resolve) => setTimeout(resolve, timeout));
-        prototype.clear = clear;
-        return frameCount;
+        Object.defineProperties(prototype, descriptors);
+        return methodNames;
     }, durationMs);
+}
+
+async function countFrames(page: Page, durationMs: number) {
+    return (await recordGlCalls(page, durationMs)).filter((name) => name === 'clear').length;
 }
 
 test('a tap beside a landmark opens its spot', async ({ app, page }) => {
@@ -122,6 +130,18 @@ test('without reduced motion an idle scene keeps drawing', async ({ app, page })
     await expect.poll(() => countFrames(page, 3000)).toBeGreaterThan(2);
 });
 
+test('an idle frame allocates no GL object and uploads no data', async ({ app, page }) => {
+    await page.emulateMedia({ reducedMotion: 'no-preference' });
+    await openWorld(app, ONE_SPOT);
+    let methodNames: string[] = [];
+
+    await expect
+        .poll(async () => (methodNames = await recordGlCalls(page, 1000)))
+        .toContain('clear');
+
+    expect(methodNames.filter((name) => /^(create|buffer|tex)/.test(name))).toEqual([]);
+});
+
 test('the scene stops drawing while the app is in the background', async ({ app, page }) => {
     await page.emulateMedia({ reducedMotion: 'no-preference' });
     await openWorld(app);
@@ -148,10 +168,12 @@ test('a device that cannot create a GL context gets the still and the tier card'
     await expect(app.getText('Little Isle')).toBeVisible();
 });
 
-test('the share button opens the card of the World', async ({ app }) => {
+test('the share button opens a card that shows the landmark', async ({ app, page }) => {
     await openWorld(app, ONE_SPOT);
 
     await app.pressButton(app.t('world.share'));
 
     await expect(app.getText(app.t('share.worldHeading'))).toBeVisible();
+    await expect(page.locator('canvas')).toHaveCount(0);
+    expect((await waitForLandmark(page)).y).toBeLessThan(400);
 });

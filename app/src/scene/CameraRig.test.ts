@@ -76,7 +76,7 @@ test('the share card ignores the zoom, which returns afterwards', () => {
     restoreCamera();
 
     expect([cardSpan, getScreenSpan(rig)]).toEqual([
-        [20, 380],
+        [54, 1026],
         [-160, 560],
     ]);
 });

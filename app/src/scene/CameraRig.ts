@@ -5,8 +5,8 @@ import { BACKDROP } from './shaders/common.glsl';
 import type { WorldUniforms } from './shaders/uniforms';
 import {
     DEFAULT_VIEW,
+    SHARE_CARD_VIEWPORT,
     getFrameCenter,
-    getShareCardViewport,
     interpolateViews,
     orbitView,
     panView,
@@ -130,7 +130,7 @@ export class CameraRig {
     frameShareCard(): () => void {
         const { view, viewport } = this;
         this.view = { ...DEFAULT_VIEW, yaw: view.yaw, pitch: view.pitch };
-        this.setViewport(getShareCardViewport(viewport));
+        this.setViewport(SHARE_CARD_VIEWPORT);
         return () => {
             this.view = view;
             this.setViewport(viewport);

@@ -1,5 +1,6 @@
 import { MathUtils } from 'three';
 
+import { SHARE_CARD_SIZE } from '../domain/shareCard';
 import { VIEW_PITCH } from '../domain/world/island';
 
 /** A position or distance on the screen, in points from the canvas's top left. */
@@ -32,8 +33,12 @@ const MIN_PITCH = MathUtils.degToRad(20);
 const MAX_PITCH = MathUtils.degToRad(48);
 const RADIANS_PER_POINT = 0.004;
 
-/** The card shows the middle of the canvas. The frame leaves room for its caption. */
-const SHARE_CARD = { aspectRatio: 4 / 5, frameTopShare: 0.03, frameBottomShare: 0.9 };
+/** The frame leaves room for the card's caption. */
+export const SHARE_CARD_VIEWPORT: Viewport = {
+    ...SHARE_CARD_SIZE,
+    frameTop: SHARE_CARD_SIZE.height * 0.03,
+    frameBottom: SHARE_CARD_SIZE.height * 0.9,
+};
 
 export function orbitView(view: View, drag: ScreenPoint): View {
     return {
@@ -77,16 +82,5 @@ export function interpolateViews(from: View, to: View, fraction: number): View {
         zoom: interpolate('zoom'),
         panX: interpolate('panX'),
         panY: interpolate('panY'),
-    };
-}
-
-export function getShareCardViewport({ width, height }: Viewport): Viewport {
-    const cardHeight = Math.min(height, width / SHARE_CARD.aspectRatio);
-    const cardTop = (height - cardHeight) / 2;
-    return {
-        width,
-        height,
-        frameTop: cardTop + cardHeight * SHARE_CARD.frameTopShare,
-        frameBottom: cardTop + cardHeight * SHARE_CARD.frameBottomShare,
     };
 }

@@ -2,6 +2,7 @@ import { useFrame, useThree } from '@react-three/fiber';
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
 import type { WebGLRenderer } from 'three';
 
+import type { GlSurface } from '../../ports/GlSurface';
 import type { Viewport } from '../../scene/view';
 import type { WorldScene, WorldState } from '../../scene/WorldScene';
 
@@ -19,6 +20,7 @@ export interface RendererHandle {
 
 interface SceneRendererProps {
     ref: Ref<RendererHandle>;
+    surface: GlSurface;
     world: WorldScene;
     state: WorldState;
     viewport: Viewport;
@@ -31,6 +33,7 @@ interface SceneRendererProps {
 /** Draws `world` with the renderer of the surrounding canvas. It is mounted once per GL context. */
 export function SceneRenderer({
     ref,
+    surface,
     world,
     state,
     viewport,
@@ -80,6 +83,7 @@ export function SceneRenderer({
         }
         // No error boundary covers the frame loop.
         try {
+            surface.waitForPreviousFrame(renderer);
             world.renderFrame(renderer);
         } catch {
             onError();

@@ -23,7 +23,7 @@ export function WorldActions({ controlsRef, canShare }: WorldActionsProps): Reac
         setIsCapturing(true);
         try {
             navigation.navigate('WorldShare', {
-                imageUri: await controlsRef.current.captureStill(),
+                imageUri: await controlsRef.current.captureShareImage(),
             });
         } catch {
             showSnackbar({ variant: 'error', message: t('world.shareFailed') });

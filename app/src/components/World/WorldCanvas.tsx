@@ -7,6 +7,7 @@ import type { GlSurface } from '../../ports/GlSurface';
 import type { Viewport } from '../../scene/view';
 import { WorldScene, type WorldState } from '../../scene/WorldScene';
 import { durations } from '../../theme';
+import { captureShareImage } from './captureShareImage';
 import { GlErrorBoundary } from './GlErrorBoundary';
 import { SceneRenderer, type RendererHandle } from './SceneRenderer';
 import { SkyGradient } from './SkyGradient';
@@ -19,7 +20,7 @@ const FADE_TIMING = { duration: durations.enter };
 export interface WorldControls {
     resetView(): void;
     /** Returns the URI of an image of the scene, framed for the share card. */
-    captureStill(): Promise<string>;
+    captureShareImage(): Promise<string>;
 }
 
 interface WorldCanvasProps {
@@ -66,18 +67,13 @@ export function WorldCanvas({
             world.rig.startReset();
             handle?.requestFrame();
         },
-        async captureStill() {
+        async captureShareImage() {
             if (!handle) {
-                throw new Error('captureStill was called while the canvas has no renderer');
+                throw new Error('captureShareImage was called while the canvas has no renderer');
             }
-            const restoreCamera = world.rig.frameShareCard();
-            try {
-                world.renderFrame(handle.renderer);
-                return await surface.captureFrame(handle.renderer);
-            } finally {
-                restoreCamera();
-                handle.requestFrame();
-            }
+            // On a phone the off-screen pass also presents the canvas, which then needs a frame.
+            handle.requestFrame();
+            return captureShareImage(world, handle.renderer, surface);
         },
     }));
 
@@ -101,12 +97,16 @@ export function WorldCanvas({
                 <View style={styles.layer}>
                     {isMounted && (
                         <GlErrorBoundary onError={onError}>
+                            {/* The shaders output display colours, for the canvas and the share image. */}
                             <surface.Canvas
+                                flat
+                                linear
                                 frameloop={isDrawing ? 'demand' : 'never'}
                                 shadows="percentage"
                             >
                                 <SceneRenderer
                                     ref={attachHandle}
+                                    surface={surface}
                                     world={world}
                                     state={state}
                                     viewport={viewport}
