@@ -2,7 +2,7 @@ import { ACTIVITIES, FAMILIES } from '../../app/src/domain/catalog';
 import type { WorldSpot } from '../../app/src/domain/world/slotAssignment';
 
 /** A prime above every family's size: it visits all activities, but not in catalog order. */
-const ACTIVITY_STRIDE = 13;
+const ACTIVITY_STRIDE = 23;
 
 /** Returns spots that cycle through the activities of every family, or of `familyId` alone. */
 export function createWorldSpots(spotCount: number, familyId?: string): WorldSpot[] {
@@ -17,7 +17,7 @@ export function createWorldSpots(spotCount: number, familyId?: string): WorldSpo
         const round = Math.floor(index / activityGroups.length);
         return {
             id: `spot-${index + 1}`,
-            activityId: activities[((round + 1) * ACTIVITY_STRIDE) % activities.length].id,
+            activityId: activities[(round * ACTIVITY_STRIDE) % activities.length].id,
         };
     });
 }

@@ -65,6 +65,8 @@ export class WorldScene {
     private growthSeconds = 0;
 
     constructor() {
+        // No mesh is ever transformed, so three.js need not recompute their matrices per frame.
+        this.scene.matrixWorldAutoUpdate = false;
         this.scene.add(this.light, this.layers.scenery, ...Object.values(this.layers.meshes));
     }
 
@@ -181,7 +183,7 @@ export class WorldScene {
             replaceGeometry(this.layers.meshes[name], terrain[name]);
         }
         this.uniforms.islandRadius.value = terrain.island.radius;
-        this.uniforms.auroraGain.value = Number(terrain.style.hasAurora);
+        this.uniforms.enchantment.value = Number(terrain.style.isEnchanted);
         this.rig.setView(DEFAULT_VIEW);
         this.terrain = terrain;
         return terrain;

@@ -4,7 +4,7 @@ import { findMinimum, getGroundDistance } from '../domain/world/island';
 import { getLandmarkId } from '../domain/world/landmarks';
 import { getCentroid, getSlot, isOnGround } from '../domain/world/slots';
 import type { Point, WorldSlot } from '../domain/world/types';
-import type { Occluder } from './appearance/groundLight';
+import type { GroundDisc } from './appearance/groundLight';
 import { createList } from './geometry/math';
 import { placeFirstMarker, placeLandmark, type PlacedLandmark } from './landmarks/placement';
 import type { SceneryItem } from './scenery/scatter';
@@ -21,8 +21,8 @@ export interface SpotLandmark extends PlacedLandmark {
 interface Population {
     landmarks: SpotLandmark[];
     scenery: SceneryItem[];
-    lamps: Point[];
-    occluders: Occluder[];
+    lamps: GroundDisc[];
+    occluders: GroundDisc[];
     /** The points that the camera keeps in view besides the terrain's. */
     outline: Point[];
 }
@@ -32,6 +32,7 @@ const ROCK_BATCH_SIZE = 8;
 const ROCK_MARGIN = { x: 0.3, y: 0.7 };
 const TREE_SHADE_RATIO = 1.6;
 const LANDMARK_SHADE_RADIUS = 0.85;
+const LAMP_RADIUS = 1;
 
 function getLandmarkScale({ slots, style }: Terrain, landmarkCount: number): number {
     const { sparse, dense } = style.landmarkScales;
@@ -39,7 +40,7 @@ function getLandmarkScale({ slots, style }: Terrain, landmarkCount: number): num
 }
 
 function placeLandmarks(
-    { island, slots }: Terrain,
+    { island, slots, style: { hasPads } }: Terrain,
     worldSlots: readonly WorldSlot[],
     scale: number,
 ): SpotLandmark[] {
@@ -50,7 +51,10 @@ function placeLandmarks(
         return [{ ...placeFirstMarker(centralSlot), spotId: null }];
     }
     return worldSlots.map(({ spotId, activityId, slotIndex }) => ({
-        ...placeLandmark(getLandmarkId(activityId), getSlot(island, slots, slotIndex), scale),
+        ...placeLandmark(getLandmarkId(activityId), getSlot(island, slots, slotIndex), {
+            scale,
+            hasPads,
+        }),
         spotId,
     }));
 }
@@ -69,13 +73,10 @@ export function populateTerrain(terrain: Terrain, worldSlots: readonly WorldSlot
     const landmarks = placeLandmarks(terrain, worldSlots, landmarkScale);
     const groundSlots = landmarks.map(({ slot }) => slot).filter(isOnGround);
     const scenery = clearSightlines(terrain.scenery, groundSlots, landmarkScale);
+    const createLandmarkDiscs = (radius: number): GroundDisc[] =>
+        groundSlots.map(({ x, y, z }) => ({ x, y, z, radius: radius * landmarkScale }));
     const occluders = [
-        ...groundSlots.map(({ x, y, z }) => ({
-            x,
-            y,
-            z,
-            radius: LANDMARK_SHADE_RADIUS * landmarkScale,
-        })),
+        ...createLandmarkDiscs(LANDMARK_SHADE_RADIUS),
         ...scenery
             .filter(({ kind }) => getSceneryType(kind).isTree)
             .map(({ kind, x, y, z, scale }) => ({
@@ -88,7 +89,7 @@ export function populateTerrain(terrain: Terrain, worldSlots: readonly WorldSlot
     return {
         landmarks,
         scenery,
-        lamps: groundSlots,
+        lamps: createLandmarkDiscs(LAMP_RADIUS),
         occluders,
         outline: getRockOutline(terrain, worldSlots),
     };

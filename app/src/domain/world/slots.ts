@@ -12,14 +12,14 @@ const AIR_OFFSETS = [
     { right: 0.92, up: 0.08 },
     { right: 0.88, up: 0.6 },
     { right: -0.88, up: 0.68 },
-    { right: 0.6, up: 0.72 },
+    { right: 0.9, up: 0.84 },
     { right: -0.98, up: 0.04 },
     { right: 0.96, up: 0.35 },
-    { right: 0.72, up: 0.52 },
-    { right: 0.78, up: 0.82 },
+    { right: 0.78, up: 0.44 },
+    { right: 0.76, up: 0.96 },
     { right: -0.97, up: 0.52 },
     { right: -0.74, up: 0.46 },
-    { right: 0.97, up: 0.8 },
+    { right: 0.62, up: 1.08 },
     { right: 0.82, up: 0.2 },
 ];
 const AIR_DEPTH_RATIO = -0.35;

@@ -12,16 +12,16 @@ export const GROUND_LIGHT_SIZE = 128;
 /** The texture spans this many island radii from the origin, along each of the three axes. */
 export const GROUND_LIGHT_EXTENT = 1.4;
 
-const LAMP_RADIUS = 1.25;
-const LAMP_FORWARD_OFFSET = 0.25;
+/** In lamp radii. Light falls in front of a landmark, where the camera sees it. */
+const LAMP_FORWARD_OFFSET = 0.2;
 
-export interface Occluder extends Point {
+export interface GroundDisc extends Point {
     radius: number;
 }
 
 /** Calls `visit` for each texel of the disc, with a falloff from 1 at its centre to 0. */
 function forEachTexel(
-    disc: Occluder,
+    disc: GroundDisc,
     extent: number,
     visit: (offset: number, falloff: number) => void,
 ): void {
@@ -46,14 +46,14 @@ function forEachTexel(
 
 export function buildGroundLightTexels(
     islandRadius: number,
-    lamps: readonly Point[],
-    occluders: readonly Occluder[],
+    lamps: readonly GroundDisc[],
+    occluders: readonly GroundDisc[],
 ): Uint8Array {
     const extent = islandRadius * GROUND_LIGHT_EXTENT;
     const texels = new Uint8Array(GROUND_LIGHT_SIZE ** 2 * CHANNEL_COUNT);
-    for (const { x, y, z } of lamps) {
+    for (const { x, y, z, radius } of lamps) {
         const height = MathUtils.inverseLerp(-extent, extent, y) * BYTE_MAX;
-        const disc = { x, y, z: z + LAMP_FORWARD_OFFSET, radius: LAMP_RADIUS };
+        const disc = { x, y, z: z + LAMP_FORWARD_OFFSET * radius, radius };
         forEachTexel(disc, extent, (offset, falloff) => {
             if (falloff * BYTE_MAX > texels[offset]) {
                 texels[offset] = falloff * BYTE_MAX;

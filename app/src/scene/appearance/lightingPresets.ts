@@ -77,7 +77,7 @@ const NIGHT: LightingPreset = {
     cloudLight: 0x5f80b8,
     cloudShade: 0x2e4880,
     ridge: 0x0d1736,
-    disc: { x: -126, y: 190, radius: 14, color: 0xfff8e4 },
+    disc: { x: -134, y: 164, radius: 14, color: 0xfff8e4 },
     glowGain: 1,
     darkness: 1,
 };
@@ -93,7 +93,7 @@ function getDayPreset(season: Season): LightingPreset {
         cloudLight: 0xffffff,
         cloudShade: 0xc4e2f2,
         ridge: DAY_HORIZONS[season].ridge,
-        disc: { x: -128, y: 190, radius: 16, color: 0xfffdee },
+        disc: { x: -134, y: 168, radius: 16, color: 0xfffdee },
         glowGain: 0,
         darkness: 0,
     };

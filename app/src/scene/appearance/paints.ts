@@ -17,7 +17,7 @@ export interface Paint extends Partial<Record<Season, ColorRamp>> {
 const SNOW_RAMP = [0xdce9f4, 0xf7fbfd];
 const MOUNTAIN_RAMP = [0x908ab8, 0xc8c2e0];
 const ROCK_RAMP = [0x44589a, 0x946cac, 0xdc9484, 0xe8bc9c, 0xa9a6c8];
-const LANDMARK_LIGHT = { unlit: 0.2, glow: 0.56 };
+const LANDMARK_LIGHT = { unlit: 0.2, glow: 0.76 };
 
 const GROUND_PAINTS = {
     grass: {
@@ -45,10 +45,10 @@ const GROUND_PAINTS = {
         winter: SNOW_RAMP,
     },
     enchantedMoss: {
-        ramp: [0x1a8a78, 0x62c884],
-        spring: [0x35a584, 0x8cdc98],
-        autumn: [0x6f8a4c, 0xc4b45c],
-        winter: [0xc4dcf0, 0xf0f8fd],
+        ramp: [0x167a70, 0x4cb47c],
+        spring: [0x28947c, 0x70c88c],
+        autumn: [0x44785c, 0x98a45c],
+        winter: [0x7ca4c8, 0xb8d8ec],
     },
     sand: { ramp: [0xe6c88e, 0xf6e2b2], winter: [0xe4e2e6, 0xfaf8f4] },
     caveFloor: { ramp: [0x7a6cb4, 0xa092d2], winter: [0xb4aedc, 0xdcdaf2] },
@@ -56,8 +56,8 @@ const GROUND_PAINTS = {
     rock: { ramp: ROCK_RAMP, unlit: 0.08 },
     underside: {
         ramp: ROCK_RAMP,
-        unlit: 0.16,
-        glow: 0.36,
+        unlit: 0.22,
+        glow: 0.46,
         glowRamp: [0x5058e0, 0x6050c0, 0x303060],
     },
     caveRock: { ramp: [0x584c9c, 0x8478b8, 0xc49ca4], unlit: 0.1 },
@@ -71,7 +71,7 @@ const GROUND_PAINTS = {
         winter: [0xc9f1f2, 0x62b8d8],
         unlit: 0.35,
     },
-    foam: { ramp: [0xd4f4f2, 0xffffff], unlit: 0.5, glow: 0.25 },
+    foam: { ramp: [0xd4f4f2, 0xffffff], unlit: 0.5, glow: 0.6 },
     cloud: { ramp: [0xe0dcf4, 0xffffff], unlit: 0.55 },
 } satisfies Record<string, Paint>;
 
@@ -113,29 +113,35 @@ const PLANT_PAINTS = {
     },
     wheat: { ramp: [0xdca038, 0xffd868], spring: [0xd8d048, 0xfff07c], winter: SNOW_RAMP },
     petal: { ramp: [0xffffff], spring: [0xffd4e6], autumn: [0xf08c34], unlit: 0.3 },
-    ancientBark: { ramp: [0x6e4c6c, 0xb08480, 0xd4ac94], unlit: 0.22, glow: 0.58 },
+    ancientBark: {
+        ramp: [0x5c4064, 0x9c7078, 0xc89c88],
+        unlit: 0.22,
+        glow: 0.7,
+        glowRamp: [0x38b4b8, 0x8c5c80, 0xe09860, 0xf0a860],
+    },
     enchantedLeaf: {
-        ramp: [0x0f5c86, 0x2fd4ac, 0xe0fba4],
-        spring: [0x9a4cb0, 0xf79cc8, 0xfff0f4],
-        autumn: [0xa8383c, 0xf89034, 0xffec8c],
-        winter: [0x4c74c0, 0xa4dcf4, 0xffffff],
+        ramp: [0x144c8c, 0x1cb4a8, 0x5cecb4, 0xf0ffb4],
+        spring: [0x7c40a8, 0xe078b8, 0xfab4d4, 0xfff4f4],
+        autumn: [0x8c2c48, 0xe86c30, 0xfcac40, 0xfff09c],
+        winter: [0x4060b8, 0x80bce8, 0xc0e8f8, 0xffffff],
         unlit: 0.16,
-        glow: 0.74,
+        glow: 0.8,
     },
     tealLeaf: {
-        ramp: [0x0c5470, 0x1ca490, 0x7ce0a0],
-        spring: [0x1c7c80, 0x4cc89c, 0xc0f4b0],
-        autumn: [0x8c3838, 0xdc6c30, 0xffbc50],
-        winter: [0x3c70a4, 0x94c8e8, 0xf4fcff],
-        glow: 0.36,
+        ramp: [0x0a4460, 0x189488, 0x74d898],
+        spring: [0x105c6c, 0x2cac8c, 0x9ce8a0],
+        autumn: [0x24504c, 0x6c8c44, 0xe0bc4c],
+        winter: [0x183c6c, 0x3c7ca8, 0xb4dcf0],
+        glow: 0.38,
     },
     violetLeaf: {
-        ramp: [0x4840a4, 0x8c74e0, 0xd8c0ff],
+        ramp: [0x383494, 0x8068dc, 0xd0b4ff],
         spring: [0xb058b0, 0xf098d0, 0xffe0f0],
-        autumn: [0x6c3484, 0xb458a8, 0xf8a8b8],
+        autumn: [0x54307c, 0x9c58b0, 0xe4a8dc],
         winter: [0x6c6cc4, 0xbcb8f4, 0xffffff],
-        glow: 0.46,
+        glow: 0.5,
     },
+    toadstoolCap: { ramp: [0xb49cff, 0x7c5ce0, 0x6848d0], unlit: 0.25, glow: 0.85 },
     mintCrystal: { ramp: [0x38b8ac, 0xb8fce4], unlit: 0.3, glow: 0.8 },
     violetCrystal: { ramp: [0x8464e0, 0xdcc8ff], unlit: 0.3, glow: 0.8 },
     caveLight: { ramp: [0x4ce0c0, 0x14505c, 0x14284c], unlit: 0.9, glow: 0.9 },
@@ -146,7 +152,7 @@ const PLANT_PAINTS = {
 const LANDMARK_PAINTS = {
     raspberry: { ramp: [0xd1406c, 0xe8547c], ...LANDMARK_LIGHT },
     ruby: { ramp: [0xd1406c, 0xffa0bc], unlit: 0.25, glow: 0.8 },
-    wall: { ramp: [0xf6e4d0, 0xfff6e6], ...LANDMARK_LIGHT, glowRamp: [0xffc890, 0xe8b8a8] },
+    wall: { ramp: [0xf6e4d0, 0xfff6e6], ...LANDMARK_LIGHT, glowRamp: [0xd8984c, 0xb48c74] },
     wood: { ramp: [0xa8683c, 0xcc8c50], ...LANDMARK_LIGHT },
     darkWood: { ramp: [0x6c4030, 0x84543c], ...LANDMARK_LIGHT },
     gold: { ramp: [0xf4ac2c, 0xffd050], ...LANDMARK_LIGHT },
@@ -154,7 +160,7 @@ const LANDMARK_PAINTS = {
     stone: { ramp: [0x9c94c0, 0xd4cce4], unlit: 0.08 },
     ice: { ramp: [0xbce0f4, 0xe4f6ff], ...LANDMARK_LIGHT },
     pad: { ramp: [0xd8bc94, 0xf3e4c2] },
-    window: { ramp: [0x1f3c48], glow: 1, glowRamp: [0xffc862, 0xffdc8c] },
+    window: { ramp: [0x1f3c48], glow: 1, glowRamp: [0xffe860, 0xfff8a8] },
     flame: { ramp: [0xff7c28, 0xffe070], unlit: 0.9, glow: 1 },
 } satisfies Record<string, Paint>;
 

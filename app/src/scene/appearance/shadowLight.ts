@@ -30,6 +30,7 @@ export function aimShadowLight(
     const extent = islandRadius * SHADOW_EXTENT;
     const { shadow } = light;
     light.position.copy(direction).multiplyScalar(islandRadius * LIGHT_DISTANCE);
+    light.updateMatrixWorld();
     shadow.camera.left = -extent;
     shadow.camera.right = extent;
     shadow.camera.bottom = -extent;

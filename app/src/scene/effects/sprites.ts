@@ -19,7 +19,7 @@ interface Sprite extends Point {
 
 const SPRITE_SEED = 3;
 
-const LANDMARK_HALO = { radius: 0.7, color: 0x58300a, wander: 0 };
+const LANDMARK_HALO = { radius: 0.6, color: 0x281804, wander: 0 };
 const LANTERN_HALO = { radius: 0.7, color: 0xc89c48, wander: 0 };
 const FIREFLY = { radius: 0.17, wander: 0.45 };
 const FIREFLY_COLORS = [0xf4ffa8, 0x8cf5cc];

@@ -4,7 +4,7 @@ import type { Model } from '../geometry/primitives';
 /** The height above its slot at which a landmark stands on a pad, pond or deck. */
 export const BASE_HEIGHT = 0.05;
 
-const PAD: Model = [
+export const PAD: Model = [
     {
         shape: 'cylinder',
         radius: 0.48,
@@ -29,7 +29,6 @@ const POND: Model = [
 ];
 
 const CAIRN: Model = [
-    ...PAD,
     {
         shape: 'sphere',
         radius: 0.28,
@@ -75,7 +74,7 @@ const FLOATING_ROCK: Model = [
     },
 ];
 
-const LAND_BASES: Partial<Record<Surface, Model>> = { water: POND, summit: CAIRN };
+const LAND_BASES: Partial<Record<Surface, Model[]>> = { water: [POND], summit: [PAD, CAIRN] };
 
 /** The pin that stands on the island while the journal has no spot. */
 export const FIRST_MARKER: Model = [
@@ -112,6 +111,6 @@ export function getBaseModels(preferredSurface: Surface, slotSurface: Surface): 
     if (slotSurface === 'water') {
         return preferredSurface === 'water' ? [] : [DECK];
     }
-    const base = LAND_BASES[preferredSurface] ?? PAD;
-    return slotSurface === 'rock' ? [FLOATING_ROCK, base] : [base];
+    const bases = LAND_BASES[preferredSurface] ?? [PAD];
+    return slotSurface === 'rock' ? [FLOATING_ROCK, ...bases] : bases;
 }

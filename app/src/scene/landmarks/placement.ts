@@ -5,7 +5,7 @@ import { getPreferredSurface, type LandmarkId } from '../../domain/world/landmar
 import { isOnGround } from '../../domain/world/slots';
 import type { Point, Slot, Surface } from '../../domain/world/types';
 import type { Model } from '../geometry/primitives';
-import { BASE_HEIGHT, FIRST_MARKER, getBaseModels } from './bases';
+import { BASE_HEIGHT, FIRST_MARKER, PAD, getBaseModels } from './bases';
 import { CAVE_LANDMARKS } from './cave';
 import { FOREST_LANDMARKS } from './forest';
 import { HERITAGE_LANDMARKS } from './heritage';
@@ -47,6 +47,12 @@ export interface PlacedLandmark {
     instances: ModelInstance[];
 }
 
+/** How the landmarks on a tier's ground are drawn. */
+interface GroundStyle {
+    scale: number;
+    hasPads: boolean;
+}
+
 const UP = new Vector3(0, 1, 0);
 const CENTER_HEIGHT = 0.42;
 const HOVER_HEIGHT = 0.55;
@@ -74,14 +80,16 @@ function getYaw(slotIndex: number): number {
 export function placeLandmark(
     landmarkId: LandmarkId,
     slot: Slot,
-    groundScale: number,
+    { scale: groundScale, hasPads }: GroundStyle,
 ): PlacedLandmark {
     const { model, rotor } = LANDMARKS[landmarkId];
     const preferredSurface = getPreferredSurface(landmarkId);
     const isAircraft = preferredSurface === 'air';
     const scale = SCALE_BY_SURFACE[slot.surface] ?? groundScale;
     const yaw = getYaw(slot.index);
-    const bases = getBaseModels(preferredSurface, slot.surface);
+    const bases = getBaseModels(preferredSurface, slot.surface).filter(
+        (base) => hasPads || base !== PAD,
+    );
     const { x, z } = slot;
     const y = slot.y + getLift(isAircraft, bases.length > 0, slot) * scale;
     const groundMotion = preferredSurface === 'water' ? 'float' : 'none';
@@ -119,12 +127,11 @@ export function placeLandmark(
 
 export function placeFirstMarker(slot: Slot): PlacedLandmark {
     const { x, y, z } = slot;
-    const [pad] = getBaseModels('land', slot.surface);
     return {
         slot,
         center: { x, y: y + HOVER_HEIGHT + CENTER_HEIGHT, z },
         instances: [
-            { model: pad, x, y, z, yaw: 0, scale: 1, motion: 'none' },
+            { model: PAD, x, y, z, yaw: 0, scale: 1, motion: 'none' },
             {
                 model: FIRST_MARKER,
                 x,

@@ -18,16 +18,17 @@ export const NATURAL_FLORA: Flora = {
     meadow: { broadleaf: 0.08, lightBroadleaf: 0.1, shrub: 0.08, flowers: 0.55 },
 };
 
+/** Each region keeps to one hue, so that the canopy forms large areas behind the landmarks. */
 export const ENCHANTED_FLORA: Flora = {
-    forest: { tealTree: 0.2, pine: 0.26, glowingTree: 0.07, violetTree: 0.04, toadstools: 0.1 },
-    lake: { glowingTree: 0.1, violetTree: 0.06, toadstools: 0.25 },
-    peaks: { pine: 0.46, tealTree: 0.14, toadstools: 0.05 },
-    cave: { violetTree: 0.26, mintCrystals: 0.18, violetCrystals: 0.16 },
-    sky: { tealTree: 0.24, pine: 0.16, glowingTree: 0.08, violetTree: 0.06, toadstools: 0.05 },
-    snow: { snowyPine: 0.55 },
-    water: { glowingTree: 0.14, tealTree: 0.08, toadstools: 0.15 },
-    heritage: { violetTree: 0.18, tealTree: 0.2, pine: 0.2, toadstools: 0.08 },
-    meadow: { glowingTree: 0.14, tealTree: 0.22, pine: 0.14, violetTree: 0.06, toadstools: 0.12 },
+    forest: { pine: 0.42, tealTree: 0.24 },
+    lake: { glowingTree: 0.16, toadstools: 0.08 },
+    peaks: { pine: 0.66 },
+    cave: { violetTree: 0.24, mintCrystals: 0.06, violetCrystals: 0.06 },
+    sky: { pine: 0.42, tealTree: 0.22 },
+    snow: { snowyPine: 0.25, pine: 0.4 },
+    water: { glowingTree: 0.14, toadstools: 0.06 },
+    heritage: { tealTree: 0.38, pine: 0.26 },
+    meadow: { tealTree: 0.38, pine: 0.22, toadstools: 0.04 },
 };
 
 export const WATER_FLORA: Partial<Flora> = { lake: { lilyPads: 0.13 } };

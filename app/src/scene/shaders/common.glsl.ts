@@ -68,7 +68,7 @@ export const LIGHTING_GLSL = /* glsl */ `
     uniform mat4 directionalShadowMatrix[1];
 
     const float TOP_LIGHT_GAIN = 0.16;
-    const vec3 LAMP_COLOR = vec3(1.0, 0.46, 0.08);
+    const vec3 LAMP_COLOR = vec3(1.0, 0.52, 0.06);
     const vec3 OCCLUSION_TINT = vec3(0.34, 0.4, 0.62);
     const vec3 NIGHT_TINT = vec3(0.2, 0.7, 2.1);
 
@@ -106,6 +106,6 @@ export const LIGHTING_GLSL = /* glsl */ `
         vec3 color = albedo * mix(light, vec3(1.0 - 0.8 * darkness), unlit);
         float brightness = dot(color, vec3(0.3, 0.55, 0.15));
         color = mix(color, brightness * NIGHT_TINT, 0.22 * darkness);
-        return color + (albedo * 0.55 + 0.08) * LAMP_COLOR * lampLight * glowGain * glowGain;
+        return color + (albedo * 0.5 + 0.13) * LAMP_COLOR * lampLight * glowGain * glowGain;
     }
 `;

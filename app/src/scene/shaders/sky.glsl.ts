@@ -90,7 +90,7 @@ export const SKY_SHADER = {
                 if (darkness > 0.0) {
                     color += getStars(vPoint) * darkness * step(disc.z, distance(vPoint, disc.xy));
                 }
-                if (auroraGain * darkness > 0.0) {
+                if (enchantment * darkness > 0.0) {
                     vec3 aurora = getAuroraCurtain(vPoint, 170.0, 0.6) * 0.5 + getAuroraCurtain(vPoint, 262.0, 3.4) * 0.3;
                     color += aurora * darkness;
                 }

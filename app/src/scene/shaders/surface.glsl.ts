@@ -3,10 +3,13 @@ import { NEUTRAL_BRIGHTNESS } from '../geometry/MeshBuilder';
 import { MOTIONS } from '../landmarks/placement';
 import { COMMON_GLSL, LIGHTING_GLSL } from './common.glsl';
 
-/** Each variant defines `getWorldPosition`, and `getShadeGains` for cast and contact shade. */
+/**
+ * Each variant defines `getWorldPosition`, and `getLightGains`: its share of cast shade (x), contact
+ * shade (y) and lamp light (z).
+ */
 const TERRAIN_POSITION = /* glsl */ `
     vec3 getWorldPosition() { return position; }
-    vec2 getShadeGains() { return vec2(0.85, 1); }
+    vec3 getLightGains() { return vec3(0.85, 1, 1); }
 `;
 
 const SCENERY_POSITION = /* glsl */ `
@@ -15,7 +18,7 @@ const SCENERY_POSITION = /* glsl */ `
         float wind = sin(time * 1.3 + instanceMatrix[3].x * 0.9 + instanceMatrix[3].z * 0.6);
         return point + vec3(wind * 0.022 * position.y * position.y, 0, 0);
     }
-    vec2 getShadeGains() { return vec2(0.55, 0); }
+    vec3 getLightGains() { return vec3(0.55, 0, 0.6); }
 `;
 
 const LANDMARK_POSITION = /* glsl */ `
@@ -40,13 +43,13 @@ const LANDMARK_POSITION = /* glsl */ `
     }
 
     // The shadow map is not redrawn per frame, so a moving part would cross its own shadow.
-    vec2 getShadeGains() { return vec2(int(pose.z) == ${MOTIONS.none} ? 0.5 : 0.0, 0); }
+    vec3 getLightGains() { return vec3(int(pose.z) == ${MOTIONS.none} ? 0.5 : 0.0, 0, 0.15); }
 `;
 
 const VARYINGS = /* glsl */ `
     varying vec3 vPosition, vAlbedo, vGlow;
     varying vec4 vFog;
-    varying vec2 vShadeGains;
+    varying vec3 vLightGains;
     varying float vUnlit, vOcclusion;
 `;
 
@@ -68,11 +71,11 @@ function createVertexShader(positionFunctions: string): string {
             vGlow = toLinear(samplePalette(paint.x, tone, ${RAMP_TEXEL_COUNT}.0).rgb * brightness) * glowGain;
             vUnlit = surface.a;
             vOcclusion = paint.w / 255.0;
-            vShadeGains = getShadeGains();
+            vLightGains = getLightGains();
 
             vec3 relative = vPosition / islandRadius;
             float fog = 0.42 * smoothstep(0.35, 2.0, -relative.y) + 0.13 * smoothstep(0.0, 1.2, -relative.z);
-            vFog = vec4(getSkyColor(toBackdrop(gl_Position.xy / gl_Position.w)), fog * mix(0.4, 1.0, vShadeGains.y));
+            vFog = vec4(getSkyColor(toBackdrop(gl_Position.xy / gl_Position.w)), fog * mix(0.4, 1.0, vLightGains.y));
         }
     `;
 }
@@ -85,10 +88,10 @@ const fragmentShader = /* glsl */ `
     void main() {
         vec3 normal = normalize(cross(dFdx(vPosition), dFdy(vPosition)));
         vec2 ground = sampleGroundLight(vPosition);
-        float contactShade = ground.y * vShadeGains.y * step(0.95, normal.y) * 0.42;
-        float keyVisibility = mix(1.0, getKeyVisibility(vPosition, normal), vShadeGains.x);
+        float contactShade = ground.y * vLightGains.y * step(0.95, normal.y) * 0.42;
+        float keyVisibility = mix(1.0, getKeyVisibility(vPosition, normal), vLightGains.x);
         vec3 light = getLight(normal, keyVisibility, max(vOcclusion, contactShade));
-        vec3 glow = vGlow * (0.78 + 0.42 * dot(normal, keyDirection));
+        vec3 glow = vGlow * (0.66 + 0.58 * dot(normal, keyDirection));
         vec3 color = shadeSurface(vAlbedo, light, vUnlit, ground.x) + glow;
         gl_FragColor = vec4(mix(toDisplay(max(color, 0.0)), vFog.rgb, vFog.a), 1);
     }

@@ -8,7 +8,7 @@ const FLOAT_NAMES = [
     'growth',
     'glowGain',
     'darkness',
-    'auroraGain',
+    'enchantment',
     'islandRadius',
     'viewYaw',
 ] as const;

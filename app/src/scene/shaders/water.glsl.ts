@@ -5,11 +5,14 @@ const WATER_GLSL = /* glsl */ `
     ${COMMON_GLSL}
     ${LIGHTING_GLSL}
 
+    const vec3 MOONLIT_WATER = vec3(0.02, 0.24, 0.32);
+    const vec3 LUMINOUS_WATER = vec3(0.2, 0.66, 0.66);
+
     vec3 shadeWater(float depth, float foam, vec3 light, float lampLight) {
         vec4 water = samplePalette(${PAINT_ROWS.water}.0, clamp(depth, 0.0, 1.0), 0.0);
         vec3 albedo = toLinear(mix(water.rgb, vec3(0.96, 1, 1), clamp(foam, 0.0, 1.0)));
-        vec3 moonlight = albedo * vec3(0.02, 0.24, 0.32) * darkness;
-        return toDisplay(shadeSurface(albedo, light, water.a, lampLight) + moonlight);
+        vec3 emission = albedo * mix(MOONLIT_WATER, LUMINOUS_WATER, enchantment) * darkness;
+        return toDisplay(shadeSurface(albedo, light, water.a, lampLight) + emission);
     }
 `;
 
@@ -41,7 +44,7 @@ export const WATER_SHADER = {
 
             vec3 light = getLight(up, mix(0.4, 1.0, getKeyVisibility(vPosition, up)), 0.0);
             float depth = smoothstep(0.0, 0.85, shore) + (swell - 0.5) * 0.14;
-            float lampLight = sampleGroundLight(vPosition).x * 0.6;
+            float lampLight = sampleGroundLight(vPosition).x * 0.3;
             gl_FragColor = vec4(shadeWater(depth, shoreFoam + wave + glint, light, lampLight), 1);
         }
     `,
@@ -75,7 +78,7 @@ export const WATERFALL_SHADER = {
             float foam = (0.08 + ribbon * 0.36 + mist) * smoothstep(0.0, 0.05, drop) + streak * 0.6 + lip * 0.75;
 
             vec3 light = mix(getLight(vec3(0, 0.8, 0.6), 0.8, 0.0), vec3(1.0 - 0.75 * darkness), 0.4);
-            float opacity = 1.0 - isRimFall * smoothstep(0.35, 0.75 + ribbon * 0.25, progress);
+            float opacity = 1.0 - isRimFall * smoothstep(0.5, 0.85 + ribbon * 0.15, progress);
             gl_FragColor = vec4(shadeWater(0.6 - ribbon * 0.4, foam, light, 0.0), opacity);
         }
     `,

@@ -16,11 +16,11 @@ const RIDGE_COUNT = 5;
  * above the ring. `relief` lowers the gullies between ridges, which makes the snow line zigzag.
  */
 const RINGS: { height: number; radius: number; relief: number; paint: PaintName }[] = [
-    { height: 0.8, radius: 0.19, relief: 0.03, paint: 'snow' },
-    { height: 0.56, radius: 0.42, relief: 0.14, paint: 'snow' },
-    { height: 0.33, radius: 0.64, relief: 0.11, paint: 'winterSnow' },
-    { height: 0.15, radius: 0.9, relief: 0.06, paint: 'mountain' },
-    { height: -0.01, radius: 1.12, relief: 0, paint: 'mountain' },
+    { height: 0.8, radius: 0.23, relief: 0.03, paint: 'snow' },
+    { height: 0.56, radius: 0.5, relief: 0.14, paint: 'snow' },
+    { height: 0.33, radius: 0.72, relief: 0.11, paint: 'winterSnow' },
+    { height: 0.15, radius: 0.86, relief: 0.06, paint: 'mountain' },
+    { height: -0.01, radius: 0.97, relief: 0, paint: 'mountain' },
     { height: -0.25, radius: 0.6, relief: 0, paint: 'mountain' },
 ];
 const GULLY_RADIUS_RATIO = 0.86;

@@ -34,7 +34,9 @@ export interface Terrain {
 }
 
 const TERRAIN_SEED = 7;
-const RIM_FALL_LENGTH_RATIO = 0.95;
+
+/** `maxLength` is in cells: the largest island's fall would otherwise reach behind the tier card. */
+const RIM_FALL = { lengthRatio: 0.9, maxLength: 6.5 };
 
 /** Boulders that float beside the underside, in island radii. */
 const DEBRIS = [
@@ -142,7 +144,10 @@ export function buildTerrain(tier: WorldTier, theme: FamilyId | null): Terrain {
         slots,
         ground: createGeometry(builder.toMeshData()),
         water: buildWaterGeometry(edges),
-        waterfalls: buildWaterfallGeometry(edges, island.radius * RIM_FALL_LENGTH_RATIO),
+        waterfalls: buildWaterfallGeometry(
+            edges,
+            Math.min(island.radius * RIM_FALL.lengthRatio, RIM_FALL.maxLength),
+        ),
         scenery: [
             ...scatterScenery(island, style, structurePoints, random),
             ...scatterVines(edges, style.groveTreeScale, random),

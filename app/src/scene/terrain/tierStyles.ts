@@ -2,13 +2,12 @@ import type { WorldTier } from '../../domain/types';
 import type { Point } from '../../domain/world/types';
 import type { Primitive } from '../geometry/primitives';
 import { ENCHANTED_FLORA, NATURAL_FLORA, type Flora } from '../scenery/flora';
+import { GIANT_TOADSTOOLS, HANGING_CRYSTALS, TREE_ISLET } from './enchantedModels';
 import { createGiantTree } from './giantTree';
 import type { GroundPaints } from './plateaus';
 import {
     CAVE_MOUTH,
     CLOUD,
-    HANGING_CRYSTALS,
-    TREE_ISLET,
     createRopeBridge,
     createStairs,
     createStoneBridge,
@@ -32,7 +31,10 @@ export interface TierStyle {
     sceneryOffset: number;
     cropProbability: number;
     fireflyCount: number;
-    hasAurora: boolean;
+    /** After dark the sky has an aurora and the water glows. */
+    isEnchanted: boolean;
+    /** Landmarks stand on paved pads instead of on the bare ground. */
+    hasPads: boolean;
     groundPaints: GroundPaints;
     flora: Flora;
     createStructures: (locate: Locator) => Primitive[];
@@ -55,21 +57,23 @@ const ENCHANTED_GROUND: GroundPaints = {
     forest: 'enchantedMoss',
     lake: 'moss',
     peaks: 'enchantedMoss',
-    sky: 'moss',
+    sky: 'enchantedMoss',
+    water: 'moss',
     heritage: 'enchantedMoss',
-    meadow: 'grass',
+    meadow: 'enchantedMoss',
 };
 
 const DEFAULT_STYLE: TierStyle = {
     widthShare: 0.94,
-    depthRatio: 1.35,
+    depthRatio: 1.22,
     landmarkScales: { sparse: 1.3, dense: 0.92 },
     treeScale: 0.85,
     groveTreeScale: 1.05,
     sceneryOffset: 0.28,
     cropProbability: 0.6,
     fireflyCount: 0,
-    hasAurora: false,
+    isEnchanted: false,
+    hasPads: true,
     groundPaints: NATURAL_GROUND,
     flora: NATURAL_FLORA,
     createStructures: () => [],
@@ -128,23 +132,27 @@ export const TIER_STYLES: Record<WorldTier, TierStyle> = {
     },
     6: {
         widthShare: 0.96,
-        depthRatio: 1.2,
-        landmarkScales: { sparse: 1.6, dense: 0.56 },
-        treeScale: 1.45,
-        groveTreeScale: 2,
+        depthRatio: 1.08,
+        landmarkScales: { sparse: 1.6, dense: 0.65 },
+        treeScale: 1.6,
+        groveTreeScale: 2.25,
         sceneryOffset: 0.46,
         cropProbability: 0,
-        fireflyCount: 110,
-        hasAurora: true,
+        fireflyCount: 48,
+        isEnchanted: true,
+        hasPads: false,
         groundPaints: ENCHANTED_GROUND,
         flora: ENCHANTED_FLORA,
         createStructures: (locate) => [
             ...placeModel(createGiantTree(), locate({ x: 0, row: 2.8 })),
+            ...placeModel(GIANT_TOADSTOOLS, locate({ x: -9.1, row: 11.6 }), 1.15),
+            ...placeModel(GIANT_TOADSTOOLS, locate({ x: 8.6, row: 9.4 }), 1.25),
+            ...placeModel(GIANT_TOADSTOOLS, locate({ x: 6.4, row: 19.2 }), 0.85),
             ...placeModel(TREE_ISLET, { x: -7.9, y: -4.4, z: 6 }, 1.15),
             ...placeModel(TREE_ISLET, { x: 7.9, y: -3.8, z: 6 }),
-            ...placeModel(HANGING_CRYSTALS, { x: -4, y: -1.6, z: 7.7 }, 1.1),
-            ...placeModel(HANGING_CRYSTALS, { x: -1.2, y: -3.2, z: 7.4 }, 1.3),
-            ...placeModel(HANGING_CRYSTALS, { x: 4.9, y: -0.9, z: 6.9 }),
+            ...placeModel(HANGING_CRYSTALS, { x: -4, y: -1.2, z: 8.7 }, 1.1),
+            ...placeModel(HANGING_CRYSTALS, { x: -1.2, y: -2.2, z: 8.9 }, 1.3),
+            ...placeModel(HANGING_CRYSTALS, { x: 4.9, y: -0.5, z: 7.7 }),
             ...placeModel(CAVE_MOUTH, locate({ x: -5, row: 17.62 }), 1.15),
             ...createStoneBridge(locate({ x: 0.15, row: 14.1 }), locate({ x: 1.8, row: 14.1 })),
         ],

@@ -20,19 +20,19 @@ const RIM_BASE = { drop: 0.45, heightShare: 0.45, jitter: 0.1 };
 
 /** `width` and `depth` are shares of the whole cone; `density` scales the ring's vertex count. */
 const RINGS = [
-    { width: 0.95, depth: 0.08, density: 4.2, tone: 0.5 },
-    { width: 0.82, depth: 0.17, density: 3.2, tone: 0.38 },
-    { width: 0.72, depth: 0.29, density: 2.5, tone: 0.32 },
-    { width: 0.54, depth: 0.42, density: 1.9, tone: 0.24 },
-    { width: 0.38, depth: 0.57, density: 1.3, tone: 0.16 },
-    { width: 0.19, depth: 0.75, density: 0.7, tone: 0.08 },
+    { width: 0.96, depth: 0.08, density: 4.2, tone: 0.56 },
+    { width: 0.83, depth: 0.18, density: 3.4, tone: 0.46 },
+    { width: 0.72, depth: 0.31, density: 3.2, tone: 0.38 },
+    { width: 0.56, depth: 0.44, density: 2.4, tone: 0.27 },
+    { width: 0.36, depth: 0.58, density: 1.3, tone: 0.18 },
+    { width: 0.16, depth: 0.75, density: 0.7, tone: 0.09 },
 ];
 const RING_OCCLUSION = 0.14;
 const MIN_RING_VERTEX_COUNT = 5;
-const RING_JITTER_RATIO = 0.05;
+const RING_JITTER_RATIO = 0.04;
 
 /** The cone leans toward the viewer by this share of the radius, which shows more of it. */
-const LEAN_RATIO = 0.3;
+const LEAN_RATIO = 0.42;
 const BRIGHTNESS_JITTER = 0.09;
 
 const SPIRE = {
@@ -40,7 +40,7 @@ const SPIRE = {
     vertexStep: 2,
     inset: 0.16,
     radiusRatio: 0.16,
-    lengthRatio: 0.24,
+    lengthRatio: 0.3,
     sideCount: 5,
 };
 
