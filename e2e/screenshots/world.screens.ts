@@ -5,11 +5,7 @@ import { expect, test } from '../support/fixtures';
 import { PreviewApp } from '../support/PreviewApp';
 import { SCREENSHOT_DIRECTORY, defineScreens } from '../support/screens';
 import { openWorld } from '../support/worldSteps';
-
-const DAWN = '2026-07-15T06:20';
-const NOON = '2026-07-15T12:00';
-const GOLDEN_HOUR = '2026-07-15T20:50';
-const NIGHT = '2026-07-15T23:50';
+import { DAWN, GOLDEN_HOUR, NIGHT, NOON } from './worldDates';
 
 defineScreens('world', {
     empty: (app) => openWorld(app, { date: NOON }),
@@ -29,6 +25,13 @@ defineScreens('world', {
     async glFailure(app) {
         await app.open({ world: '15,20', gl: 'failing' });
         await expect(app.getText(app.t('world.renderFailed'))).toBeVisible();
+    },
+    async loading(app) {
+        await app.open({ onboarded: '0' });
+        await app.pressButton(app.t('common.skip'));
+        await app.setOptions({ database: 'stalled' });
+        await app.pressButton(app.t('common.continue'));
+        await expect(app.page.getByRole('heading', { name: app.t('world.title') })).toBeVisible();
     },
     async error(app) {
         await app.open({ gl: 'failing' });

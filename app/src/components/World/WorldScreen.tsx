@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useGetWorldQuery } from '../../store/world.queries';
-import { ErrorState, LoadingState, Screen, ScreenHeader } from '../ui';
+import { ErrorState, Screen, ScreenHeader } from '../ui';
 import { SkyGradient } from './SkyGradient';
 import { useStyles } from './styles';
 import { useAtmosphere } from './useAtmosphere';
+import { WorldLoading } from './WorldLoading';
 import { WorldView } from './WorldView';
 
 export function WorldScreen(): ReactElement {
@@ -25,7 +26,11 @@ export function WorldScreen(): ReactElement {
     return (
         <View style={styles.screen}>
             <SkyGradient atmosphere={atmosphere} />
-            {world ? <WorldView world={world} atmosphere={atmosphere} /> : <LoadingState />}
+            {world ? (
+                <WorldView world={world} atmosphere={atmosphere} />
+            ) : (
+                <WorldLoading atmosphere={atmosphere} />
+            )}
         </View>
     );
 }

@@ -13,6 +13,7 @@ import { SpotHereDialog } from '../SpotHere/SpotHereDialog';
 import { useSpotCreation } from '../SpotHere/useSpotCreation';
 import { Banner, useBottomInset } from '../ui';
 import { FirstSpotCard } from './FirstSpotCard';
+import { SpotCountBadge } from './SpotCountBadge';
 import { useStyles } from './styles';
 import { TierCard } from './TierCard';
 import type { Atmosphere } from './useAtmosphere';
@@ -68,15 +69,22 @@ export function WorldView({ world, atmosphere }: WorldViewProps): ReactElement {
                 onLandmarkPress={openLandmark}
             />
             <WorldHeader
-                spotCount={spotCount}
-                phase={getDominantPhase(atmosphere.daylight)}
                 isSkyDark={engine.status !== 'failed' && isSkyDark(atmosphere.daylight)}
-                onOpenSpotList={() => setIsSpotListOpen(true)}
-            >
-                {engine.status === 'ready' && (
-                    <WorldActions controlsRef={controlsRef} canShare={spotCount > 0} />
-                )}
-            </WorldHeader>
+                actions={
+                    engine.status === 'ready' && (
+                        <WorldActions controlsRef={controlsRef} canShare={spotCount > 0} />
+                    )
+                }
+                badge={
+                    spotCount > 0 && (
+                        <SpotCountBadge
+                            spotCount={spotCount}
+                            phase={getDominantPhase(atmosphere.daylight)}
+                            onPress={() => setIsSpotListOpen(true)}
+                        />
+                    )
+                }
+            />
             <ScrollView
                 alwaysBounceVertical={false}
                 style={styles.footer}

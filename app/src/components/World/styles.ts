@@ -1,4 +1,4 @@
-import { createUseStyles, lightTheme } from '../../theme';
+import { createUseStyles } from '../../theme';
 
 export const useStyles = createUseStyles((theme) => ({
     screen: { flex: 1, justifyContent: 'space-between' },
@@ -8,6 +8,8 @@ export const useStyles = createUseStyles((theme) => ({
         alignItems: 'flex-start',
         gap: 2,
         paddingTop: theme.spacing.sm,
+        // On a phone the badge's `hitSlop` ends at the bounds of its parent.
+        paddingBottom: theme.spacing.md,
         paddingHorizontal: theme.spacing.lg,
         pointerEvents: 'box-none',
     },
@@ -19,9 +21,7 @@ export const useStyles = createUseStyles((theme) => ({
         minHeight: theme.sizes.control,
         pointerEvents: 'box-none',
     },
-    // The sky does not follow the app's colour scheme.
-    titleOnLightSky: { flex: 1, color: lightTheme.colors.onSurface },
-    titleOnDarkSky: { flex: 1, color: theme.colors.onImage },
+    title: { flex: 1 },
     footer: { flexGrow: 0 },
     footerContent: {
         gap: theme.spacing.sm,
