@@ -1,0 +1,49 @@
+import { writeFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+import { test } from '../support/fixtures';
+import { openWorld } from '../support/worldSteps';
+import { GOLDEN_HOUR, NOON } from './worldDates';
+
+const OUTPUT_DIRECTORY = 'app/assets/world';
+const WEBP_QUALITY = 0.8;
+
+/** One entry per tier. Visit days need a spot, and its landmark is a summit flag. */
+const TIER_OPTIONS = [
+    { world: '', date: NOON },
+    { world: '1,5,peaks', date: NOON },
+    { world: '1,15,peaks', date: NOON },
+    { world: '1,40,peaks', date: GOLDEN_HOUR },
+    { world: '1,80,peaks', date: GOLDEN_HOUR },
+    { world: '1,150,peaks', date: GOLDEN_HOUR },
+];
+
+async function captureCanvasAsWebp(page: Page): Promise<Buffer> {
+    const png = await page.screenshot({
+        style: 'body :not(canvas) { visibility: hidden } canvas { visibility: visible }',
+    });
+    const dataUrl = await page.evaluate(
+        async ({ base64, quality }) => {
+            const image = new Image();
+            image.src = `data:image/png;base64,${base64}`;
+            await image.decode();
+            const { width, height } = image;
+            const canvas = Object.assign(document.createElement('canvas'), { width, height });
+            canvas.getContext('2d')!.drawImage(image, 0, 0);
+            return canvas.toDataURL('image/webp', quality);
+        },
+        { base64: png.toString('base64'), quality: WEBP_QUALITY },
+    );
+    return Buffer.from(dataUrl.split(',')[1], 'base64');
+}
+
+test.use({ viewport: { width: 390, height: 780 }, deviceScaleFactor: 2 });
+
+TIER_OPTIONS.forEach((options, index) => {
+    const tier = index + 1;
+    test(`write the still of tier ${tier}`, async ({ app, page }) => {
+        await openWorld(app, options);
+        await writeFile(`${OUTPUT_DIRECTORY}/tier-${tier}.webp`, await captureCanvasAsWebp(page));
+    });
+});
