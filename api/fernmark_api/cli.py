@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fernmark_api.account.service import find_user, get_or_create_user, set_entitlement
 from fernmark_api.config import DatabaseSettings
-from fernmark_api.database import bind_database, create_database_engine
+from fernmark_api.database import open_database
 from fernmark_api.schemas import MAX_INSTANT, normalize_email
 
 
@@ -67,14 +67,10 @@ async def revoke_premium(transaction: AsyncSession, email: str) -> str:
 
 
 async def execute_command(database_url: str, arguments: argparse.Namespace) -> str:
-    engine = create_database_engine(database_url)
-    try:
-        async with bind_database(engine).begin() as transaction:
-            if arguments.command == "grant-premium":
-                return await grant_premium(transaction, arguments.email, arguments.until)
-            return await revoke_premium(transaction, arguments.email)
-    finally:
-        await engine.dispose()
+    async with open_database(database_url) as database, database.begin() as transaction:
+        if arguments.command == "grant-premium":
+            return await grant_premium(transaction, arguments.email, arguments.until)
+        return await revoke_premium(transaction, arguments.email)
 
 
 def main(argv: Sequence[str] | None = None) -> None:

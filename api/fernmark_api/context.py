@@ -8,7 +8,7 @@ from fastapi.requests import HTTPConnection
 
 from fernmark_api.backup.media_storage import MediaStorage
 from fernmark_api.config import Settings
-from fernmark_api.database import Database, bind_database, create_database_engine
+from fernmark_api.database import Database, open_database
 from fernmark_api.events.broker import EventBroker
 
 
@@ -25,12 +25,8 @@ class Context:
 @asynccontextmanager
 async def open_context(settings: Settings) -> AsyncIterator[Context]:
     media_storage = MediaStorage(settings.media_directory)
-    engine = create_database_engine(settings.database_url)
-    event_broker = EventBroker(settings.database_url)
-    try:
-        yield Context(settings, bind_database(engine), media_storage, event_broker)
-    finally:
-        await engine.dispose()
+    async with open_database(settings.database_url) as database:
+        yield Context(settings, database, media_storage, EventBroker(settings.database_url))
 
 
 async def get_context(connection: HTTPConnection) -> Context:

@@ -1,7 +1,10 @@
+from collections.abc import AsyncIterator, Mapping
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from datetime import datetime
 from typing import Any, ClassVar
 
-from sqlalchemy import URL, DateTime, MetaData, Text, func, make_url, select
+from sqlalchemy import URL, DateTime, Executable, MetaData, Text, func, make_url, select
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -12,8 +15,6 @@ from sqlalchemy.orm import DeclarativeBase
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_SIZE = 10
-
-Database = async_sessionmaker[AsyncSession]
 
 
 class Base(DeclarativeBase):
@@ -33,20 +34,48 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(database_url: str, **options: object) -> AsyncEngine:
     return create_async_engine(
         parse_database_url(database_url),
         pool_size=POOL_SIZE,
         max_overflow=0,
-        pool_pre_ping=True,
         # Parameters contain email addresses and snapshots, which must not reach a log.
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        **options,
     )
 
 
-def bind_database(engine: AsyncEngine) -> Database:
-    return async_sessionmaker(engine, expire_on_commit=False)
+class Database:
+    def __init__(self, transaction_engine: AsyncEngine, autocommit_engine: AsyncEngine) -> None:
+        self._transaction_sessions = async_sessionmaker(transaction_engine, expire_on_commit=False)
+        self._autocommit_sessions = async_sessionmaker(autocommit_engine)
+
+    def begin(self) -> AbstractAsyncContextManager[AsyncSession]:
+        return self._transaction_sessions.begin()
+
+    async def query_scalar(self, statement: Executable, parameters: Mapping[str, object]) -> object:
+        """Run an idempotent `statement` in one round trip, without a ping, BEGIN or COMMIT."""
+        try:
+            async with self._autocommit_sessions() as session:
+                return await session.scalar(statement, parameters)
+        except DBAPIError as error:
+            if not error.connection_invalidated:
+                raise
+        # The disconnect has invalidated the whole pool, so this attempt opens a new connection.
+        async with self._autocommit_sessions() as session:
+            return await session.scalar(statement, parameters)
+
+
+@asynccontextmanager
+async def open_database(database_url: str) -> AsyncIterator[Database]:
+    transaction_engine = create_database_engine(database_url, pool_pre_ping=True)
+    autocommit_engine = create_database_engine(database_url, isolation_level="AUTOCOMMIT")
+    try:
+        yield Database(transaction_engine, autocommit_engine)
+    finally:
+        await transaction_engine.dispose()
+        await autocommit_engine.dispose()
 
 
 async def acquire_advisory_lock(transaction: AsyncSession, lock_name: str) -> None:

@@ -80,6 +80,34 @@ def test_repeated_upload_counts_once(device):
     assert device.send_request("GET", "/account").json()["usedByteCount"] == 5
 
 
+def test_parallel_uploads_count_each_file_once(device):
+    with ThreadPoolExecutor(8) as executor:
+        responses = executor.map(
+            lambda name: device.upload_media(name, b"hello"), sorted("abcdefgh" * 3)
+        )
+    assert {response.status_code for response in responses} == {200}
+    assert device.send_request("GET", "/account").json()["usedByteCount"] == 40
+
+
+def test_upload_survives_connections_that_postgresql_has_closed(device, database):
+    device.upload_media("first", b"hello")
+    database.execute(
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+        " AND backend_type = 'client backend'"
+    )
+    assert device.upload_media("second", b"hello").status_code == 200
+
+
+def test_file_is_synced_before_the_rename_and_its_directory_after(device, monkeypatch, tmp_path):
+    device.upload_media("first", b"hello")
+    path = tmp_path / "users" / device.user_id / "second"
+    is_renamed_by_call = []
+    monkeypatch.setattr("os.fsync", lambda _file: is_renamed_by_call.append(path.exists()))
+    device.upload_media("second", b"hello")
+    assert is_renamed_by_call == [False, True]
+
+
 def test_stored_file_is_immutable(device):
     device.upload_media("photo", b"hello")
     assert get_error(device.upload_media("photo", b"other")) == (409, "media_conflict")

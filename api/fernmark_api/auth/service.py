@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 
 from fastapi.concurrency import run_in_threadpool
 from passlib.hash import pbkdf2_sha256
-from sqlalchemy import delete, func, update
+from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from fernmark_api.account.service import get_or_create_user
@@ -22,6 +22,8 @@ CODE_LIFETIME_MINUTES = 10
 MAX_CODE_ATTEMPTS = 5
 SESSION_LIFETIME = timedelta(days=365)
 ADDRESS_LIMITS = (RateLimit(5, HOUR), RateLimit(10, DAY))
+
+SELECT_SESSION = select(AuthSession).where(AuthSession.id == bindparam("session_id"))
 
 
 async def store_code(context: Context, email: str, code: str) -> None:
@@ -106,9 +108,8 @@ async def verify_code(context: Context, email: str, code: str, client_key: str) 
 
 async def authenticate_token(context: Context, token: str) -> AuthSession:
     session_id = decode_session_id(context.settings, token)
-    async with context.database.begin() as transaction:
-        session = await transaction.get(AuthSession, session_id)
-    if session is None:
+    session = await context.database.query_scalar(SELECT_SESSION, {"session_id": session_id})
+    if not isinstance(session, AuthSession):
         raise create_authentication_error("The token was revoked")
     return session
 

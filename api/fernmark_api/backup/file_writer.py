@@ -4,18 +4,19 @@ import asyncio
 import hashlib
 import os
 import sys
-from collections.abc import AsyncIterator
+from collections import deque
+from collections.abc import AsyncIterator, Callable
+from concurrent.futures import Future, ThreadPoolExecutor
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
+from functools import partial
 from pathlib import Path
 from typing import BinaryIO
 
-# Each batch costs two thread switches, and a slow connection delivers chunks of a few kilobytes.
-MIN_BATCH_BYTES = 500_000
-MAX_QUEUED_BATCHES = 8
-
-Batch = list[bytes]
-# An empty batch marks the end of the stream.
-BatchQueue = asyncio.Queue[Batch]
+# Each batch wakes two threads, and a slow connection delivers chunks of a few kilobytes.
+MIN_BATCH_BYTES = 200_000
+MAX_QUEUED_CALLS = 16
+WRITEBACK_INTERVAL_BYTES = 1_000_000
 
 
 @dataclass(frozen=True)
@@ -24,61 +25,100 @@ class Checksum:
     md5: str
 
 
-async def collect_batches(chunks: AsyncIterator[bytes]) -> AsyncIterator[Batch]:
-    """Group `chunks` into batches, followed by an empty one."""
-    batch: Batch = []
+async def collect_batches(chunks: AsyncIterator[bytes]) -> AsyncIterator[bytes]:
+    batch: list[bytes] = []
     byte_count = 0
     async for chunk in chunks:
         batch.append(chunk)
         byte_count += len(chunk)
         if byte_count >= MIN_BATCH_BYTES:
-            yield batch
+            yield b"".join(batch)
             batch, byte_count = [], 0
-    if batch:
-        yield batch
-    yield []
+    yield b"".join(batch)
 
 
-async def hash_batches(queue: BatchQueue) -> Checksum:
-    digest = hashlib.md5(usedforsecurity=False)
-    byte_count = 0
+class SerialWorker:
+    """A thread that runs calls in order, without returning to the event loop between them."""
 
-    def hash_batch(batch: Batch) -> None:
-        for chunk in batch:
-            digest.update(chunk)
+    def __init__(self) -> None:
+        self.executor = ThreadPoolExecutor(max_workers=1)
+        self._futures: deque[Future[None]] = deque()
 
-    while batch := await queue.get():
-        await asyncio.to_thread(hash_batch, batch)
-        byte_count += sum(map(len, batch))
-    return Checksum(byte_count, digest.hexdigest())
+    async def submit_call(self, function: Callable[[], None]) -> None:
+        """Wait while the queue is full. May raise the error of an earlier call."""
+        if len(self._futures) == MAX_QUEUED_CALLS:
+            await asyncio.wrap_future(self._futures.popleft())
+        self._futures.append(self.executor.submit(function))
 
-
-def write_batch(file: BinaryIO, batch: Batch) -> None:
-    file.writelines(batch)
-    file.flush()
-    if sys.platform == "linux":
-        # Starts the writeback, so that little is left for fsync, and frees the page cache.
-        os.posix_fadvise(file.fileno(), 0, 0, os.POSIX_FADV_DONTNEED)
+    async def wait_for_calls(self) -> None:
+        await asyncio.wrap_future(self._futures[-1])
+        for future in self._futures:
+            future.result()
 
 
-async def write_batches(queue: BatchQueue, file: BinaryIO) -> None:
-    while batch := await queue.get():
-        await asyncio.to_thread(write_batch, file, batch)
-    await asyncio.to_thread(os.fsync, file)
+class FileWriter:
+    def __init__(self, path: Path) -> None:
+        self._path = path
+        self._hash_worker = SerialWorker()
+        self._disk_worker = SerialWorker()
+        self._file_future = self._disk_worker.executor.submit(lambda: path.open("xb"))
+        self._dirty_byte_count = 0
+
+    async def write_chunks(self, chunks: AsyncIterator[bytes]) -> Checksum:
+        """Return as soon as the checksum is known. The file is durable after `wait_for_sync`."""
+        digest = hashlib.md5(usedforsecurity=False)
+        byte_count = 0
+        async for batch in collect_batches(chunks):
+            await self._hash_worker.submit_call(partial(digest.update, batch))
+            await self._disk_worker.submit_call(partial(self._write_batch, batch))
+            byte_count += len(batch)
+        await self._disk_worker.submit_call(self._sync_file)
+        await self._hash_worker.wait_for_calls()
+        return Checksum(byte_count, digest.hexdigest())
+
+    async def wait_for_sync(self) -> None:
+        await self._disk_worker.wait_for_calls()
+
+    async def discard_file(self) -> None:
+        await asyncio.wrap_future(self._disk_worker.executor.submit(self._delete_file))
+
+    def stop_workers(self) -> None:
+        for worker in (self._hash_worker, self._disk_worker):
+            worker.executor.shutdown(wait=False)
+
+    # The members below run on the disk worker.
+
+    @property
+    def _file(self) -> BinaryIO:
+        return self._file_future.result()
+
+    def _write_batch(self, batch: bytes) -> None:
+        self._dirty_byte_count += self._file.write(batch)
+        if sys.platform == "linux" and self._dirty_byte_count >= WRITEBACK_INTERVAL_BYTES:
+            # Starts the writeback, so that little is left for fsync, and frees the page cache.
+            os.posix_fadvise(self._file.fileno(), 0, 0, os.POSIX_FADV_DONTNEED)
+            self._dirty_byte_count = 0
+
+    def _sync_file(self) -> None:
+        with self._file as file:
+            file.flush()
+            os.fsync(file)
+
+    def _delete_file(self) -> None:
+        # Closing flushes the buffer, which fails again on a full disk.
+        with suppress(OSError):
+            self._file.close()
+        self._path.unlink(missing_ok=True)
 
 
-async def write_durable_file(path: Path, chunks: AsyncIterator[bytes]) -> Checksum:
-    """Create `path` from `chunks` and fsync it. After an error the caller deletes `path`."""
-    hash_queue, write_queue = BatchQueue(MAX_QUEUED_BATCHES), BatchQueue(MAX_QUEUED_BATCHES)
-    with await asyncio.to_thread(lambda: path.open("xb")) as file:
-        try:
-            async with asyncio.TaskGroup() as tasks:
-                hash_task = tasks.create_task(hash_batches(hash_queue))
-                tasks.create_task(write_batches(write_queue, file))
-                async for batch in collect_batches(chunks):
-                    await hash_queue.put(batch)
-                    await write_queue.put(batch)
-        except ExceptionGroup as errors:
-            # The first error cancelled the other tasks, and callers handle it by its type.
-            raise errors.exceptions[0] from None
-    return hash_task.result()
+@asynccontextmanager
+async def open_file_writer(path: Path) -> AsyncIterator[FileWriter]:
+    """Create the file `path`, and delete it if the block raises."""
+    writer = FileWriter(path)
+    try:
+        yield writer
+    except BaseException:
+        await writer.discard_file()
+        raise
+    finally:
+        writer.stop_workers()
