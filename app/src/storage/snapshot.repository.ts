@@ -45,8 +45,11 @@ export async function replaceJournalRows(
     rows: JournalRows,
     { backedUp }: { backedUp: boolean },
 ): Promise<void> {
-    // Deleting the spots cascades to their visits, media, World slots and drafts.
+    // Deleting the spots cascades to all their rows. Emptying the large tables first is faster.
     await transaction.executeScript(`
+        DELETE FROM visitSunPhases;
+        DELETE FROM media;
+        DELETE FROM visits;
         DELETE FROM spots;
         DELETE FROM memories;
         DELETE FROM challenges;
