@@ -58,7 +58,7 @@ export const transfer = {
         unreadCount_other:
             '{{count, number}} spots have a date or rating that is unclear. It will be kept in the note.',
         unread: {
-            date: 'Date kept in the note. Write dates like 2026-05-31.',
+            date: 'Date kept in the note. Write dates like 31 May 2026.',
             rating: 'Rating kept in the note. Write ratings from 1 to 5.',
         },
         skipReasons: {

@@ -61,7 +61,7 @@ export const transfer: Translation<typeof source> = {
         unreadCount_other:
             '{{count, number}} spots ont une date ou une évaluation ambiguë, qui sera gardée dans la note.',
         unread: {
-            date: 'Date gardée dans la note. Écrivez les dates comme 2026-05-31.',
+            date: 'Date gardée dans la note. Écrivez les dates comme 31 mai 2026.',
             rating: 'Évaluation gardée dans la note. Évaluez de 1 à 5.',
         },
         skipReasons: {

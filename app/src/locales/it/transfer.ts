@@ -63,7 +63,7 @@ export const transfer: Translation<typeof source> = {
         unreadCount_other:
             '{{count, number}} spot hanno una data o una valutazione poco chiara, che resterà nella nota.',
         unread: {
-            date: 'Data conservata nella nota. Scrivi le date come 2026-05-31.',
+            date: 'Data conservata nella nota. Scrivi le date come 31 maggio 2026.',
             rating: 'Valutazione conservata nella nota. Usa valori da 1 a 5.',
         },
         skipReasons: {
