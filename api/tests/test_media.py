@@ -114,9 +114,16 @@ def test_stored_file_is_immutable(device):
     assert device.send_request("GET", "/backup/media/photo").content == b"hello"
 
 
-def test_file_lost_from_the_volume_is_unlisted_until_it_is_sent_again(device, tmp_path):
+@pytest.mark.parametrize(
+    "damage_file",
+    [
+        pytest.param(lambda path: path.unlink(), id="lost"),
+        pytest.param(lambda path: path.write_bytes(b"hel"), id="truncated"),
+    ],
+)
+def test_damaged_file_is_unlisted_until_it_is_sent_again(device, tmp_path, damage_file):
     device.upload_media("photo", b"hello")
-    next(tmp_path.rglob("photo")).unlink()
+    damage_file(next(tmp_path.rglob("photo")))
     assert device.list_media_ids() == []
     device.upload_media("photo", b"hello")
     assert device.list_media_ids() == ["photo"]

@@ -48,7 +48,7 @@ async def purge_user_media(context: Context, user_id: UUID) -> None:
             return
         user.media_byte_count -= await delete_unreferenced_rows(transaction, user_id)
         retained_ids = await transaction.scalars(select(Media.id).where(Media.user_id == user_id))
-        ids_on_disk = await asyncio.to_thread(storage.list_media_ids, user_id)
+        ids_on_disk = set(await asyncio.to_thread(storage.read_file_sizes, user_id))
         await asyncio.to_thread(storage.delete_files, user_id, ids_on_disk - set(retained_ids))
 
 

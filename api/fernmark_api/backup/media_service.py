@@ -41,15 +41,15 @@ INSERT_MEDIA = text("""
 async def read_stored_checksums(
     context: Context, transaction: AsyncSession, user_id: UUID
 ) -> dict[str, Checksum]:
-    """Map media ids to checksums. A row whose file is lost is omitted, so the app resends it."""
+    """Map media ids to checksums. A lost or truncated file is omitted, so the app resends it."""
     rows = await transaction.execute(
         select(Media.id, Media.byte_count, Media.md5).where(Media.user_id == user_id)
     )
-    ids_on_disk = await asyncio.to_thread(context.media_storage.list_media_ids, user_id)
+    file_sizes = await asyncio.to_thread(context.media_storage.read_file_sizes, user_id)
     return {
         media_id: Checksum(byte_count, md5)
         for media_id, byte_count, md5 in rows
-        if media_id in ids_on_disk
+        if file_sizes.get(media_id) == byte_count
     }
 
 

@@ -43,12 +43,13 @@ class MediaStorage:
         temporary_path.replace(user_directory / media_id)
         sync_directory(user_directory)
 
-    def list_media_ids(self, user_id: UUID) -> set[str]:
+    def read_file_sizes(self, user_id: UUID) -> dict[str, int]:
+        """Map media ids to byte counts. The caller holds the account's lock."""
         try:
             with os.scandir(self._get_user_directory(user_id)) as entries:
-                return {entry.name for entry in entries}
+                return {entry.name: entry.stat().st_size for entry in entries}
         except FileNotFoundError:
-            return set()
+            return {}
 
     def delete_files(self, user_id: UUID, media_ids: Iterable[str]) -> None:
         for media_id in media_ids:
