@@ -1,9 +1,9 @@
 """Settings, read from environment variables of the same names in upper case."""
 
 from pathlib import Path
-from typing import Literal
+from typing import Literal, Self
 
-from pydantic import Field, PositiveInt, SecretStr
+from pydantic import Field, PositiveInt, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MEGABYTE = 10**6
@@ -33,3 +33,10 @@ class Settings(DatabaseSettings):
     max_snapshot_bytes: PositiveInt = 100 * MEGABYTE
     max_account_bytes: PositiveInt = 50 * GIGABYTE
     client_codes_per_hour: PositiveInt = 30
+
+    @model_validator(mode="after")
+    def check_smtp_credentials(self) -> Self:
+        # smtplib encodes them as ASCII, so other characters would fail every sign-in.
+        if not f"{self.smtp_username}{self.smtp_password.get_secret_value()}".isascii():
+            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must contain only ASCII characters")
+        return self

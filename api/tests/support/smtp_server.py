@@ -1,9 +1,11 @@
-"""A loopback SMTP server that keeps messages in memory. It offers neither STARTTLS nor AUTH."""
+"""A loopback SMTP server that keeps messages in memory."""
 
 import re
 import socket
+import ssl
+from base64 import b64decode
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from email import message_from_bytes, policy
 from email.message import EmailMessage
 from itertools import takewhile
@@ -20,6 +22,11 @@ class SmtpServer(ThreadingTCPServer):
         self.port = self.server_address[1]
         self.messages: list[EmailMessage] = []
         self.is_failing = False
+        # With a context, the server offers STARTTLS, or with `is_implicit_tls` starts in TLS.
+        self.tls_context: ssl.SSLContext | None = None
+        self.is_implicit_tls = False
+        # The username and password that a client must send before a message.
+        self.credentials: tuple[str, str] | None = None
 
     def get_last_code(self, recipient: str) -> str:
         message = next(message for message in reversed(self.messages) if message["To"] == recipient)
@@ -28,25 +35,57 @@ class SmtpServer(ThreadingTCPServer):
 
 class SmtpHandler(StreamRequestHandler):
     server: SmtpServer
+    is_authenticated = False
 
     def handle(self) -> None:
-        self.wfile.write(b"220 Ready\r\n")
-        for line in self.rfile:
-            command = line[:4].upper()
-            if command == b"QUIT":
-                self.wfile.write(b"221 Closing\r\n")
-                return
-            if command == b"DATA" and self.server.is_failing:
-                self.wfile.write(b"451 Local error\r\n")
-                continue
-            if command == b"DATA":
+        # A client that rejects the certificate aborts the handshake.
+        with suppress(ssl.SSLError, ConnectionError):
+            if self.server.tls_context and self.server.is_implicit_tls:
+                self.start_tls(self.server.tls_context)
+            self.send_reply("220 Ready")
+            while line := self.rfile.readline():
+                self.execute_command(line)
+
+    def finish(self) -> None:
+        super().finish()
+        self.request.close()
+
+    def execute_command(self, line: bytes) -> None:
+        match line.split()[0].upper():
+            case b"EHLO" if isinstance(self.request, ssl.SSLSocket):
+                self.send_reply("250-localhost\r\n250 AUTH PLAIN")
+            case b"EHLO" if self.server.tls_context:
+                self.send_reply("250-localhost\r\n250 STARTTLS")
+            case b"STARTTLS" if self.server.tls_context:
+                self.send_reply("220 Ready")
+                self.start_tls(self.server.tls_context)
+            case b"AUTH":
+                _, username, password = b64decode(line.split()[2]).decode().split("\0")
+                self.is_authenticated = (username, password) == self.server.credentials
+                self.send_reply("235 OK" if self.is_authenticated else "535 Invalid credentials")
+            case b"MAIL" if self.server.credentials and not self.is_authenticated:
+                self.send_reply("530 Authentication required")
+            case b"DATA" if self.server.is_failing:
+                self.send_reply("451 Local error")
+            case b"DATA":
                 self.receive_message()
-            self.wfile.write(b"250 OK\r\n")
+            case b"QUIT":
+                self.send_reply("221 Closing")
+            case _:
+                self.send_reply("250 OK")
+
+    def send_reply(self, reply: str) -> None:
+        self.wfile.write(f"{reply}\r\n".encode())
+
+    def start_tls(self, tls_context: ssl.SSLContext) -> None:
+        self.request = tls_context.wrap_socket(self.request, server_side=True)
+        self.setup()
 
     def receive_message(self) -> None:
-        self.wfile.write(b"354 Continue\r\n")
+        self.send_reply("354 Continue")
         content = b"".join(takewhile(lambda line: line != b".\r\n", self.rfile))
         self.server.messages.append(message_from_bytes(content, policy=policy.default))
+        self.send_reply("250 OK")
 
 
 @contextmanager
