@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { addSpot } from '../../../../dev/testing/builders';
 import { createTestContext } from '../../../../dev/testing/createTestContext';
@@ -12,6 +13,11 @@ async function renderCompass(locationChanges: object = {}) {
     await renderSpotDetail(context);
     await pressControl('Compass');
     return context;
+}
+
+async function setAppState(appState: AppStateStatus) {
+    const { calls } = jest.mocked(AppState.addEventListener).mock;
+    await act(async () => calls.forEach(([, listener]) => listener(appState)));
 }
 
 test('the arrow follows the heading', async () => {
@@ -33,6 +39,16 @@ test('an old position is labelled', async () => {
         cachedFixAgeMs: 300_000,
         getCurrentPosition: () => Promise.reject(new Error('No signal')),
     });
+    expect(screen.getByText(/^From your last known position/)).toBeVisible();
+});
+
+test('a position from before an hour in the background is labelled', async () => {
+    jest.mocked(AppState.addEventListener).mockClear();
+    const { clock, location } = await renderCompass();
+    await setAppState('background');
+    clock.advanceTime(3_600_000);
+    Object.assign(location, { hasSignal: false, cachedFixAgeMs: 3_600_000 });
+    await setAppState('active');
     expect(screen.getByText(/^From your last known position/)).toBeVisible();
 });
 

@@ -1,10 +1,11 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SpotSummary } from '../../domain/types';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useDependencies } from '../../providers/DependenciesProvider';
+import { selectIsAppActive } from '../../store/device.slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectSpotById } from '../../store/spots.slice';
 import { useLivePosition } from '../MapCanvas/useSensor';
@@ -16,9 +17,11 @@ function CompassContent({ spot }: { spot: SpotSummary }): ReactElement {
     const { t } = useTranslation();
     const { clock, systemLinks } = useDependencies();
     const fix = useLivePosition();
-    const [openedAt] = useState(() => clock.now());
+    const isAppActive = useAppSelector(selectIsAppActive);
+    // The position is not watched in the background, so its age counts from each activation.
+    const activatedAt = useMemo(() => (isAppActive ? clock.now() : 0), [clock, isAppActive]);
     const { status, retryRequest } = useLocateRequest();
-    const isStale = fix === null || fix.timestamp < openedAt - millisecondsInMinute;
+    const isStale = fix === null || fix.timestamp < activatedAt - millisecondsInMinute;
 
     // A stale fix is better than none while a new one can still arrive.
     const isBlocked = status === 'denied' || status === 'servicesOff';
