@@ -11,6 +11,14 @@ test('the layer picker requests no tiles', async ({ app }) => {
     expect(app.requests).toHaveLength(requestCount);
 });
 
+test('the country list starts at its top on a small phone', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.open();
+    await openMap(app);
+    await openCountryList(app);
+    await expect(app.getText('Australia')).toBeInViewport({ ratio: 1 });
+});
+
 test('choosing a country moves there, and a restart returns to it', async ({ app, page }) => {
     await app.open({ premium: '1' });
     await openMap(app);

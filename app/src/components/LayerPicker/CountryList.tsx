@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useFormatters } from '../../locales/useFormatters';
 import { ListItem, PremiumBadge, Text } from '../ui';
@@ -14,7 +14,7 @@ export function CountryList({ options }: { options: readonly LayerOption[] }): R
     );
 
     return (
-        <View style={styles.countryList}>
+        <ScrollView style={styles.countryList}>
             {sortedOptions.map(({ layer, title, isSelected, isLocked, onPress }) => (
                 <ListItem
                     key={layer.id}
@@ -36,6 +36,6 @@ export function CountryList({ options }: { options: readonly LayerOption[] }): R
                     onPress={onPress}
                 />
             ))}
-        </View>
+        </ScrollView>
     );
 }

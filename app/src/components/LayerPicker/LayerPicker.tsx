@@ -95,6 +95,8 @@ export function LayerPicker({ visible, onSelect, onClose }: LayerPickerProps): R
                     <Button icon="crown" label={t('map.picker.unlock')} onPress={openPremium} />
                 )
             }
+            // The list has its own scroll view, which starts at the top.
+            scrollable={!isListingCountries}
             onClose={closePicker}
         >
             {isListingCountries ? (
