@@ -74,6 +74,12 @@ describe('getMarkers', () => {
         expect(markers).toMatchObject([{ kind: 'cluster' }, { key: 'spot-1' }]);
     });
 
+    test('omits a selected spot far outside the view', () => {
+        const index = createSpotIndex(NEARBY_SPOTS);
+        const viewport = { lat: 0, lon: 0, zoom: 8 };
+        expect(getMarkers(index, viewport, PHONE_MAP_SIZE, NEARBY_SPOTS[1])).toEqual([]);
+    });
+
     test('does not duplicate the marker of a visible selected spot', () => {
         const markers = getMarkers(
             createSpotIndex(NEARBY_SPOTS),

@@ -86,10 +86,16 @@ function createMarker(cluster: Cluster<SpotPoint>): SpotMarker | ClusterMarker {
     };
 }
 
+function isClustered({ id }: MapSpot, clusters: readonly Cluster<SpotPoint>[]): boolean {
+    return clusters.some(
+        ({ points }) => points.length > 1 && points.some(({ spot }) => spot.id === id),
+    );
+}
+
 /**
  * Returns the markers of a view, sorted by key so that panning never reorders mounted markers.
- * A crowded view uses the clusters of a lower zoom, so no spot is left out. `selectedSpot` always
- * has its own marker.
+ * A crowded view uses the clusters of a lower zoom, so no spot is left out. `selectedSpot` has its
+ * own marker even inside a cluster.
  */
 export function getMarkers(
     index: SpotIndex,
@@ -110,7 +116,7 @@ export function getMarkers(
         clusters = queryClusters(index, zoomLevel, area);
     }
     const markers = clusters.map(createMarker);
-    if (selectedSpot && !markers.some(({ key }) => key === selectedSpot.id)) {
+    if (selectedSpot && isClustered(selectedSpot, clusters)) {
         markers.push(createSpotMarker(selectedSpot));
     }
     return markers.sort((first, second) => (first.key < second.key ? -1 : 1));
