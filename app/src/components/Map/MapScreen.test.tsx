@@ -4,14 +4,14 @@ import Supercluster from 'supercluster';
 import { FakeMapSurface } from '../../../../dev/fakes/FakeMapSurface';
 import { addSpot } from '../../../../dev/testing/builders';
 import { createTestContext, type TestContext } from '../../../../dev/testing/createTestContext';
-import { pressControl } from '../../../../dev/testing/journalSteps';
+import { openTab, pressControl } from '../../../../dev/testing/journalSteps';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { openServiceContext } from '../../services/context';
 import { SourceLogo } from '../MapCanvas/SourceLogo';
 
 async function renderMap(context: TestContext) {
     await renderApp(context);
-    await pressControl('Map', 'tab');
+    await openTab('Map');
 }
 
 function getSurface() {
@@ -113,7 +113,7 @@ test('the GPS stops when another tab opens', async () => {
     const context = await createTestContext();
     await renderMap(context);
     expect(context.location.watcherCount).toBe(1);
-    await pressControl('Spots', 'tab');
+    await openTab('Spots');
     expect(context.location.watcherCount).toBe(0);
 });
 
