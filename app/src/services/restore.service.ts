@@ -149,6 +149,7 @@ export async function commitRestore(
     // newest online snapshot with the restored journal without a conflict.
     await context.settings.update({
         backupEtag: null,
+        lastBackupAt: null,
         pendingBackupAt: null,
         automaticBackup: source === 'backup' && context.settings.get().automaticBackup,
     });

@@ -3,7 +3,7 @@ import * as exportService from '../services/export.service';
 import * as importService from '../services/import.service';
 import * as restoreService from '../services/restore.service';
 import * as shareService from '../services/share.service';
-import { backupCancelled } from './backup.slice';
+import { runWithBackupSuspended } from './backup.thunks';
 import { createServiceThunk } from './createServiceThunk';
 import { reloadJournal } from './journal.thunks';
 import type { AppThunk } from './types';
@@ -30,9 +30,9 @@ export function restoreJournal(
     onProgress?: (progress: number) => void,
 ): AppThunk {
     return async (dispatch, _getState, context) => {
-        // A running backup must not record its ETag for the replaced journal.
-        dispatch(backupCancelled());
-        await restoreService.commitRestore(context, plan, onProgress);
+        await dispatch(
+            runWithBackupSuspended(() => restoreService.commitRestore(context, plan, onProgress)),
+        );
         await dispatch(reloadJournal());
     };
 }
