@@ -34,8 +34,13 @@ export default defineConfig({
         contextOptions: { reducedMotion: 'reduce' },
         launchOptions: {
             executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-            // No host name resolves, so a test can never reach a real tile server.
-            args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--no-proxy-server'],
+            args: [
+                // No host name resolves, so a test can never reach a real tile server.
+                '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+                '--no-proxy-server',
+                // Phones do not hint fonts, and hinting changes the width of text.
+                '--font-render-hinting=none',
+            ],
         },
     },
     projects: [
