@@ -12,6 +12,7 @@ const SPOT_NAME = 'Two Heron Cove';
 const NOTE = 'Put in below the old boathouse';
 const COORDINATES = '46.6184,8.2417';
 const TILE_URL = 'https://tiles.invalid/14/8567/5787.png';
+const DEBUG_ID = '5b0f6a52-3c1d-4e8a-9f27-6d4c8b1a7e90';
 const PRIVATE_PATTERN = /Heron|boathouse|46\.6184|8\.2417|tiles\.invalid|8567\/5787/;
 
 const fetchMock = jest.fn(async (_url: string, _options: { body: string }) => ({
@@ -23,6 +24,10 @@ async function reportError(error: unknown) {
     Sentry.captureException(error);
     await Sentry.flush();
     return fetchMock.mock.calls.map(([, options]) => options.body).join('\n');
+}
+
+async function reportEvent(error: unknown) {
+    return JSON.parse((await reportError(error)).split('\n')[2]);
 }
 
 beforeEach(() => {
@@ -67,7 +72,7 @@ describe('with a DSN', () => {
     it('sends the error class, the release and the position in the bundle', async () => {
         const error = new TypeError(NOTE);
         error.stack = `TypeError: ${NOTE}\n    at saveSpot (address at /data/main.jsbundle:1:4242)`;
-        const event = JSON.parse((await reportError(error)).split('\n')[2]);
+        const event = await reportEvent(error);
         expect(event).toMatchObject({
             release: 'fernmark@1.0.0',
             exception: {
@@ -76,6 +81,22 @@ describe('with a DSN', () => {
                 ],
             },
         });
+    });
+
+    it('links the frames to the debug id that Metro injects into the bundle', async () => {
+        const stack = 'Error\n    at global (address at /data/main.jsbundle:1:42)';
+        Object.assign(globalThis, { _sentryDebugIds: { [stack]: DEBUG_ID } });
+        const event = await reportEvent(Object.assign(new Error(), { stack }));
+        expect(event.debug_meta.images).toEqual([
+            { type: 'sourcemap', code_file: 'app:///main.jsbundle', debug_id: DEBUG_ID },
+        ]);
+        expect(event.exception.values[0].stacktrace.frames).toMatchObject([
+            { filename: 'app:///main.jsbundle' },
+        ]);
+    });
+
+    it('tells Sentry not to record the IP address', async () => {
+        expect((await reportEvent(new Error())).sdk.settings).toEqual({ infer_ip: 'never' });
     });
 
     it('drops an event silently when Sentry is unreachable', async () => {
