@@ -6,6 +6,8 @@ import {
     runBackup,
 } from '../../../dev/testing/backupFixtures';
 import type { TestContext } from '../../../dev/testing/createTestContext';
+import { prepareRestore } from '../services/restore.service';
+import { createSnapshot } from '../services/snapshot.service';
 import { deleteAccount, signOut } from './account.thunks';
 import { backupCancelled } from './backup.slice';
 import { startBackup } from './backup.thunks';
@@ -14,6 +16,7 @@ import { journalChanged } from './journal.events';
 import { appForegrounded, appLaunched } from './lifecycle.events';
 import { deleteAllData } from './settings.thunks';
 import { type AppStore, openStore } from './store';
+import { restoreJournal } from './transfer.thunks';
 
 let context: TestContext;
 let store: AppStore;
@@ -92,12 +95,32 @@ describe('automatic backup', () => {
         expect(context.server.snapshots).toHaveLength(1);
     });
 
+    it('does not start during a restore, which would link the archive to the backup', async () => {
+        const snapshot = await createSnapshot(context);
+        await addPhotoSpot(context, 'Ridge', 0);
+        store.dispatch(networkChanged({ isOnline: true, isWifi: false }));
+        await enableAutomaticBackup();
+        const plan = await prepareRestore(context, snapshot, 'archive');
+        const joinWifi = () => store.dispatch(networkChanged({ isOnline: true, isWifi: true }));
+        await store.dispatch(restoreJournal(plan, joinWifi));
+        await waitUntilIdle();
+        expect(context.server.snapshots).toEqual([]);
+        expect(context.settings.get().backupEtag).toBeNull();
+    });
+
     it('never replaces the backup of another phone', async () => {
         await backUpOtherPhone();
         await enableAutomaticBackup();
         expect(context.server.snapshots).toHaveLength(1);
         expect(store.getState().backup.conflict).toMatchObject({ cloudSnapshot: { revision: 1 } });
     });
+});
+
+it('backs up after a failed restore', async () => {
+    const plan = await prepareRestore(context, await createSnapshot(context), 'archive');
+    jest.spyOn(context.documents, 'hasFile').mockRejectedValueOnce(new Error('I/O error'));
+    await expect(store.dispatch(restoreJournal(plan))).rejects.toThrow('I/O error');
+    expect(await store.dispatch(startBackup())).toBe('completed');
 });
 
 describe('a running backup', () => {

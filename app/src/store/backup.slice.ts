@@ -11,38 +11,47 @@ interface BackupState {
     /** Why the last backup failed, else `null`. */
     error: unknown;
     conflict: BackupConflict | null;
+    /** No backup may start, because a restore is replacing the journal. */
+    isSuspended: boolean;
 }
 
-const initialState: BackupState = {
+const IDLE_STATE = {
     isRunning: false,
     transferStatus: null,
     error: null,
     conflict: null,
 };
+const initialState: BackupState = { ...IDLE_STATE, isSuspended: false };
 
 export const backupSlice = createSlice({
     name: 'backup',
     initialState,
     reducers: {
-        backupStarted: () => ({ ...initialState, isRunning: true }),
+        backupStarted: (backup) => ({ ...backup, ...IDLE_STATE, isRunning: true }),
         backupProgressed(backup, action: PayloadAction<TransferStatus>) {
             backup.transferStatus = action.payload;
         },
-        backupEnded: (_backup, action: PayloadAction<BackupConflict | null>) => ({
-            ...initialState,
+        backupEnded: (backup, action: PayloadAction<BackupConflict | null>) => ({
+            ...backup,
+            ...IDLE_STATE,
             conflict: action.payload,
         }),
-        backupFailed: (_backup, action: PayloadAction<unknown>) => ({
-            ...initialState,
+        backupFailed: (backup, action: PayloadAction<unknown>) => ({
+            ...backup,
+            ...IDLE_STATE,
             error: action.payload,
         }),
         /** Aborts a running backup, and clears the result of the last one. */
-        backupCancelled: () => initialState,
+        backupCancelled: (backup) => ({ ...backup, ...IDLE_STATE }),
+        backupSuspensionChanged(backup, action: PayloadAction<boolean>) {
+            backup.isSuspended = action.payload;
+        },
         conflictChecked(backup, action: PayloadAction<BackupConflict | null>) {
             backup.conflict = action.payload;
         },
     },
-    extraReducers: (builder) => builder.addCase(dataDeletionStarted, () => initialState),
+    extraReducers: (builder) =>
+        builder.addCase(dataDeletionStarted, (backup) => ({ ...backup, ...IDLE_STATE })),
     selectors: {
         selectBackup: (backup) => backup,
     },
@@ -54,6 +63,7 @@ export const {
     backupEnded,
     backupFailed,
     backupCancelled,
+    backupSuspensionChanged,
     conflictChecked,
 } = backupSlice.actions;
 export const { selectBackup } = backupSlice.selectors;

@@ -13,6 +13,7 @@ import {
     backupFailed,
     backupProgressed,
     backupStarted,
+    backupSuspensionChanged,
     conflictChecked,
     selectBackup,
 } from './backup.slice';
@@ -48,10 +49,11 @@ function runBackup(signal: AbortSignal, replacedEtag?: string): AppThunk<BackupO
     };
 }
 
-/** Never rejects: the slice holds the error. Does nothing while another backup is running. */
+/** Never rejects: the slice holds the error. Does nothing during a backup or a restore. */
 export function startBackup(replacedEtag?: string): AppThunk<BackupOutcome> {
     return async (dispatch, getState) => {
-        if (selectBackup(getState()).isRunning) {
+        const { isRunning, isSuspended } = selectBackup(getState());
+        if (isRunning || isSuspended) {
             return 'cancelled';
         }
         if (!selectCanUseBackup(getState())) {
@@ -66,6 +68,19 @@ export function startBackup(replacedEtag?: string): AppThunk<BackupOutcome> {
         const outcome = await dispatch(runBackup(controller.signal, replacedEtag));
         dispatch(removeListener(cancellation));
         return outcome;
+    };
+}
+
+/** A backup that overlapped `replaceJournal` would record its ETag for the new journal. */
+export function runWithBackupSuspended(replaceJournal: () => Promise<void>): AppThunk {
+    return async (dispatch) => {
+        dispatch(backupSuspensionChanged(true));
+        dispatch(backupCancelled());
+        try {
+            await replaceJournal();
+        } finally {
+            dispatch(backupSuspensionChanged(false));
+        }
     };
 }
 
