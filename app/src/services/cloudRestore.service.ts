@@ -13,7 +13,12 @@ import {
     prepareRestore,
     type RestorePlan,
 } from './restore.service';
-import { sumByteCounts, type TransferOptions, TransferSession } from './transferSession';
+import {
+    assertFreeSpace,
+    sumByteCounts,
+    type TransferOptions,
+    TransferSession,
+} from './transferSession';
 
 export interface CloudBackups {
     /** Newest first. */
@@ -28,14 +33,6 @@ export async function loadCloudBackups(context: ServiceContext): Promise<CloudBa
         getAccount(context),
     ]);
     return { snapshots, usedByteCount, quotaByteCount };
-}
-
-function assertFreeSpace({ fileTransfer }: ServiceContext, requiredByteCount: number): void {
-    const freeByteCount = fileTransfer.getFreeByteCount();
-    if (freeByteCount < requiredByteCount) {
-        const message = `freeByteCount ${freeByteCount} is less than ${requiredByteCount}`;
-        throw new BackupError('diskFull', message, { requiredByteCount });
-    }
 }
 
 /** Resolves with the MD5 of the staged file, or with `null` if the server has no such file. */

@@ -46,6 +46,17 @@ it('retries at once when the phone reconnects', async () => {
     expect(await result).toBe('response');
 });
 
+it('retries at once when the phone disconnects and reconnects during the delay', async () => {
+    const { session, network } = createSession();
+    const sendRequest = jest.fn().mockRejectedValueOnce(UNREACHABLE).mockResolvedValue('response');
+    void session.runWithRetries(sendRequest);
+    await jest.advanceTimersByTimeAsync(1);
+    network.setState({ isOnline: false });
+    network.setState({ isOnline: true });
+    await jest.advanceTimersByTimeAsync(1);
+    expect(sendRequest).toHaveBeenCalledTimes(2);
+});
+
 it('sends no further request when it is cancelled during a delay', async () => {
     const { session, controller } = createSession();
     const sendRequest = jest.fn().mockRejectedValue(UNREACHABLE);

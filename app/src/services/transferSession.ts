@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import type { FileOptions } from '../api/backup.api';
+import { BackupError } from '../domain/backupError';
 import { getRetryDelayMs } from '../domain/backupSchedule';
 import type { SnapshotMedia } from '../domain/snapshot';
 import type { NetworkMonitor } from '../ports/NetworkMonitor';
@@ -26,13 +27,21 @@ export function sumByteCounts(mediaList: readonly SnapshotMedia[]): number {
     return mediaList.reduce((sum, media) => sum + media.byteCount, 0);
 }
 
+export function assertFreeSpace({ fileTransfer }: ServiceContext, requiredByteCount: number): void {
+    const freeByteCount = fileTransfer.getFreeByteCount();
+    if (freeByteCount < requiredByteCount) {
+        const message = `freeByteCount ${freeByteCount} is less than ${requiredByteCount}`;
+        throw new BackupError('diskFull', message, { requiredByteCount });
+    }
+}
+
 /** Resolves after `delayMs`, when an offline phone reconnects, or when `signal` is aborted. */
 async function waitForRetry(
     network: NetworkMonitor,
     delayMs: number,
     signal: AbortSignal,
 ): Promise<void> {
-    const { isOnline: wasOnline } = await network.getState();
+    let { isOnline: wasOnline } = await network.getState();
     if (signal.aborted) {
         return;
     }
@@ -42,6 +51,7 @@ async function waitForRetry(
             if (isOnline && !wasOnline) {
                 endWait();
             }
+            wasOnline = isOnline;
         });
         signal.addEventListener('abort', endWait);
 
