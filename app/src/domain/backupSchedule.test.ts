@@ -1,5 +1,5 @@
 import { BackupError } from './backupError';
-import { getRetryDelayMs, isAutomaticBackupDue } from './backupSchedule';
+import { getRetryDelayMs, hasLostMostSpots, isAutomaticBackupDue } from './backupSchedule';
 
 const HOUR = 3_600_000;
 
@@ -42,4 +42,15 @@ describe('isAutomaticBackupDue', () => {
         };
         expect(isAutomaticBackupDue(settings, 24 * HOUR)).toBe(expected);
     });
+});
+
+it.each([
+    [300, 1, true],
+    [300, 149, true],
+    [300, 150, false],
+    [10, 0, true],
+    [10, 1, false],
+    [1, 300, false],
+])('hasLostMostSpots(%i, %i) is %s', (backedUpSpotCount, currentSpotCount, expected) => {
+    expect(hasLostMostSpots(backedUpSpotCount, currentSpotCount)).toBe(expected);
 });

@@ -4,6 +4,7 @@ import { isTransientError } from './backupError';
 import type { Settings } from './settings';
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
+const MIN_LOST_SPOT_COUNT = 10;
 
 /** Returns the delay before the next attempt, or `null` if the request must not be repeated. */
 export function getRetryDelayMs(error: unknown, attemptCount: number): number | null {
@@ -30,4 +31,13 @@ export function isAutomaticBackupDue(
     }
     // The absolute value keeps a wrong clock on an earlier day from suspending backups.
     return journalChangedAt !== null && Math.abs(now - lastBackupAt) >= millisecondsInDay;
+}
+
+/**
+ * Such a journal needs a confirmation to replace its own backup. The ETag is stored outside the
+ * database, so it still matches after the database was lost or rolled back.
+ */
+export function hasLostMostSpots(backedUpSpotCount: number, currentSpotCount: number): boolean {
+    const lostSpotCount = backedUpSpotCount - currentSpotCount;
+    return lostSpotCount >= MIN_LOST_SPOT_COUNT && lostSpotCount > currentSpotCount;
 }

@@ -9,6 +9,7 @@ import {
 } from '../../../dev/testing/backupFixtures';
 import type { TestContext } from '../../../dev/testing/createTestContext';
 import { listMedia } from '../storage/media.repository';
+import { deleteAllRows } from '../storage/sql';
 import { findConflict } from './backup.service';
 import { deleteSpot } from './spot.service';
 
@@ -98,6 +99,12 @@ describe('a backup', () => {
         expect(listServerSpotNames()).toEqual(['Cove']);
     });
 
+    it('reports a full disk that prevents the temporary copy of an upload', async () => {
+        context.disk.isFull = true;
+        jest.spyOn(context.fileTransfer, 'uploadFile').mockRejectedValue(new Error('No body'));
+        await expect(runBackup(context)).rejects.toMatchObject({ code: 'diskFull' });
+    });
+
     it('commits nothing after it is cancelled', async () => {
         const controller = new AbortController();
         interceptOnce(context.server, 'PUT /backup/media', (_request, respond) => {
@@ -146,6 +153,31 @@ describe('an edit during a backup', () => {
     );
 });
 
+describe('a journal that has lost most of its spots', () => {
+    beforeEach(async () => {
+        for (let index = 0; index < 11; index += 1) {
+            await addPhotoSpot(context, `Spot ${index}`, 0);
+        }
+        await runBackup(context);
+        await context.database.runTransaction(deleteAllRows);
+        await addPhotoSpot(context, 'Ridge', 0);
+    });
+
+    it('does not replace its own backup without a question', async () => {
+        expect(await runBackup(context)).toMatchObject({
+            cloudSnapshot: { spotCount: 12 },
+            currentCounts: { spotCount: 1 },
+        });
+        expect(context.server.snapshots).toHaveLength(1);
+    });
+
+    it('replaces it when the user chooses so', async () => {
+        const conflict = await runBackup(context);
+        await runBackup(context, { replacedEtag: conflict?.cloudSnapshot.etag });
+        expect(listServerSpotNames()).toEqual(['Ridge']);
+    });
+});
+
 describe('a backup from another phone', () => {
     let otherPhone: TestContext;
 
@@ -179,6 +211,17 @@ describe('a backup from another phone', () => {
         const conflict = await runBackup(context);
         await runBackup(context, { replacedEtag: conflict?.cloudSnapshot.etag });
         expect(listServerSpotNames()).toEqual(['Cove']);
+    });
+
+    it("clears lastBackupAt only once it has evicted this phone's snapshot", async () => {
+        context.clock.setTime(1_800_000_000_000);
+        await runBackup(context);
+        await runBackup(otherPhone, { replacedEtag: context.server.snapshots[0].summary.etag });
+        await findConflict(context);
+        expect(context.settings.get().lastBackupAt).toBe(1_800_000_000_000);
+        context.server.snapshots.pop();
+        await findConflict(context);
+        expect(context.settings.get().lastBackupAt).toBeNull();
     });
 
     it('is not replaced if it is newer than the one that the user saw', async () => {

@@ -1,6 +1,7 @@
 /** Online backup: uploads the media that the server lacks, then commits the snapshot. */
 import * as backupApi from '../api/backup.api';
 import { BackupError, hasBackupErrorCode } from '../domain/backupError';
+import { hasLostMostSpots } from '../domain/backupSchedule';
 import {
     type JournalCounts,
     parseSnapshot,
@@ -13,11 +14,11 @@ import { countJournal } from '../storage/snapshot.repository';
 import type { ServiceContext } from './context';
 import { hasIntactFile } from './restore.service';
 import { createSnapshot } from './snapshot.service';
-import { type TransferOptions, TransferSession } from './transferSession';
+import { assertFreeSpace, type TransferOptions, TransferSession } from './transferSession';
 
 export type SnapshotSummary = backupApi.SnapshotSummary;
 
-/** The server's newest snapshot did not come from this journal. */
+/** The server's newest snapshot did not come from this journal, or has far more spots. */
 export interface BackupConflict {
     cloudSnapshot: SnapshotSummary;
     currentCounts: JournalCounts;
@@ -47,29 +48,42 @@ export function recordBackup(
 }
 
 /**
- * Compares the server's newest snapshot with the settings. It also corrects `lastBackupAt` if the
- * server stored a snapshot without its response arriving, or no longer has any.
+ * Returns the server's newest snapshot. It also corrects `lastBackupAt` if the server stored this
+ * phone's snapshot without the response arriving, or no longer retains it.
  */
+async function fetchNewestSnapshot(
+    context: ServiceContext,
+    signal?: AbortSignal,
+): Promise<SnapshotSummary | undefined> {
+    const etagBeforeRequest = context.settings.get().backupEtag;
+    const snapshots = await backupApi.listSnapshots(context, signal);
+    const { backupEtag, pendingBackupAt } = context.settings.get();
+    const pendingSnapshot = snapshots.find(({ createdAt }) => createdAt === pendingBackupAt);
+    const isEvicted = backupEtag !== null && !snapshots.some(({ etag }) => etag === backupEtag);
+    if (pendingSnapshot) {
+        await recordBackup(context, pendingSnapshot);
+    } else if (isEvicted && backupEtag === etagBeforeRequest) {
+        await context.settings.update({ backupEtag: null, lastBackupAt: null });
+    }
+    return snapshots.at(0);
+}
+
 export async function findConflict(
     context: ServiceContext,
     signal?: AbortSignal,
 ): Promise<{ newestEtag: string | null; conflict: BackupConflict | null }> {
-    const hadBackup = context.settings.get().lastBackupAt !== null;
-    const cloudSnapshot = (await backupApi.listSnapshots(context, signal)).at(0);
+    const cloudSnapshot = await fetchNewestSnapshot(context, signal);
     if (!cloudSnapshot) {
-        if (hadBackup) {
-            await context.settings.update({ backupEtag: null, lastBackupAt: null });
-        }
         return { newestEtag: null, conflict: null };
     }
-    if (cloudSnapshot.createdAt === context.settings.get().pendingBackupAt) {
-        await recordBackup(context, cloudSnapshot);
-    }
-    if (cloudSnapshot.etag === context.settings.get().backupEtag) {
-        return { newestEtag: cloudSnapshot.etag, conflict: null };
-    }
     const currentCounts = await context.database.runTransaction(countJournal);
-    return { newestEtag: cloudSnapshot.etag, conflict: { cloudSnapshot, currentCounts } };
+    const hasConflict =
+        cloudSnapshot.etag !== context.settings.get().backupEtag ||
+        hasLostMostSpots(cloudSnapshot.spotCount, currentCounts.spotCount);
+    return {
+        newestEtag: cloudSnapshot.etag,
+        conflict: hasConflict ? { cloudSnapshot, currentCounts } : null,
+    };
 }
 
 /** Distinguishes a failure of the local file, which no retry can fix, from one of the network. */
@@ -84,6 +98,10 @@ async function classifyUploadError(
         return new BackupError(error.code, error.message, { spotName });
     }
     if (await hasIntactFile(context.documents, media.localUri, media)) {
+        if (hasBackupErrorCode(error, 'unreachable')) {
+            // iOS copies the multipart body to a temporary file, and fails like a lost connection.
+            assertFreeSpace(context, media.byteCount);
+        }
         return error;
     }
     const deletedIds = await context.database.runTransaction((transaction) =>
