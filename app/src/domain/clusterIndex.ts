@@ -2,11 +2,10 @@ import Supercluster, { type PointFeature } from 'supercluster';
 
 import { getWorldSize, TILE_SIZE, unprojectPoint, type WorldPoint } from './mercator';
 
-/** Both are in dp. Points in one cell always belong to the same cluster. */
+/** In dp. */
 export const CLUSTER_RADIUS = 56;
-const CELL_SIZE = 48;
 
-/** One or more points. `x` and `y` are their centroid, and `x` can lie outside [0, 1]. */
+/** One or more points. `x` and `y` are their centroid. */
 export interface Cluster<Point> extends WorldPoint {
     points: Point[];
 }
@@ -42,8 +41,9 @@ function createAreaPredicate(area: Area, margin: number): (point: WorldPoint) =>
     const top = area.y - area.halfHeight - margin;
     const bottom = area.y + area.halfHeight + margin;
     const left = area.x - area.halfWidth - margin;
-    const width = 2 * (area.halfWidth + margin);
-    return ({ x, y }) => y >= top && y <= bottom && x - left - Math.floor(x - left) <= width;
+    const right = area.x + area.halfWidth + margin;
+    return ({ x, y }) =>
+        y >= top && y <= bottom && ((x >= left && x <= right) || x - 1 >= left || x + 1 <= right);
 }
 
 /** Limits supercluster's input to the number of cells in the area, whatever the point count. */
@@ -52,11 +52,13 @@ function groupIntoCells<Point extends WorldPoint>(
     zoomLevel: number,
     referenceX: number,
 ): Cell<Point>[] {
-    const columnCount = Math.ceil(getWorldSize(zoomLevel) / CELL_SIZE);
+    const columnCount = Math.ceil(getWorldSize(zoomLevel) / CLUSTER_RADIUS);
     const cells = new Map<number, Cell<Point>>();
     points.forEach((point) => {
-        const x = point.x - referenceX - Math.round(point.x - referenceX);
-        const key = Math.floor(point.y * columnCount) * columnCount + Math.round(x * columnCount);
+        const offset = point.x - referenceX;
+        const x = offset > -0.5 && offset < 0.5 ? offset : offset - Math.round(offset);
+        // `| 0` truncates without a function call, which is slow in an interpreter.
+        const key = ((point.y * columnCount) | 0) * columnCount + (((x + 0.5) * columnCount) | 0);
         const cell = cells.get(key);
         if (cell) {
             cell.points.push(point);
@@ -75,7 +77,8 @@ function mergeCells<Point>(cells: readonly Cell<Point>[], referenceX: number): C
         sumX: merged.sumX + cell.sumX,
         sumY: merged.sumY + cell.sumY,
     }));
-    return { points, x: referenceX + sumX / points.length, y: sumY / points.length };
+    const x = referenceX + sumX / points.length;
+    return { points, x: x - Math.floor(x), y: sumY / points.length };
 }
 
 /**
@@ -112,8 +115,8 @@ export function clusterPoints<Point extends WorldPoint>(
             'points' in properties
                 ? [properties]
                 : supercluster
-                      .getLeaves(properties.cluster_id, Infinity)
-                      .map((leaf) => leaf.properties);
+                      .getChildren(properties.cluster_id)
+                      .map((child) => child.properties as Cell<Point>);
         return mergeCells(cells, referenceX);
     });
 }
@@ -128,9 +131,9 @@ function extendLevel<Point extends WorldPoint>(
     const isNearArea = createAreaPredicate(area, CLUSTER_RADIUS / getWorldSize(zoomLevel));
     const candidates: Point[] = [];
     const unclusteredPoints: Point[] = [];
-    for (const point of level.unclusteredPoints) {
+    level.unclusteredPoints.forEach((point) => {
         (isNearArea(point) ? candidates : unclusteredPoints).push(point);
-    }
+    });
     if (!candidates.some(isInArea)) {
         return;
     }

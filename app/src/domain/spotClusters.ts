@@ -1,4 +1,3 @@
-import { wrapDegrees } from './angles';
 import {
     type Cluster,
     type ClusterIndex,
@@ -75,12 +74,10 @@ function createMarker(cluster: Cluster<SpotPoint>): SpotMarker | ClusterMarker {
     if (points.length === 1) {
         return createSpotMarker(points[0].spot);
     }
-    const { lat, lon } = unprojectPoint(cluster);
     return {
         kind: 'cluster',
         key: `cluster-${points[0].spot.id}`,
-        lat,
-        lon: wrapDegrees(lon),
+        ...unprojectPoint(cluster),
         spotCount: points.length,
         points,
     };

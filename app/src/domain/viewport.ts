@@ -55,7 +55,7 @@ export function containsPosition(
 }
 
 /** Returns the narrowest bounds around `positions`, which omit the widest longitude gap. */
-export function getEnclosingBounds(positions: readonly Coordinates[]): Bounds {
+function getEnclosingBounds(positions: readonly Coordinates[]): Bounds {
     const latitudes = Float64Array.from(positions, ({ lat }) => lat).sort();
     const longitudes = Float64Array.from(positions, ({ lon }) => lon).sort();
     const lastIndex = positions.length - 1;
