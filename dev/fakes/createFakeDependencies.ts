@@ -70,6 +70,7 @@ export function createFakeDependencies(): Omit<FakeDependencies, 'openSqlDriver'
         billing: new FakeBilling(clock, keyValueStore),
         idGenerator: { createId: () => crypto.randomUUID() },
         getDeviceLanguages: () => ['en'],
+        reportError: () => undefined,
 
         keyValueStore,
         documents: new FakeFileStore(disk, 'documents'),

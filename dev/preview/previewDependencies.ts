@@ -76,6 +76,7 @@ export async function createPreviewDependencies(
             options.language,
             ...navigator.languages.map((tag) => tag.slice(0, 2)),
         ],
+        reportError: console.warn,
 
         openSqlDriver: async () => sqlDriver,
         keyValueStore: AsyncStorage,

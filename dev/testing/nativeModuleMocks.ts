@@ -66,7 +66,7 @@ jest.mock('expo-notifications', () => ({
 
 jest.mock('expo-video', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
-jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({}));
 jest.mock('react-native-zip-archive', () => ({}));
 

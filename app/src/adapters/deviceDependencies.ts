@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { captureException } from '@sentry/react-native';
 import { getAdapter } from 'axios';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
@@ -39,6 +40,7 @@ export function createDeviceDependencies(config: AppConfig): Omit<AppDependencie
         clock: { now: () => Date.now() },
         idGenerator: { createId: () => randomUUID().toLowerCase() },
         getDeviceLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
+        reportError: (error) => captureException(error),
 
         openSqlDriver,
         keyValueStore: AsyncStorage,

@@ -40,6 +40,8 @@ export interface AppDependencies {
     idGenerator: IdGenerator;
     /** Returns the device's ISO 639-1 language codes, most preferred first. */
     getDeviceLanguages: () => string[];
+    /** Sends a crash report for a caught error, in a build that has crash reports. */
+    reportError: (error: unknown) => void;
 
     openSqlDriver: () => Promise<SqlDriver>;
     keyValueStore: KeyValueStore;
