@@ -26,5 +26,7 @@ export const journalApi = createApi({
     tagTypes: ['Journal'],
     // Reads are local and fast, so a screen never starts from an earlier screen's result.
     keepUnusedDataFor: 0,
+    // By default, one pending network request would delay the refresh of every screen.
+    invalidationBehavior: 'immediately',
     endpoints: () => ({}),
 });
