@@ -9,15 +9,16 @@ import { GOLDEN_HOUR, NOON } from './worldDates';
 const OUTPUT_DIRECTORY = 'app/assets/world';
 const WEBP_QUALITY = 0.8;
 
-/** One entry per tier. Visit days need a spot, and its landmark is a summit flag. */
-const TIER_OPTIONS = [
-    { world: '', date: NOON },
-    { world: '1,5,peaks', date: NOON },
-    { world: '1,15,peaks', date: NOON },
-    { world: '1,40,peaks', date: GOLDEN_HOUR },
-    { world: '1,80,peaks', date: GOLDEN_HOUR },
-    { world: '1,150,peaks', date: GOLDEN_HOUR },
-];
+/** The options by file name. Visit days need a spot, so each tier's still has one summit flag. */
+const STILLS = {
+    'tier-1': { date: NOON },
+    'tier-2': { world: '1,5,peaks', date: NOON },
+    'tier-3': { world: '1,15,peaks', date: NOON },
+    'tier-4': { world: '1,40,peaks', date: GOLDEN_HOUR },
+    'tier-5': { world: '1,80,peaks', date: GOLDEN_HOUR },
+    'tier-6': { world: '1,150,peaks', date: GOLDEN_HOUR },
+    onboarding: { world: '30,40', date: GOLDEN_HOUR },
+};
 
 async function captureCanvasAsWebp(page: Page): Promise<Buffer> {
     const png = await page.screenshot({
@@ -40,10 +41,9 @@ async function captureCanvasAsWebp(page: Page): Promise<Buffer> {
 
 test.use({ viewport: { width: 390, height: 780 }, deviceScaleFactor: 2 });
 
-TIER_OPTIONS.forEach((options, index) => {
-    const tier = index + 1;
-    test(`write the still of tier ${tier}`, async ({ app, page }) => {
+for (const [name, options] of Object.entries(STILLS)) {
+    test(`write ${name}.webp`, async ({ app, page }) => {
         await openWorld(app, options);
-        await writeFile(`${OUTPUT_DIRECTORY}/tier-${tier}.webp`, await captureCanvasAsWebp(page));
+        await writeFile(`${OUTPUT_DIRECTORY}/${name}.webp`, await captureCanvasAsWebp(page));
     });
-});
+}
