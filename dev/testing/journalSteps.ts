@@ -1,6 +1,7 @@
 /** User actions that the screen tests of spots and visits share. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { yieldToEventLoop } from '../../app/src/domain/eventLoop';
 import type { SpotDetail } from '../../app/src/domain/types';
 import { loadSpotDetail, loadSpotSummaries } from '../../app/src/services/spot.service';
 import type { TestContext } from './createTestContext';
@@ -42,7 +43,7 @@ export async function renderSpotDetail(context: TestContext): Promise<void> {
 /** Unmounts the app and waits for its transactions, since a restart reuses the connection. */
 export async function quitApp(): Promise<void> {
     screen.unmount();
-    await new Promise((resolve) => setTimeout(resolve));
+    await yieldToEventLoop();
 }
 
 export async function loadNewestSpot(context: TestContext): Promise<SpotDetail | null> {

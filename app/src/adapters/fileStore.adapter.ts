@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { yieldToEventLoop } from '../domain/eventLoop';
 import type { FileStore } from '../ports/FileStore';
 
 function deleteEntry(entry: File | Directory): void {
@@ -31,7 +32,7 @@ function createFileStore(root: Directory): FileStore {
         hasFile: async (path) => new File(root, path).exists,
         async getChecksum(path) {
             // `md5` is a synchronous getter. Yielding lets a loop over many files render and cancel.
-            await new Promise((resolve) => setTimeout(resolve));
+            await yieldToEventLoop();
             const { size, md5 } = new File(root, path);
             if (md5 === null) {
                 throw new Error(`The file at path ${path} is missing or unreadable`);

@@ -2,9 +2,10 @@
  * Arithmetic on local dates. A date-only string parses as UTC and every calculation stays in UTC,
  * so the results are independent of the device's time zone and of daylight saving.
  */
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { ChallengePeriod, LocalDate } from './types';
 
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const FIRST_EPOCH_MONDAY = '1970-01-05';
 
 /** Both bounds are inclusive. */
@@ -27,11 +28,11 @@ export function getMonth(date: LocalDate): number {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-    return formatUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
+    return formatUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
 }
 
 export function countDaysBetween(start: LocalDate, end: LocalDate): number {
-    return (Date.parse(end) - Date.parse(start)) / MS_PER_DAY;
+    return (Date.parse(end) - Date.parse(start)) / millisecondsInDay;
 }
 
 /** Returns the first day of the month that is `monthOffset` months after the month of `date`. */

@@ -1,6 +1,6 @@
 import type { Coordinates, SpotSummary } from './types';
 
-export const SEASONS = ['winter', 'spring', 'summer', 'autumn'] as const;
+const SEASONS = ['winter', 'spring', 'summer', 'autumn'] as const;
 export type Season = (typeof SEASONS)[number];
 export type Hemisphere = 'north' | 'south';
 

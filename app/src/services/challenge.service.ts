@@ -5,7 +5,6 @@ import {
     resolveChallenge,
     selectChallenge,
 } from '../domain/challenges';
-import { toLocalDate } from '../domain/dates';
 import { canJoinChallenge } from '../domain/premium';
 import { getSeason, getUserHemisphere } from '../domain/season';
 import { CHALLENGE_PERIODS } from '../domain/types';
@@ -17,14 +16,14 @@ import {
 import type { Transaction } from '../storage/database';
 import { findNewestSpotPosition } from '../storage/progress.repository';
 import { refreshSunPhases } from '../storage/sunPhase.repository';
-import { hasPremium, type ServiceContext } from './context';
+import { getToday, hasPremium, type ServiceContext } from './context';
 
 async function evaluateChallenges(
     transaction: Transaction,
     context: ServiceContext,
 ): Promise<ChallengeStatus[]> {
     await refreshSunPhases(transaction);
-    const today = toLocalDate(context.clock.now());
+    const today = getToday(context);
     const hemisphere = getUserHemisphere(
         context.settings.get().lastPosition,
         await findNewestSpotPosition(transaction),

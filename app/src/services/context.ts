@@ -1,5 +1,7 @@
+import { toLocalDate } from '../domain/dates';
 import { isPremiumActive } from '../domain/premium';
 import { chooseLanguage } from '../domain/settings';
+import type { LocalDate } from '../domain/types';
 import type { AppDependencies } from '../ports/AppDependencies';
 import { type Database, openDatabase } from '../storage/database';
 import { openSettingsStorage, type SettingsStorage } from '../storage/settingsStorage';
@@ -25,4 +27,8 @@ export async function openServiceContext<Dependencies extends AppDependencies>(
 
 export function hasPremium(context: ServiceContext): boolean {
     return isPremiumActive(context.settings.get(), context.clock.now());
+}
+
+export function getToday({ clock }: ServiceContext): LocalDate {
+    return toLocalDate(clock.now());
 }

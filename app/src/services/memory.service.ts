@@ -1,5 +1,5 @@
 import { addDays, getMonthStart } from '../domain/calendar';
-import { parseLocalDate, toLocalDate } from '../domain/dates';
+import { parseLocalDate } from '../domain/dates';
 import {
     type DueMemory,
     getCatchUpRange,
@@ -25,7 +25,7 @@ import {
     listVisitDaysOn,
     setMemoriesSeen,
 } from '../storage/memory.repository';
-import { hasPremium, type ServiceContext } from './context';
+import { getToday, hasPremium, type ServiceContext } from './context';
 
 const MAX_FEED_LENGTH = 200;
 const UPCOMING_MONTH_OFFSETS = Array.from({ length: 12 }, (_, index) => index + 1);
@@ -50,7 +50,7 @@ async function listDueMemories(transaction: Transaction, today: LocalDate): Prom
 /** Stores and returns the memories that have become due. A repeated call adds nothing. */
 export function generateMemories(context: ServiceContext): Promise<Memory[]> {
     return context.database.runTransaction(async (transaction) => {
-        const today = toLocalDate(context.clock.now());
+        const today = getToday(context);
         const dueMemories = filterByEntitlement(context, await listDueMemories(transaction, today));
         const storedMemories = await listMemoriesSince(
             transaction,
@@ -72,7 +72,7 @@ export function generateMemories(context: ServiceContext): Promise<Memory[]> {
  */
 export function predictMemories(context: ServiceContext): Promise<DueMemory[]> {
     return context.database.runTransaction(async (transaction) => {
-        const today = toLocalDate(context.clock.now());
+        const today = getToday(context);
         const seasonalSpots = await listSeasonalSpots(transaction, context.clock.now());
         return filterByEntitlement(context, [
             ...listAnniversaries(await listEarliestVisitDays(transaction), getUpcomingRange(today)),
@@ -88,14 +88,14 @@ export function predictMemories(context: ServiceContext): Promise<DueMemory[]> {
 export function loadMemories(context: ServiceContext): Promise<MemoryDetail[]> {
     const kinds = MEMORY_KINDS.filter((kind) => canSeeMemory(kind, hasPremium(context)));
     return context.database.runTransaction((transaction) =>
-        listMemoryDetails(transaction, kinds, toLocalDate(context.clock.now()), MAX_FEED_LENGTH),
+        listMemoryDetails(transaction, kinds, getToday(context), MAX_FEED_LENGTH),
     );
 }
 
 export async function loadMemoryFeed(context: ServiceContext): Promise<MemoryFeed> {
     const upcomingDates = (await predictMemories(context)).map((memory) => memory.date);
     return {
-        today: toLocalDate(context.clock.now()),
+        today: getToday(context),
         memories: await loadMemories(context),
         nextMemoryDate: upcomingDates.sort().at(0) ?? null,
     };

@@ -1,4 +1,5 @@
 /** Synchronises the scan index with the photo library and derives suggestions from it. */
+import { yieldToEventLoop } from '../domain/eventLoop';
 import { isUsablePhotoPosition } from '../domain/photoClusters';
 import { type DatedPhoto, estimatePhotoDate } from '../domain/photoDays';
 import { findCandidates, type SuggestionCandidate } from '../domain/suggestions';
@@ -49,11 +50,6 @@ async function assertPhotoAccess(photoLibrary: PhotoLibrary): Promise<void> {
     if (!canReadPhotos(permission)) {
         throw new PhotoAccessRevokedError(`Photo permission is ${permission}`);
     }
-}
-
-/** Lets touch events and rendering run, which a chain of resolved promises would not. */
-function yieldToEventLoop(): Promise<void> {
-    return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Keyed by `assetId`, because an insertion during paging repeats an asset on the next page. */

@@ -1,5 +1,4 @@
 import { getMonthStart } from '../domain/calendar';
-import { toLocalDate } from '../domain/dates';
 import { type JournalTotals, type ProgressSummary, summarizeProgress } from '../domain/progress';
 import {
     countVisitsPerMonth,
@@ -8,7 +7,7 @@ import {
 } from '../storage/progress.repository';
 import { countSpots } from '../storage/spot.repository';
 import { queryAggregate } from '../storage/trophy.repository';
-import { hasPremium, type ServiceContext } from './context';
+import { getToday, hasPremium, type ServiceContext } from './context';
 
 const RECENT_MONTH_COUNT = 12;
 
@@ -16,17 +15,12 @@ export function loadProgress(context: ServiceContext): Promise<ProgressSummary> 
     return context.database.runTransaction(async (transaction) => {
         const { xp } = await getStoredProgress(transaction);
         const visitDates = await listVisitDates(transaction);
-        return summarizeProgress(
-            xp,
-            visitDates,
-            toLocalDate(context.clock.now()),
-            hasPremium(context),
-        );
+        return summarizeProgress(xp, visitDates, getToday(context), hasPremium(context));
     });
 }
 
 export function loadJournalTotals(context: ServiceContext): Promise<JournalTotals> {
-    const today = toLocalDate(context.clock.now());
+    const today = getToday(context);
     const monthStarts = Array.from({ length: RECENT_MONTH_COUNT }, (_, index) =>
         getMonthStart(today, index + 1 - RECENT_MONTH_COUNT),
     );

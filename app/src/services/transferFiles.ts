@@ -1,6 +1,5 @@
 /** Temporary files of imports, exports and share cards, in the cache. */
-import { toLocalDate } from '../domain/dates';
-import type { ServiceContext } from './context';
+import { getToday, type ServiceContext } from './context';
 
 const TRANSFER_DIRECTORY = 'transfer';
 
@@ -8,8 +7,8 @@ export function getTransferPath(fileName: string): string {
     return `${TRANSFER_DIRECTORY}/${fileName}`;
 }
 
-export function getExportPath({ clock }: ServiceContext, extension: string): string {
-    return getTransferPath(`fernmark-${toLocalDate(clock.now())}.${extension}`);
+export function getExportPath(context: ServiceContext, extension: string): string {
+    return getTransferPath(`fernmark-${getToday(context)}.${extension}`);
 }
 
 export function writeTextFile(

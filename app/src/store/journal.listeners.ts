@@ -4,7 +4,7 @@ import { deleteOrphanFiles } from '../services/mediaFile.service';
 import { clockTicked } from './device.slice';
 import { allDataDeleted, journalChanged } from './journal.events';
 import { journalApi } from './journalApi';
-import { appForegrounded, appLaunched } from './lifecycle.events';
+import { appLaunched, isAppOpened } from './lifecycle.events';
 import { refreshCachedPosition } from './location.thunks';
 import { selectIsPremium, selectToday } from './selectors';
 import type { StartListening } from './types';
@@ -27,7 +27,7 @@ export function registerJournalListeners(startListening: StartListening): void {
         effect: (_action, { extra: context }) => deleteOrphanFiles(context),
     });
     startListening({
-        matcher: isAnyOf(appLaunched, appForegrounded),
+        matcher: isAppOpened,
         effect: (_action, { dispatch }) => dispatch(refreshCachedPosition()),
     });
 }

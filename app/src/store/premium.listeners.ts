@@ -1,12 +1,8 @@
-import { isAnyOf } from '@reduxjs/toolkit';
-
 import { selectIsOnline } from './device.slice';
-import { appForegrounded, appLaunched } from './lifecycle.events';
+import { appLaunched, isAppOpened } from './lifecycle.events';
 import { refreshEntitlement } from './premium.thunks';
 import { selectIsPremium } from './selectors';
 import type { RootState, StartListening } from './types';
-
-const isAppOpened = isAnyOf(appLaunched, appForegrounded);
 
 /** The cached expiry has just passed, although the subscription may have been renewed. */
 function hasJustExpired(state: RootState, previousState: RootState): boolean {
