@@ -144,6 +144,20 @@ test('a draft is offered after a restart and saves with its photo', async () => 
     expect(context.documents.listPaths()).toHaveLength(2);
 });
 
+test('a draft that cannot be read is restored by a retry', async () => {
+    await fillNewSpot();
+    await quitApp();
+    await renderSpotList(context);
+    await screen.findByRole('button', { name: 'Continue' });
+    const driver = await context.openSqlDriver();
+    jest.spyOn(driver, 'queryRows').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+    await pressControl('Continue');
+
+    await pressControl('Try again');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Tansy Hollow');
+});
+
 test('opening the form hides the draft reminder', async () => {
     await fillNewSpot();
     await quitApp();

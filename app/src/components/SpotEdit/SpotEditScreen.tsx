@@ -14,7 +14,6 @@ export function SpotEditScreen({ navigation, route }: RootScreenProps<'SpotEdit'
     const defaults = useSpotFormDefaults(route.params);
     const storedDraft = useStoredDraft<SpotFormValues>({ form: 'spot', spotId });
     const [draftChoice, setDraftChoice] = useState<'resume' | 'replace' | null>(null);
-    const draft = draftChoice === 'replace' ? null : storedDraft;
     const { hideSnackbar } = useSnackbar();
 
     // A message from the previous screen, such as the draft reminder, would cover the form.
@@ -27,17 +26,15 @@ export function SpotEditScreen({ navigation, route }: RootScreenProps<'SpotEdit'
         />
     );
 
-    if (defaults.status !== 'loaded' || draft === undefined) {
+    if (defaults.status !== 'loaded' || storedDraft.status !== 'loaded') {
+        const failedRead = [defaults, storedDraft].find((read) => read.status === 'failed');
         return (
             <Screen scrollable header={header}>
-                {defaults.status === 'failed' ? (
-                    <ErrorState onRetry={defaults.retryLoading} />
-                ) : (
-                    <LoadingState />
-                )}
+                {failedRead ? <ErrorState onRetry={failedRead.retryLoading} /> : <LoadingState />}
             </Screen>
         );
     }
+    const draft = draftChoice === 'replace' ? null : storedDraft.values;
     if (draft && !draftChoice && conflictsWithDraft(route.params, draft)) {
         const name = draft.name.trim();
         return (

@@ -117,3 +117,18 @@ test('a visit is deleted after a confirmation', async () => {
 
     expect(await screen.findByText('No visits yet')).toBeOnTheScreen();
 });
+
+test('a draft that cannot be read is restored when the sheet opens again', async () => {
+    await pressControl('Log visit');
+    await enterText('Note', 'First ice');
+    await quitApp();
+    await renderSpotDetail(context);
+    const driver = await context.openSqlDriver();
+    jest.spyOn(driver, 'queryRows').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+    await pressControl('Log visit');
+    await screen.findByText('The visit could not be opened. Please try again.');
+
+    await pressControl('Log visit');
+
+    expect(await screen.findByLabelText('Note')).toHaveDisplayValue('First ice');
+});

@@ -14,6 +14,7 @@ export const visitEdit: Translation<typeof source> = {
     notePlaceholder: 'Woran möchtest du dich erinnern?',
     save: 'Besuch speichern',
     saved: 'Besuch gespeichert',
+    openFailed: 'Der Besuch lässt sich nicht öffnen. Bitte versuche es erneut.',
     draftReminder: 'Ein Besuch ist noch nicht gespeichert',
     effects: {
         startsStreak: 'Startet eine neue Serie',

@@ -11,6 +11,7 @@ export const visitEdit = {
     notePlaceholder: 'What do you want to remember?',
     save: 'Save visit',
     saved: 'Visit saved',
+    openFailed: 'The visit could not be opened. Please try again.',
     draftReminder: 'You have an unsaved visit',
     effects: {
         startsStreak: 'Starts a new streak',

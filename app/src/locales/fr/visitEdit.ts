@@ -14,6 +14,7 @@ export const visitEdit: Translation<typeof source> = {
     notePlaceholder: 'Que voulez-vous retenir\u00a0?',
     save: 'Enregistrer la visite',
     saved: 'Visite enregistrée',
+    openFailed: 'Impossible d’ouvrir la visite. Veuillez réessayer.',
     draftReminder: 'Une visite n’a pas été enregistrée',
     effects: {
         startsStreak: 'Lance une nouvelle série',

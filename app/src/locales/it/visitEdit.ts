@@ -14,6 +14,7 @@ export const visitEdit: Translation<typeof source> = {
     notePlaceholder: 'Cosa vuoi ricordare?',
     save: 'Salva visita',
     saved: 'Visita salvata',
+    openFailed: 'Impossibile aprire la visita. Riprova.',
     draftReminder: 'Hai una visita non salvata',
     effects: {
         startsStreak: 'Inizia una nuova serie',
