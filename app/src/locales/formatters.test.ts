@@ -11,6 +11,15 @@ it.each([
     expect(getFormatters(language).formatDate('2026-10-11')).toBe(expected);
 });
 
+it.each([
+    ['2026-04-01T01:01', 'long', '1er avril 2026'],
+    ['2026-04-01T01:01', 'weekdayDayMonth', 'mercredi 1er avril'],
+    ['2026-04-01T01:01', 'time', '1:01'],
+    ['2026-04-21T01:01', 'dayMonth', '21 avril'],
+] as const)('formats %s in French with style %s as "%s"', (dateTime, style, expected) => {
+    expect(getFormatters('fr').formatDate(Date.parse(dateTime), style)).toBe(expected);
+});
+
 it('formats a German number', () => {
     expect(getFormatters('de').formatNumber(2870.5, 1)).toBe('2.870,5');
 });

@@ -31,6 +31,9 @@ const DATE_STYLES = {
     time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** French writes the first day of a month as an ordinal, which Intl does not. */
+const FIRST_DAY_PATTERN = /\b1(?=\s)/;
+
 export type DateStyle = keyof typeof DATE_STYLES;
 
 export interface Formatters {
@@ -75,7 +78,10 @@ function createFormatters(language: Language): Formatters {
     // as UTC stays correct when the device changes time zone while the app runs.
     function formatDate(value: number | LocalDate, style: DateStyle = 'long'): string {
         const date = typeof value === 'string' ? parseLocalDate(value) : new Date(value);
-        return getDateFormat(style).format(date.getTime() - date.getTimezoneOffset() * 60_000);
+        const text = getDateFormat(style).format(
+            date.getTime() - date.getTimezoneOffset() * 60_000,
+        );
+        return language === 'fr' ? text.replace(FIRST_DAY_PATTERN, '1er') : text;
     }
 
     function formatRelativeDate(localDate: LocalDate, now: number): string {
