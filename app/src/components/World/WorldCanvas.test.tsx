@@ -4,7 +4,7 @@ import { setConsoleFunction } from 'three';
 
 import { createExpoGlContext } from '../../../../dev/testing/createExpoGlContext';
 import { buildWorldState } from '../../../../dev/testing/worldScenes';
-import { glSurface } from '../../adapters/glSurface.adapter';
+import type { GlSurface } from '../../ports/GlSurface';
 import { WorldCanvas } from './WorldCanvas';
 
 jest.mock('expo-gl', () => ({ GLView: () => null }));
@@ -16,6 +16,9 @@ const SIZE = { width: 390, height: 844 };
 
 /** Renders the phone's canvas with three.js, up to its request for a GL context. */
 function renderCanvas() {
+    const { glSurface } = jest.requireActual<{ glSurface: GlSurface }>(
+        '../../adapters/glSurface.adapter',
+    );
     const onError = jest.fn();
     render(
         <WorldCanvas
@@ -37,6 +40,11 @@ function renderCanvas() {
 async function provideContext(context: object) {
     await act(async () => screen.UNSAFE_getByType(GLView).props.onContextCreate(context));
 }
+
+// Hermes has no `FinalizationRegistry`. The adapter, which defines one, is loaded after this.
+beforeAll(() => {
+    Reflect.deleteProperty(globalThis, 'FinalizationRegistry');
+});
 
 // three.js warns about each renderer that @react-three/fiber creates or disposes.
 beforeAll(() => setConsoleFunction(() => {}));
