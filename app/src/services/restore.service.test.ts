@@ -18,7 +18,11 @@ const [PHOTO, VIDEO] = SNAPSHOT.media;
 
 /** Creates a journal of one spot, with the files of `SNAPSHOT` staged. */
 async function createStagedContext() {
-    const context = await createTestContext({ automaticBackup: true, backupEtag: 'etag' });
+    const context = await createTestContext({
+        automaticBackup: true,
+        backupEtag: 'etag',
+        lastBackupAt: 1000,
+    });
     context.clock.setTime(SNAPSHOT.createdAt);
     await addVisit(context, await addSpot(context, { media: await addPhotoFiles(context, 1) }));
     for (const media of SNAPSHOT.media) {
@@ -116,12 +120,24 @@ test('restores a video that this phone cannot decode', async () => {
 });
 
 test.each([
-    ['archive', { automaticBackup: false, backupEtag: null }],
-    ['backup', { automaticBackup: true, backupEtag: null }],
+    ['archive', { automaticBackup: false, backupEtag: null, lastBackupAt: null }],
+    ['backup', { automaticBackup: true, backupEtag: null, lastBackupAt: null }],
 ] as const)('after a restore from the %s the settings are %j', async (source, expected) => {
     const context = await createStagedContext();
     await restoreSnapshot(context, source);
     expect(context.settings.get()).toMatchObject(expected);
+});
+
+test('keeps the backup settings when the rows cannot be replaced', async () => {
+    const context = await createStagedContext();
+    const plan = await prepareRestore(context, SNAPSHOT, 'archive');
+    jest.spyOn(context.database, 'runTransaction').mockRejectedValue(new Error('SQLITE_FULL'));
+    await expect(commitRestore(context, plan)).rejects.toThrow('SQLITE_FULL');
+    expect(context.settings.get()).toMatchObject({
+        automaticBackup: true,
+        backupEtag: 'etag',
+        lastBackupAt: 1000,
+    });
 });
 
 test('can be repeated after a full disk', async () => {

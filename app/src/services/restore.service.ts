@@ -135,6 +135,34 @@ export function discardRestore({ documents }: ServiceContext): Promise<void> {
     return documents.deleteDirectory(STAGING_DIRECTORY);
 }
 
+async function switchJournal(
+    { database, settings }: ServiceContext,
+    snapshot: Snapshot,
+    source: RestoreSource,
+): Promise<void> {
+    const { backupUserId, backupEtag, lastBackupAt, pendingBackupAt, automaticBackup } =
+        settings.get();
+    try {
+        // Cleared first. Otherwise, after a crash, an automatic backup could replace the newest
+        // online snapshot with the restored journal without a conflict.
+        await settings.update({
+            backupEtag: null,
+            lastBackupAt: null,
+            pendingBackupAt: null,
+            automaticBackup: source === 'backup' && automaticBackup,
+        });
+        await database.runTransaction((transaction) =>
+            replaceJournalRows(transaction, snapshot, { backedUp: source === 'backup' }),
+        );
+    } catch (error) {
+        // The old journal keeps its backup, unless the account was signed out meanwhile.
+        if (settings.get().backupUserId === backupUserId) {
+            await settings.update({ backupEtag, lastBackupAt, pendingBackupAt, automaticBackup });
+        }
+        throw error;
+    }
+}
+
 /** Replaces the journal. If it rejects, the old journal is intact and the call can be repeated. */
 export async function commitRestore(
     context: ServiceContext,
@@ -145,17 +173,7 @@ export async function commitRestore(
         await installMedia(context, media);
         onProgress?.((index + 1) / snapshot.media.length);
     }
-    // Cleared before the switch. Otherwise, after a crash, an automatic backup could replace the
-    // newest online snapshot with the restored journal without a conflict.
-    await context.settings.update({
-        backupEtag: null,
-        lastBackupAt: null,
-        pendingBackupAt: null,
-        automaticBackup: source === 'backup' && context.settings.get().automaticBackup,
-    });
-    await context.database.runTransaction((transaction) =>
-        replaceJournalRows(transaction, snapshot, { backedUp: source === 'backup' }),
-    );
+    await switchJournal(context, snapshot, source);
     // The restore has succeeded, and both cleanups run again at the next launch.
     await Promise.allSettled([deleteOrphanFiles(context), discardRestore(context)]);
 }
