@@ -5,7 +5,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useGetCloudBackupsQuery } from '../../store/backup.queries';
 import { selectAccountEmail, selectIsSignedIn } from '../../store/backup.selectors';
 import { useAppSelector } from '../../store/hooks';
-import { EmptyState, ErrorState, LoadingState, Screen, ScreenHeader } from '../ui';
+import { EmptyState, ErrorState, Footnote, LoadingState, Screen, ScreenHeader } from '../ui';
 import { SnapshotPicker } from './SnapshotPicker';
 
 export function CloudRestoreScreen({ navigation }: RootScreenProps<'CloudRestore'>): ReactElement {
@@ -89,6 +89,7 @@ export function CloudRestoreScreen({ navigation }: RootScreenProps<'CloudRestore
     ) : (
         <Screen scrollable header={header}>
             {renderState()}
+            {isLocked && <Footnote text={t('backup.cloud.archiveHint')} />}
         </Screen>
     );
 }

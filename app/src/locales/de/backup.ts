@@ -65,6 +65,8 @@ export const backup: Translation<typeof source> = {
         checkAgain: 'Erneut prüfen',
         otherAddress: 'Andere Adresse verwenden',
         lockedTitle: 'Das Online-Backup gehört zu Premium',
+        archiveHint:
+            'Ohne Premium kannst du auf dem alten Handy ein vollständiges Archiv exportieren und es hier wiederherstellen.',
     },
     errors: {
         unreachable:

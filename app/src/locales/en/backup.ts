@@ -62,6 +62,8 @@ export const backup = {
         checkAgain: 'Check again',
         otherAddress: 'Use another address',
         lockedTitle: 'Online backup is part of Premium',
+        archiveHint:
+            'To move your journal without Premium, export a full archive on your old phone and restore it on this one.',
     },
     errors: {
         unreachable: 'We can’t reach the server. Check your connection and try again.',

@@ -65,6 +65,8 @@ export const backup: Translation<typeof source> = {
         checkAgain: 'Vérifier à nouveau',
         otherAddress: 'Utiliser une autre adresse',
         lockedTitle: 'La sauvegarde en ligne fait partie de Premium',
+        archiveHint:
+            'Pour transférer votre journal sans Premium, exportez une archive complète sur l’ancien téléphone et restaurez-la sur celui-ci.',
     },
     errors: {
         unreachable: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',

@@ -65,6 +65,8 @@ export const backup: Translation<typeof source> = {
         checkAgain: 'Controlla di nuovo',
         otherAddress: 'Usa un altro indirizzo',
         lockedTitle: 'Il backup online fa parte di Premium',
+        archiveHint:
+            'Per trasferire il diario senza Premium, esporta un archivio completo dal vecchio telefono e ripristinalo su questo.',
     },
     errors: {
         unreachable: 'Il server non è raggiungibile. Controlla la connessione e riprova.',
