@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 
 import { createTestContext } from '../testing/createTestContext';
-import { ACTIONS } from './journalActions';
+import { JOURNAL_ACTIONS } from './journalActions';
 import { createModel, observeJournal, predictObservation } from './journalModel';
+import { SPOT_ACTIONS } from './spotActions';
+
+const ACTIONS = { ...SPOT_ACTIONS, ...JOURNAL_ACTIONS };
 
 const step = fc.record({
     actionName: fc.constantFrom(...Object.keys(ACTIONS)),
@@ -13,7 +16,7 @@ const step = fc.record({
 
 it('matches the model after every step of a random sequence of actions', async () => {
     await fc.assert(
-        fc.asyncProperty(fc.array(step, { maxLength: 80, size: 'max' }), async (steps) => {
+        fc.asyncProperty(fc.array(step, { maxLength: 120, size: 'max' }), async (steps) => {
             const context = await createTestContext();
             const model = createModel();
             for (const { actionName, ...parameters } of steps) {
