@@ -5,11 +5,12 @@ import { strFromU8, unzipSync } from 'fflate';
 import { buildCsv } from '../dev/testing/transferFiles';
 import { expect, test } from './support/fixtures';
 import type { PreviewApp } from './support/PreviewApp';
-import { openSettings } from './support/settingsSteps';
+import { deleteAllData, openSettings } from './support/settingsSteps';
 import {
     chooseImportActivity,
     pickFile,
     receiveSharedFile,
+    restoreArchive,
     startImport,
 } from './support/transferSteps';
 
@@ -37,18 +38,11 @@ test('export, "Delete all data" and restore give back an identical journal', asy
     await app.open({ demo: '1', premium: '0' });
     await openSettings(app);
     const archive = await exportArchive(app);
-    await app.pressButton('Delete all data');
-    await app.pressButton('Delete everything');
-    await expect(app.getButton('Skip')).toBeVisible();
+    await deleteAllData(app);
 
     await app.open();
     await openSettings(app);
-    await pickFile(app, 'Restore an archive', 'fernmark.zip', archive);
-    await app.page
-        .getByRole('dialog')
-        .getByRole('button', { name: 'Restore', exact: true })
-        .click();
-    await expect(app.getText('Journal restored')).toBeVisible({ timeout: 90_000 });
+    await restoreArchive(app, archive);
 
     expect(readArchive(await exportArchive(app))).toEqual(readArchive(archive));
 });

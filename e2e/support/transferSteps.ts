@@ -52,3 +52,13 @@ export async function chooseImportActivity(app: PreviewApp): Promise<void> {
 export async function includeLocation(app: PreviewApp): Promise<void> {
     await app.page.getByRole('switch', { name: app.t('share.includeLocation') }).click();
 }
+
+/** Starts on the Settings screen. */
+export async function restoreArchive(app: PreviewApp, archive: Uint8Array): Promise<void> {
+    await pickFile(app, 'Restore an archive', 'fernmark.zip', archive);
+    await app.page
+        .getByRole('dialog')
+        .getByRole('button', { name: /^(Restore$|Replace)/ })
+        .click();
+    await expect(app.getText('Journal restored')).toBeVisible({ timeout: 90_000 });
+}
