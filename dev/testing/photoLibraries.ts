@@ -11,16 +11,16 @@ import type { FakePhoto } from '../fakes/FakePhotoLibrary';
 const FIRST_TAKEN_AT = Date.parse('2020-07-01T10:00:00Z');
 export const ORIGIN: Coordinates = { lat: 46.5, lon: 8.25 };
 
-/** A planar approximation, for offsets of a few kilometres away from the poles. */
+/** A planar approximation, for offsets of a few kilometers away from the poles. */
 export function offsetPosition(
     { lat, lon }: Coordinates,
     northM: number,
     eastM: number = 0,
 ): Coordinates {
-    const metresPerDegree = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+    const metersPerDegree = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
     return {
-        lat: lat + northM / metresPerDegree,
-        lon: lon + eastM / metresPerDegree / Math.cos(lat * RADIANS_PER_DEGREE),
+        lat: lat + northM / metersPerDegree,
+        lon: lon + eastM / metersPerDegree / Math.cos(lat * RADIANS_PER_DEGREE),
     };
 }
 
@@ -46,15 +46,15 @@ export function toFakePhoto({ assetId, takenAt, lat, lon }: LocatedPhoto): FakeP
     return { assetId, takenAt, position: { lat, lon } };
 }
 
-/** Offsets `centre` by a normally distributed distance on each axis (Box-Muller transform). */
+/** Offsets `center` by a normally distributed distance on each axis (Box-Muller transform). */
 function scatterPosition(
-    centre: Coordinates,
+    center: Coordinates,
     deviationM: number,
     getRandomNumber: RandomGenerator,
 ): Coordinates {
     const distanceM = deviationM * Math.sqrt(-2 * Math.log(1 - getRandomNumber()));
     const angle = 2 * Math.PI * getRandomNumber();
-    return offsetPosition(centre, distanceM * Math.cos(angle), distanceM * Math.sin(angle));
+    return offsetPosition(center, distanceM * Math.cos(angle), distanceM * Math.sin(angle));
 }
 
 function generatePhotos(

@@ -58,7 +58,7 @@ export async function restoreArchive(app: PreviewApp, archive: Uint8Array): Prom
     await pickFile(app, 'Restore an archive', 'fernmark.zip', archive);
     await app.page
         .getByRole('dialog')
-        .getByRole('button', { name: /^(Restore$|Replace)/ })
+        .getByRole('button', { name: /^(Restore|Replace)$/ })
         .click();
     await expect(app.getText('Journal restored')).toBeVisible({ timeout: 90_000 });
 }

@@ -21,7 +21,7 @@ import { mediaPicker } from './mediaPicker.adapter';
 import { mediaProcessor } from './mediaProcessor.adapter';
 import { networkMonitor } from './network.adapter';
 import { createNotificationService } from './notifications.adapter';
-import { photoLibraryAdapter } from './photoLibrary.adapter';
+import { photoLibrary } from './photoLibrary.adapter';
 import { shareSheet } from './shareSheet.adapter';
 import { holdSplashScreen } from './splashScreen.adapter';
 import { openSqlDriver } from './sqlDriver.adapter';
@@ -62,7 +62,7 @@ export function createDeviceDependencies(config: AppConfig): Omit<AppDependencie
         zipArchiver,
         viewCapture,
         notifications: createNotificationService(),
-        photoLibrary: photoLibraryAdapter,
+        photoLibrary,
         haptics,
         systemLinks: {
             openUrl: (url) => Linking.openURL(url),

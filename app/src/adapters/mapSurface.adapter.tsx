@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import {
     type ComponentType,
     Fragment,
@@ -25,7 +26,7 @@ import { toCoordinates, toLatLng, toRegion, toViewport } from './mapRegion';
 import type { NativeTileFiles } from './tileCache.adapter';
 
 /** An older tile is still shown, and is refreshed in the background. */
-const TILE_MAX_AGE_S = 30 * 24 * 60 * 60;
+const TILE_MAX_AGE_S = 30 * secondsInDay;
 /** Higher than any map zoom, so that the grey tile is never enlarged. */
 const GREY_TILE_NATIVE_ZOOM = 30;
 /** Google Maps throws when the padding leaves no space to fit a region into. */

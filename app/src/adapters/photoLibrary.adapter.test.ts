@@ -3,7 +3,7 @@ import { getAssetInfoAsync } from 'expo-media-library/legacy';
 import { Platform } from 'react-native';
 
 import { PhotoLocationDeniedError } from '../ports/PhotoLibrary';
-import { photoLibraryAdapter } from './photoLibrary.adapter';
+import { photoLibrary } from './photoLibrary.adapter';
 
 const mockQuery = {
     eq: jest.fn().mockReturnThis(),
@@ -31,7 +31,7 @@ const [ASSET_URI, ASSET_ID] =
         ? ['ph://9F98/L0/001', '9F98/L0/001']
         : ['content://media/external/images/media/42', '42'];
 
-describe('photoLibraryAdapter', () => {
+describe('photoLibrary', () => {
     it.each([
         ['granted', { granted: true, status: 'granted', accessPrivileges: 'all' }],
         ['limited', { granted: true, status: 'granted', accessPrivileges: 'limited' }],
@@ -39,22 +39,22 @@ describe('photoLibraryAdapter', () => {
         ['undetermined', { granted: false, status: 'undetermined', accessPrivileges: 'none' }],
     ])('reports the permission %s', async (expected, response) => {
         (MediaLibrary.getPermissionsAsync as jest.Mock).mockResolvedValue(response);
-        expect(await photoLibraryAdapter.getPermission()).toBe(expected);
+        expect(await photoLibrary.getPermission()).toBe(expected);
     });
 
     it('requests access to photos only', async () => {
-        await photoLibraryAdapter.requestPermission();
+        await photoLibrary.requestPermission();
         expect(MediaLibrary.requestPermissionsAsync).toHaveBeenCalledWith(false, ['photo']);
     });
 
     it('limits the selection picker to photos', async () => {
-        await photoLibraryAdapter.selectMorePhotos();
+        await photoLibrary.selectMorePhotos();
         expect(MediaLibrary.presentPermissionsPicker).toHaveBeenCalledWith(['photo']);
     });
 
     it('queries one page of images, newest first', async () => {
         mockQuery.exeForMetadata.mockResolvedValue([]);
-        await photoLibraryAdapter.listAssets(2000, 1000);
+        await photoLibrary.listAssets(2000, 1000);
         expect(mockQuery.eq).toHaveBeenCalledWith('mediaType', 'image');
         expect(mockQuery.orderBy).toHaveBeenCalledWith({ key: 'creationTime', ascending: false });
         expect(mockQuery.offset).toHaveBeenCalledWith(2000);
@@ -69,25 +69,23 @@ describe('photoLibraryAdapter', () => {
         mockQuery.exeForMetadata.mockResolvedValue([
             { id: ASSET_URI, creationTime, modificationTime: 2000 },
         ]);
-        expect(await photoLibraryAdapter.listAssets(0, 1)).toEqual([
-            { assetId: ASSET_ID, takenAt },
-        ]);
+        expect(await photoLibrary.listAssets(0, 1)).toEqual([{ assetId: ASSET_ID, takenAt }]);
     });
 
     it('converts an assetId back to its URI', () => {
-        expect(photoLibraryAdapter.getImageUri(ASSET_ID)).toBe(ASSET_URI);
+        expect(photoLibrary.getImageUri(ASSET_ID)).toBe(ASSET_URI);
     });
 
     it('removes its change listener on unsubscription', () => {
         const remove = jest.fn();
         jest.mocked(MediaLibrary.addListener).mockReturnValue({ remove });
-        photoLibraryAdapter.subscribeToChanges(jest.fn())();
+        photoLibrary.subscribeToChanges(jest.fn())();
         expect(remove).toHaveBeenCalledTimes(1);
     });
 
     if (Platform.OS === 'ios') {
         it('reads a location through the prefixed asset, without the legacy call', async () => {
-            expect(await photoLibraryAdapter.readLocation(ASSET_ID)).toEqual({
+            expect(await photoLibrary.readLocation(ASSET_ID)).toEqual({
                 lat: 46.5,
                 lon: 8.25,
             });
@@ -105,7 +103,7 @@ describe('photoLibraryAdapter', () => {
             [null, null],
         ])('reads the legacy location %j as %j', async (location, expected) => {
             getAssetInfo.mockResolvedValue({ exif: {}, location });
-            expect(await photoLibraryAdapter.readLocation('42')).toEqual(expected);
+            expect(await photoLibrary.readLocation('42')).toEqual(expected);
         });
 
         it('reports a missing ACCESS_MEDIA_LOCATION permission', async () => {
@@ -114,23 +112,19 @@ describe('photoLibraryAdapter', () => {
                     'Cannot access ExifInterface because of missing ACCESS_MEDIA_LOCATION permission',
                 ),
             );
-            await expect(photoLibraryAdapter.readLocation('42')).rejects.toThrow(
-                PhotoLocationDeniedError,
-            );
+            await expect(photoLibrary.readLocation('42')).rejects.toThrow(PhotoLocationDeniedError);
         });
 
         it('rejects when the call resolves without having opened the file', async () => {
             getAssetInfo.mockResolvedValue({ id: '42' });
-            await expect(photoLibraryAdapter.readLocation('42')).rejects.toThrow(
+            await expect(photoLibrary.readLocation('42')).rejects.toThrow(
                 'Cannot open the file of assetId 42',
             );
         });
 
         it('passes on the error of an unreadable file', async () => {
             getAssetInfo.mockRejectedValue(new Error('Could not read file'));
-            await expect(photoLibraryAdapter.readLocation('42')).rejects.toThrow(
-                'Could not read file',
-            );
+            await expect(photoLibrary.readLocation('42')).rejects.toThrow('Could not read file');
         });
     }
 });

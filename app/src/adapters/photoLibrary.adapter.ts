@@ -63,7 +63,7 @@ async function readAndroidLocation(assetId: string): Promise<Location | null> {
     }
 }
 
-export const photoLibraryAdapter: PhotoLibrary = {
+export const photoLibrary: PhotoLibrary = {
     getImageUri,
 
     async getPermission(): Promise<PhotoPermission> {

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { getInfoAsync } from 'expo-file-system/legacy';
 
+import { yieldToEventLoop } from '../domain/eventLoop';
 import { type CachedTileInfo, selectTilesToEvict } from '../domain/tileCachePolicy';
 import type { TileCache } from '../ports/TileCache';
 
@@ -57,7 +58,7 @@ function isImage(file: File): boolean {
 
 /** The file API is synchronous, so this yields to the event loop after each directory. */
 async function visitFiles(directory: Directory, visitFile: (file: File) => void): Promise<void> {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     for (const entry of directory.exists ? directory.list() : []) {
         if (entry instanceof Directory) {
             await visitFiles(entry, visitFile);

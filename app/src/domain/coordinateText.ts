@@ -5,7 +5,7 @@ export type ComponentPair = readonly [first: string, second: string];
 const DECIMAL = String.raw`[+-]?\d+(?:\.\d+)?`;
 const DECIMAL_PAIR = String.raw`(${DECIMAL}),[+ ]*(${DECIMAL})(?=$|[,;&#?/(+\s])`;
 
-/** Ordered by precedence: a link's marker comes before the centre of its viewport. */
+/** Ordered by precedence: a link's marker comes before the center of its viewport. */
 const LINK_PATTERNS = [
     String.raw`!3d(${DECIMAL})!4d(${DECIMAL})(?!.*!3d)`,
     String.raw`[?&]mlat=(${DECIMAL})&mlon=(${DECIMAL})`,
@@ -18,7 +18,7 @@ const LINK_PATTERNS = [
     String.raw`#(?:map=)?[\d.]+/(${DECIMAL})/(${DECIMAL})`,
 ].map((source) => new RegExp(source, 'i'));
 
-/** Ordered by precedence. Each pattern captures both components of normalised text. */
+/** Ordered by precedence. Each pattern captures both components of normalized text. */
 const SPLIT_PATTERNS = [
     /^([NSEW][^NSEW]+)([NSEW][^NSEW]+)$/,
     /^([^NSEW]+[NSEW])([^NSEW]+[NSEW])$/,
@@ -29,9 +29,9 @@ const SPLIT_PATTERNS = [
 ];
 
 const WKT_POINT = /^POINT ([\d.+-]+) ([\d.+-]+)$/;
-const LABELLED_VALUE = String.raw`[":=. ]*((?:[NSEW] ?)?[\d+-][\d.°'" ]*(?:[NSEW]\b)?)`;
-const LABELLED_LATITUDE = new RegExp(String.raw`\b(?:LAT|BREITE)[A-Z]*${LABELLED_VALUE}`);
-const LABELLED_LONGITUDE = new RegExp(String.raw`\b(?:LON|LNG|LÄNGE)[A-Z]*${LABELLED_VALUE}`);
+const LABELED_VALUE = String.raw`[":=. ]*((?:[NSEW] ?)?[\d+-][\d.°'" ]*(?:[NSEW]\b)?)`;
+const LABELED_LATITUDE = new RegExp(String.raw`\b(?:LAT|BREITE)[A-Z]*${LABELED_VALUE}`);
+const LABELED_LONGITUDE = new RegExp(String.raw`\b(?:LON|LNG|LÄNGE)[A-Z]*${LABELED_VALUE}`);
 
 export function containsLink(text: string): boolean {
     return /\b(?:https?:\/\/|geo:)/i.test(text);
@@ -43,7 +43,7 @@ export function findLinkComponents(text: string): ComponentPair | null {
 }
 
 /** Returns upper-case text with ASCII signs and marks, decimal points and comma separators. */
-export function normaliseCoordinateText(text: string): string {
+export function normalizeCoordinateText(text: string): string {
     return text
         .replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, '')
         .replace(/[\u2010-\u2015\u2212]/g, '-')
@@ -58,19 +58,19 @@ export function normaliseCoordinateText(text: string): string {
         .toUpperCase();
 }
 
-export function findTextComponents(normalisedText: string): ComponentPair | null {
-    const point = WKT_POINT.exec(normalisedText);
+export function findTextComponents(normalizedText: string): ComponentPair | null {
+    const point = WKT_POINT.exec(normalizedText);
     if (point) {
         return [point[2], point[1]];
     }
 
-    const latitude = LABELLED_LATITUDE.exec(normalisedText);
-    const longitude = LABELLED_LONGITUDE.exec(normalisedText);
+    const latitude = LABELED_LATITUDE.exec(normalizedText);
+    const longitude = LABELED_LONGITUDE.exec(normalizedText);
     if (latitude && longitude) {
         return [latitude[1], longitude[1]];
     }
 
-    return findFirstPair(SPLIT_PATTERNS, normalisedText);
+    return findFirstPair(SPLIT_PATTERNS, normalizedText);
 }
 
 /** Converts `46,5` and `46,5,8,25`. Commas beside a decimal point are separators and stay. */

@@ -2,7 +2,7 @@ import {
     containsLink,
     findLinkComponents,
     findTextComponents,
-    normaliseCoordinateText,
+    normalizeCoordinateText,
     type ComponentPair,
 } from './coordinateText';
 import { MAX_LATITUDE, MAX_LONGITUDE } from './geo';
@@ -43,7 +43,7 @@ const COMPONENT = /^[ ,]*([NSEW]?) ?([+-]?) ?(.*?) ?([NSEW]?)[ ,]*$/;
 const AMBIGUOUS_COMMAS = /^\W*\d{1,3}(?:,\d+){1,2}\W*$/;
 /** O means east in German (Ost) and west in French and Italian (ouest, ovest). */
 const AMBIGUOUS_HEMISPHERE = /^[^A-Z]*(?:[NS][^A-Z]*O|O[^A-Z]*[NS])[^A-Z]*$/;
-/** Two values in metres, as in the Swiss grids and UTM. */
+/** Two values in meters, as in the Swiss grids and UTM. */
 const PROJECTED_GRID = /(?:^|[^\d.])\d[\d' ]{4,}\d(?:\.\d+)?[^\d.]+\d{1,4}[' ]?\d{2,3}[' ]?\d{3}/;
 
 /**
@@ -83,22 +83,22 @@ function parsePlainText(text: string): Coordinates | CoordinatesError {
         return { errorCode: 'ambiguousCommas' };
     }
 
-    const normalisedText = normaliseCoordinateText(text);
-    if (!/\d/.test(normalisedText)) {
+    const normalizedText = normalizeCoordinateText(text);
+    if (!/\d/.test(normalizedText)) {
         return { errorCode: 'unrecognised' };
     }
-    if (AMBIGUOUS_HEMISPHERE.test(normalisedText)) {
+    if (AMBIGUOUS_HEMISPHERE.test(normalizedText)) {
         return { errorCode: 'ambiguousHemisphere' };
     }
-    if (PROJECTED_GRID.test(normalisedText)) {
+    if (PROJECTED_GRID.test(normalizedText)) {
         return { errorCode: 'projectedGrid' };
     }
 
-    const components = findTextComponents(normalisedText);
+    const components = findTextComponents(normalizedText);
     if (components) {
         return parseComponents(components);
     }
-    return { errorCode: 'degrees' in parseAngle(normalisedText) ? 'incomplete' : 'unrecognised' };
+    return { errorCode: 'degrees' in parseAngle(normalizedText) ? 'incomplete' : 'unrecognised' };
 }
 
 function parseComponents(components: ComponentPair): Coordinates | CoordinatesError {

@@ -74,7 +74,7 @@ describe('addRecentLayer', () => {
         ['drops the oldest of three', 'jp-gsi', ['jp-gsi', 'at-basemap', 'fr-ign']],
         ['moves a repeated layer to the front', 'es-ign', ['es-ign', 'at-basemap', 'fr-ign']],
         ['ignores a worldwide layer', 'aerial', ['at-basemap', 'fr-ign', 'es-ign']],
-    ])('%s', (_behaviour, layerId, expectedIds) => {
+    ])('%s', (_behavior, layerId, expectedIds) => {
         expect(addRecentLayer(RECENT_IDS, getLayer(layerId))).toEqual(expectedIds);
     });
 });
@@ -89,7 +89,7 @@ describe('getChipLayers', () => {
             ['outdoor', 'aerial', 'es-ign', 'jp-gsi'],
         ],
         ['omits locked layers', ['jp-gsi'], false, ['outdoor', 'aerial', 'fr-ign']],
-    ])('%s', (_behaviour, recentLayerIds, isPremium, expectedIds) => {
+    ])('%s', (_behavior, recentLayerIds, isPremium, expectedIds) => {
         expect(getChipLayers(catalog, recentLayerIds, isPremium).map(({ id }) => id)).toEqual(
             expectedIds,
         );

@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from './geo';
+import { clamp } from './numbers';
 import type { Coordinates } from './types';
 
 /** Width and height of a map tile in dp. */
@@ -18,7 +19,7 @@ export function getWorldSize(zoom: number): number {
 }
 
 export function projectPosition({ lat, lon }: Coordinates): WorldPoint {
-    const latitude = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, lat));
+    const latitude = clamp(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE);
     return {
         x: lon / 360 + 0.5,
         y: 0.5 - Math.asinh(Math.tan(latitude * RADIANS_PER_DEGREE)) / (2 * Math.PI),

@@ -91,7 +91,7 @@ describe('clusterPhotos', () => {
         ).toHaveLength(2);
     });
 
-    it('joins photos across the antimeridian and centres the cluster on it', () => {
+    it('joins photos across the antimeridian and centers the cluster on it', () => {
         const clusters = clusterPhotos(
             toPhotos([
                 { lat: -16.8, lon: 179.9996 },
@@ -107,7 +107,7 @@ describe('clusterPhotos', () => {
 
 describe('clusterPhotos properties', () => {
     const parameters = { seed: 150, numRuns: 300 };
-    const centres = fc.oneof(
+    const centers = fc.oneof(
         fc
             .record({
                 lat: fc.integer({ min: -90_000, max: 90_000 }),
@@ -122,7 +122,7 @@ describe('clusterPhotos properties', () => {
         ),
     );
 
-    /** Photos whose offset from a common centre is at most `maxOffsetM` on each Cartesian axis. */
+    /** Photos whose offset from a common center is at most `maxOffsetM` on each Cartesian axis. */
     function generatePhotos(maxOffsetM: number) {
         const offset = fc.integer({ min: -maxOffsetM, max: maxOffsetM });
         const offsets = fc.array(fc.tuple(offset, offset, offset), {
@@ -131,7 +131,7 @@ describe('clusterPhotos properties', () => {
             size: 'max',
         });
         return fc
-            .tuple(centres.map(toCartesianPoint), offsets)
+            .tuple(centers.map(toCartesianPoint), offsets)
             .map(([{ x, y, z }, deltas]) =>
                 toPhotos(
                     deltas.map((delta) =>

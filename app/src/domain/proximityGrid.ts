@@ -1,5 +1,5 @@
 /**
- * A grid of cubes in Earth-centred Cartesian space. It has no seam at the antimeridian or the
+ * A grid of cubes in Earth-centered Cartesian space. It has no seam at the antimeridian or the
  * poles, and all points within the radius of a point lie in the 27 cells around it.
  */
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from './geo';
@@ -8,7 +8,7 @@ import type { Coordinates } from './types';
 /** Positions at most this far apart count as the same location. */
 export const SAME_LOCATION_RADIUS_M = 150;
 
-/** Metres from the centre of the Earth. */
+/** Meters from the center of the Earth. */
 export interface CartesianPoint {
     x: number;
     y: number;
@@ -30,8 +30,8 @@ export interface Grid {
 const AXIS_STRIDE = 2 ** 17;
 const AXIS_OFFSETS = [-1, 0, 1];
 
-/** Added to a cell key, these give the keys of that cell and its 26 neighbours. */
-const NEIGHBOUR_KEY_OFFSETS = AXIS_OFFSETS.flatMap((x) =>
+/** Added to a cell key, these give the keys of that cell and its 26 neighbors. */
+const NEIGHBOR_KEY_OFFSETS = AXIS_OFFSETS.flatMap((x) =>
     AXIS_OFFSETS.flatMap((y) => AXIS_OFFSETS.map((z) => (x * AXIS_STRIDE + y) * AXIS_STRIDE + z)),
 );
 
@@ -83,18 +83,18 @@ export function buildGrid(positions: readonly Coordinates[], radiusM: number): G
     return { radiusM, xs, ys, zs, cells };
 }
 
-/** Removes from the cells, and returns, the indexes of all points within the radius of `centre`. */
+/** Removes from the cells, and returns, the indexes of all points within the radius of `center`. */
 export function extractIndexesAround(
     { radiusM, xs, ys, zs, cells }: Grid,
-    centre: CartesianPoint,
+    center: CartesianPoint,
 ): number[] {
-    const { x, y, z } = centre;
-    const centreKey = getCellKey(centre, radiusM);
+    const { x, y, z } = center;
+    const centerKey = getCellKey(center, radiusM);
     // Compared with squared chord lengths. At 150 m a chord is 4 nm shorter than its arc.
     const squaredRadius = radiusM * radiusM;
     const extracted: number[] = [];
-    for (let neighbour = 0; neighbour < NEIGHBOUR_KEY_OFFSETS.length; neighbour += 1) {
-        const cell = cells.get(centreKey + NEIGHBOUR_KEY_OFFSETS[neighbour]);
+    for (let neighbor = 0; neighbor < NEIGHBOR_KEY_OFFSETS.length; neighbor += 1) {
+        const cell = cells.get(centerKey + NEIGHBOR_KEY_OFFSETS[neighbor]);
         if (!cell?.length) {
             continue;
         }
@@ -116,14 +116,14 @@ export function extractIndexesAround(
     return extracted;
 }
 
-/** Returns the indexes of the `positions` that lie within `radiusM` of any of the `centres`. */
+/** Returns the indexes of the `positions` that lie within `radiusM` of any of the `centers`. */
 export function findIndexesNear(
     positions: readonly Coordinates[],
-    centres: readonly Coordinates[],
+    centers: readonly Coordinates[],
     radiusM: number,
 ): Set<number> {
     const grid = buildGrid(positions, radiusM);
     return new Set(
-        centres.flatMap((centre) => extractIndexesAround(grid, toCartesianPoint(centre))),
+        centers.flatMap((center) => extractIndexesAround(grid, toCartesianPoint(center))),
     );
 }

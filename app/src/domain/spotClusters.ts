@@ -6,6 +6,7 @@ import {
     queryClusters,
 } from './clusterIndex';
 import { getWorldSize, projectPosition, unprojectPoint, type WorldPoint } from './mercator';
+import { clamp } from './numbers';
 import type { Coordinates, SpotSummary } from './types';
 import { createViewport, getZoomLevel, type MapSize, MAX_ZOOM, type Viewport } from './viewport';
 
@@ -106,7 +107,7 @@ export function getMarkers(
         halfWidth: (size.width / 2 + OVERSCAN) / worldSize,
         halfHeight: (size.height / 2 + OVERSCAN) / worldSize,
     };
-    let zoomLevel = Math.max(0, Math.min(getZoomLevel(viewport.zoom), MAX_ZOOM));
+    let zoomLevel = clamp(getZoomLevel(viewport.zoom), 0, MAX_ZOOM);
     let clusters = queryClusters(index, zoomLevel, area);
     while (clusters.length > MAX_QUERY_RESULT_COUNT && zoomLevel > 0) {
         zoomLevel -= 1;

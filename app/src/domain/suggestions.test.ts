@@ -67,11 +67,11 @@ describe('selectSuggestionSections', () => {
         expect(selectSuggestionSections(candidates, [], lake).outings).toEqual([]);
     });
 
-    it('lists a neighbouring location that shares a minority of reviewed photos', () => {
-        const neighbour = offsetPosition(ORIGIN, 250);
+    it('lists a neighboring location that shares a minority of reviewed photos', () => {
+        const neighbor = offsetPosition(ORIGIN, 250);
         const candidates = findCandidates([
-            ...buildPhotos('falls', neighbour, 9),
-            ...buildPhotos('lake', neighbour, 1),
+            ...buildPhotos('falls', neighbor, 9),
+            ...buildPhotos('lake', neighbor, 1),
         ]);
         expect(getNames(selectSuggestionSections(candidates, [], lake).outings)).toEqual(['falls']);
     });

@@ -16,32 +16,32 @@ interface SuggestionSections {
 
 const FREQUENT_DAY_COUNT = 20;
 /** Within this distance of a frequent location, photos are likely to show everyday life. */
-const NEIGHBOURHOOD_RADIUS_M = 2000;
-const NEIGHBOURHOOD_SCORE_FACTOR = 0.25;
+const NEIGHBORHOOD_RADIUS_M = 2000;
+const NEIGHBORHOOD_SCORE_FACTOR = 0.25;
 
 export function isFrequentLocation(dayCount: number): boolean {
     return dayCount >= FREQUENT_DAY_COUNT;
 }
 
 /** Many photos on few days indicate an outing; a few photos on each of many days, a routine. */
-function calculateScore(candidate: SuggestionCandidate, isInNeighbourhood: boolean): number {
+function calculateScore(candidate: SuggestionCandidate, isInNeighborhood: boolean): number {
     const score = candidate.assetIds.length / Math.sqrt(candidate.localDates.length);
-    return isInNeighbourhood ? score * NEIGHBOURHOOD_SCORE_FACTOR : score;
+    return isInNeighborhood ? score * NEIGHBORHOOD_SCORE_FACTOR : score;
 }
 
 function rankCandidates(candidates: readonly SuggestionCandidate[]): SuggestionCandidate[] {
     const frequentPositions = candidates
         .filter(({ localDates }) => isFrequentLocation(localDates.length))
         .map(getCentroid);
-    const neighbourhoodIndexes = findIndexesNear(
+    const neighborhoodIndexes = findIndexesNear(
         candidates.map(getCentroid),
         frequentPositions,
-        NEIGHBOURHOOD_RADIUS_M,
+        NEIGHBORHOOD_RADIUS_M,
     );
     return candidates
         .map((candidate, index) => ({
             candidate,
-            score: calculateScore(candidate, neighbourhoodIndexes.has(index)),
+            score: calculateScore(candidate, neighborhoodIndexes.has(index)),
         }))
         .sort(
             (first, second) =>
@@ -63,7 +63,7 @@ export function findCandidates(photos: readonly DatedPhoto[]): SuggestionCandida
 
 /**
  * Drops the candidates at an existing spot or at a reviewed (accepted or dismissed) suggestion, and
- * those whose photos are at least half reviewed. A smaller overlap is a neighbouring location that
+ * those whose photos are at least half reviewed. A smaller overlap is a neighboring location that
  * took over some photos when the clusters were recomputed.
  */
 export function selectSuggestionSections(

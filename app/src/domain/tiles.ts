@@ -2,7 +2,7 @@ import { getWorldSize, projectPosition, TILE_SIZE } from './mercator';
 import type { TileSource } from './tileSources/types';
 import { getZoomLevel, type MapSize, type Viewport } from './viewport';
 
-/** Width of the EPSG:3857 plane in metres. */
+/** Width of the EPSG:3857 plane in meters. */
 const PROJECTED_WORLD_WIDTH_M = 2 * Math.PI * 6_378_137;
 
 export interface Tile {
@@ -19,7 +19,7 @@ export interface PositionedTile extends Tile {
 }
 
 export function getTileUrl({ urlTemplate }: TileSource, { z, x, y }: Tile): string {
-    const toMetres = (index: number): string =>
+    const toMeters = (index: number): string =>
         ((index / 2 ** z - 0.5) * PROJECTED_WORLD_WIDTH_M).toFixed(4);
     const values: Record<string, number | string> = {
         z,
@@ -27,10 +27,10 @@ export function getTileUrl({ urlTemplate }: TileSource, { z, x, y }: Tile): stri
         y,
         width: TILE_SIZE,
         height: TILE_SIZE,
-        minX: toMetres(x),
-        maxX: toMetres(x + 1),
-        minY: toMetres(2 ** z - y - 1),
-        maxY: toMetres(2 ** z - y),
+        minX: toMeters(x),
+        maxX: toMeters(x + 1),
+        minY: toMeters(2 ** z - y - 1),
+        maxY: toMeters(2 ** z - y),
     };
     return urlTemplate.replace(/\{(\w+)\}/g, (_, name: string) => String(values[name]));
 }

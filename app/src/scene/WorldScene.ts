@@ -1,6 +1,7 @@
 import { InstancedMesh, Mesh, Scene, type WebGLRenderer } from 'three';
 
 import type { FamilyId } from '../domain/catalog';
+import { clamp } from '../domain/numbers';
 import type { Season } from '../domain/season';
 import type { WorldTier } from '../domain/types';
 import type { Daylight } from '../domain/world/daylight';
@@ -48,7 +49,7 @@ function getTheme({ tier, slots }: WorldState): FamilyId | null {
 /** Rises from 0 to slightly above 1 and settles at 1. */
 function getGrowthScale(elapsedSeconds: number): number {
     const progress = (elapsedSeconds - GROWTH.delaySeconds) / GROWTH.durationSeconds;
-    const remainder = 1 - Math.min(1, Math.max(0, progress));
+    const remainder = 1 - clamp(progress, 0, 1);
     return 1 + remainder * remainder * (GROWTH.overshoot - (GROWTH.overshoot + 1) * remainder);
 }
 

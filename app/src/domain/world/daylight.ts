@@ -1,5 +1,6 @@
 import { getPosition } from 'suncalc';
 
+import { clamp } from '../numbers';
 import type { Coordinates } from '../types';
 
 export type DaylightPhase = 'dawn' | 'day' | 'golden' | 'night';
@@ -36,7 +37,7 @@ function getSun(date: Date, position: Coordinates | null): Sun {
 }
 
 function getFraction(altitude: number, { start, end }: { start: number; end: number }): number {
-    return Math.min(1, Math.max(0, (altitude - start) / (end - start)));
+    return clamp((altitude - start) / (end - start), 0, 1);
 }
 
 /** Follows the sun at `position`, or the local clock when `position` is null. */

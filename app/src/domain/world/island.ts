@@ -1,4 +1,5 @@
 import type { FamilyId } from '../catalog';
+import { RADIANS_PER_DEGREE } from '../geo';
 import type { WorldTier } from '../types';
 import { ISLAND_PLANS, type GridPosition } from './islandPlans';
 import type { Point } from './types';
@@ -30,7 +31,7 @@ export interface Island {
 export const ROW_SPACING = Math.sqrt(3) / 2;
 
 /** The angle at which the default camera looks down, in radians. */
-export const VIEW_PITCH = (31 * Math.PI) / 180;
+export const VIEW_PITCH = 31 * RADIANS_PER_DEGREE;
 
 const CHARACTERS_PER_COLUMN = 2;
 const WATER_SYMBOL = /[~=-]/;

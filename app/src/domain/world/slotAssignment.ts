@@ -13,11 +13,11 @@ interface FreeSlot {
     clearance: number;
 }
 
-const AMPLE_CLEARANCE = 1.6;
+const MAX_CLEARANCE = 1.6;
 const CLEARANCE_WEIGHT = 3;
 
 /** How many cells farther a boat goes to reach water, or a building to reach land. */
-const WRONG_SURFACE_PENALTY = 2.5;
+const SURFACE_MISMATCH_PENALTY = 2.5;
 
 export function getRegion(activityId: ActivityId): FamilyId {
     return getFamily(getActivity(activityId).familyId).worldTheme;
@@ -38,7 +38,7 @@ class SlotAllocator {
 
     constructor(private readonly tier: WorldTier) {
         this.slots = getIslandSlots(createIsland(tier));
-        this.freeSlots = this.slots.map((slot) => ({ slot, clearance: AMPLE_CLEARANCE }));
+        this.freeSlots = this.slots.map((slot) => ({ slot, clearance: MAX_CLEARANCE }));
         this.rockIndex = this.slots.length;
     }
 
@@ -86,7 +86,7 @@ class SlotAllocator {
             ({ slot, clearance }) =>
                 getViewDistance(slot, center) -
                 clearance * clearanceWeight +
-                (slot.surface === groundSurface ? 0 : WRONG_SURFACE_PENALTY),
+                (slot.surface === groundSurface ? 0 : SURFACE_MISMATCH_PENALTY),
         );
     }
 

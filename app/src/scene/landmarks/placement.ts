@@ -56,14 +56,14 @@ interface GroundStyle {
 const UP = new Vector3(0, 1, 0);
 const CENTER_HEIGHT = 0.42;
 const HOVER_HEIGHT = 0.55;
-const SUMMIT_SINK = 0.06;
+const SUMMIT_EMBED_DEPTH = 0.06;
 const MARKER_SCALE = 1.15;
 const YAW = { min: 0.25, range: 0.3 };
 const SCALE_BY_SURFACE: Partial<Record<Surface, number>> = { air: 1.15, summit: 1.1, rock: 0.75 };
 
 function getLift(isAircraft: boolean, hasBase: boolean, slot: Slot): number {
     if (slot.surface === 'summit') {
-        return -SUMMIT_SINK;
+        return -SUMMIT_EMBED_DEPTH;
     }
     if (isAircraft) {
         return isOnGround(slot) ? HOVER_HEIGHT : 0;

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '../../domain/geo';
 import type { PaintName } from '../appearance/paints';
 import { createList } from '../geometry/math';
 import type { Model, Primitive } from '../geometry/primitives';
@@ -37,7 +38,7 @@ const WING_PAINTS: PaintName[] = ['raspberry', 'wall', 'gold', 'wall', 'raspberr
 const PARAGLIDER: Model = [
     ...WING_PAINTS.map((paint, index): Primitive => {
         const degrees = (index - 2) * WING.segmentDegrees;
-        const angle = (degrees * Math.PI) / 180;
+        const angle = degrees * RADIANS_PER_DEGREE;
         return {
             shape: 'box',
             size: [0.245, 0.04, 0.38],

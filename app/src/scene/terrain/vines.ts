@@ -11,7 +11,7 @@ const MIN_WALL_HEIGHT = 0.9;
 const VINE_PROBABILITY = 0.2;
 const STRAND = { count: 3, wallOffset: 0.11, minScale: 0.45, scaleRange: 0.75 };
 
-function canCarryVines(edge: Edge): boolean {
+function canAttachVines(edge: Edge): boolean {
     const { cell, neighbor, start, end } = edge;
     return (
         isDropEdge(edge) &&
@@ -29,7 +29,7 @@ export function scatterVines(
     random: RandomGenerator,
 ): SceneryItem[] {
     return edges
-        .filter((edge) => canCarryVines(edge) && random() < VINE_PROBABILITY)
+        .filter((edge) => canAttachVines(edge) && random() < VINE_PROBABILITY)
         .flatMap(({ cell, start, end }) => {
             const yaw = Math.atan2(start.z - end.z, end.x - start.x);
             return createList(STRAND.count, (index): SceneryItem => {

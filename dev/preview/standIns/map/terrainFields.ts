@@ -1,4 +1,5 @@
 import { TILE_SIZE } from '../../../../app/src/domain/mercator';
+import { clamp } from '../../../../app/src/domain/numbers';
 import type { Tile } from '../../../../app/src/domain/tiles';
 import { sampleFractalNoise, sampleNoise } from './noise';
 
@@ -48,7 +49,7 @@ export function sampleTerrainFields(tile: Tile): TerrainFields {
         const relief = sampleFractalNoise(x * 2.1, y * 2.1, 20, 4);
         const basin = sampleNoise(x * 0.9, y * 0.9, 30);
         const lake = basin * 0.5 - 0.1 - valleyDistance * 1.3 + relief * 0.05;
-        const shoreFactor = Math.min(1, Math.max(0, -lake * 7));
+        const shoreFactor = clamp(-lake * 7, 0, 1);
         const elevation = valleyDistance * 1.25 + relief * 0.2 * Math.min(1, valleyDistance * 5);
         const woodland = sampleFractalNoise(x * 2.8, y * 2.8, 40, 4);
 
