@@ -14,8 +14,8 @@ from pathlib import Path
 from typing import BinaryIO
 
 # Each batch wakes two threads, and a slow connection delivers chunks of a few kilobytes.
-MIN_BATCH_BYTES = 200_000
-MAX_QUEUED_CALLS = 16
+MIN_BATCH_BYTES = 500_000
+MAX_QUEUED_CALLS = 10
 WRITEBACK_INTERVAL_BYTES = 1_000_000
 
 
