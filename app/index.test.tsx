@@ -5,7 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 
-import { enterText, pressControl } from '../dev/testing/journalSteps';
+import { enterText, openTab, pressControl } from '../dev/testing/journalSteps';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('three', () => {
@@ -28,7 +28,7 @@ it('starts with onboarding on a new installation', async () => {
 
 it.each(['World', 'Map', 'Spots', 'Memories', 'Profile'])('opens the %s tab', async (name) => {
     await launchOnboardedApp();
-    await pressControl(name, 'tab');
+    await openTab(name);
     expect(screen.getByRole('tab', { name })).toBeSelected();
 });
 
@@ -40,8 +40,8 @@ it('saves a spot at the position of the device', async () => {
     await pressControl('Water', 'radio');
     await pressControl('Waterfall', 'radio');
     await pressControl('Save spot');
-    expect(
-        await screen.findByText('46.50000, 8.25000', { includeHiddenElements: true }),
-    ).toBeOnTheScreen();
+    // The first spot unlocks a trophy, whose celebration defers the snackbar.
+    await pressControl('Continue');
+    expect(await screen.findByText('46.50000, 8.25000')).toBeOnTheScreen();
     expect(await screen.findByText('+20 XP')).toBeOnTheScreen();
 });
