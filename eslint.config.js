@@ -102,12 +102,20 @@ module.exports = defineConfig([
                 'document',
                 'crypto',
                 'WebAssembly',
+                'Iterator',
+                'Temporal',
+                'FinalizationRegistry',
             ],
             'no-restricted-syntax': [
                 'error',
                 {
                     selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
                     message: 'Pass a stand-in through <App dependencies> instead.',
+                },
+                {
+                    selector:
+                        "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name!='next']",
+                    message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
                 },
             ],
             // Built-ins that Node and browsers have and that Hermes or React Native lacks.
