@@ -10,18 +10,18 @@ import { getSceneryType } from '../scenery/sceneryModels';
 import type { Terrain } from '../terrain/terrain';
 import { createInstancedGeometry } from './instancing';
 
-/** A quad that faces the camera and strays up to `wander` from its point. */
+/** A quad that faces the camera and moves up to `driftAmplitude` from its point. */
 interface Sprite extends Point {
     radius: number;
     color: number;
-    wander: number;
+    driftAmplitude: number;
 }
 
 const SPRITE_SEED = 3;
 
-const LANDMARK_HALO = { radius: 0.6, color: 0x281804, wander: 0 };
-const LANTERN_HALO = { radius: 0.7, color: 0xc89c48, wander: 0 };
-const FIREFLY = { radius: 0.17, wander: 0.45 };
+const LANDMARK_HALO = { radius: 0.6, color: 0x281804, driftAmplitude: 0 };
+const LANTERN_HALO = { radius: 0.7, color: 0xc89c48, driftAmplitude: 0 };
+const FIREFLY = { radius: 0.17, driftAmplitude: 0.45 };
 const FIREFLY_COLORS = [0xf4ffa8, 0x8cf5cc];
 const FIREFLY_HEIGHT = { min: 0.8, range: 2.2 };
 
@@ -36,12 +36,15 @@ const PARTICLES: Record<
     winter: { count: 170, radius: 0.01, aspectRatio: 1, colors: [0xffffff] },
 };
 const PARTICLE_SPREAD = 1.1;
-const PARTICLE_WANDER = 0.05;
+const PARTICLE_DRIFT_AMPLITUDE = 0.05;
 
 function buildSpriteGeometry(sprites: readonly Sprite[], aspectRatio: number): BufferGeometry {
     return createInstancedGeometry(new PlaneGeometry(2 * aspectRatio, 2), {
         sprite: sprites.map(({ x, y, z, radius }) => [x, y, z, radius]),
-        tint: sprites.map(({ color, wander }) => [...parseColor(color).toArray(), wander]),
+        tint: sprites.map(({ color, driftAmplitude }) => [
+            ...parseColor(color).toArray(),
+            driftAmplitude,
+        ]),
     });
 }
 
@@ -65,7 +68,7 @@ function createSceneryHalos(scenery: readonly SceneryItem[]): Sprite[] {
         const { haloColor, height } = getSceneryType(kind);
         const radius = height * scale;
         return haloColor
-            ? [{ x, y: y + radius * 0.65, z, radius, color: haloColor, wander: 0 }]
+            ? [{ x, y: y + radius * 0.65, z, radius, color: haloColor, driftAmplitude: 0 }]
             : [];
     });
 }
@@ -95,7 +98,7 @@ export function buildParticleGeometry(season: Season): BufferGeometry {
         z: getJitter(random, PARTICLE_SPREAD),
         radius: radius * (1 + getJitter(random, 0.35)),
         color: colors[index % colors.length],
-        wander: PARTICLE_WANDER,
+        driftAmplitude: PARTICLE_DRIFT_AMPLITUDE,
     }));
     return buildSpriteGeometry(particles, aspectRatio);
 }

@@ -4,12 +4,12 @@ const SPRITE_GLSL = /* glsl */ `
     ${COMMON_GLSL}
     // The sprite's centre (xyz) and radius (w).
     attribute vec4 sprite;
-    // Its colour (rgb) and how far it wanders (a).
+    // Its colour (rgb) and its drift amplitude (a).
     attribute vec4 tint;
     varying vec2 vCorner;
     varying vec4 vColor;
 
-    vec3 getWander(float speed) {
+    vec3 getDriftOffset(float speed) {
         return sin(time * speed * vec3(0.9, 1.3, 0.7) + sprite.zxy * 37.0) * tint.a;
     }
 `;
@@ -19,7 +19,7 @@ export const HALO_SHADER = {
         ${SPRITE_GLSL}
 
         void main() {
-            vec4 center = viewMatrix * vec4(sprite.xyz + getWander(0.4), 1);
+            vec4 center = viewMatrix * vec4(sprite.xyz + getDriftOffset(0.4), 1);
             // Moving toward the camera keeps the ground from cutting the halo.
             center.xyz -= normalize(center.xyz) * sprite.w * 1.5;
             float flicker = 0.9 + (0.1 + tint.a) * sin(time * 2.0 + sprite.x * 53.0);
@@ -46,7 +46,7 @@ export const PARTICLE_SHADER = {
         // Particle coordinates and sizes are in island radii; y is the start of a fall from 1 to 0.
         void main() {
             float height = fract(sprite.y - time * 0.028);
-            vec3 center = vec3(sprite.x, mix(-0.9, 1.5, height), sprite.z) + getWander(0.6);
+            vec3 center = vec3(sprite.x, mix(-0.9, 1.5, height), sprite.z) + getDriftOffset(0.6);
             float angle = time * 1.1 + sprite.x * 91.0;
             vec2 corner = mat2(cos(angle), sin(angle), -sin(angle), cos(angle)) * position.xy;
             vCorner = sign(position.xy);
