@@ -1,4 +1,4 @@
-import { projectPosition, TILE_SIZE } from '../app/src/domain/mercator';
+import { projectPosition, TILE_SIZE } from '../app/src/domain/map/mercator';
 import { buildCsv } from '../dev/testing/transferFiles';
 import { getSuggestionButtons } from './support/discoverySteps';
 import { expect, test } from './support/fixtures';

@@ -1,4 +1,4 @@
-import { type CachedTileInfo, selectTilesToEvict } from '../../app/src/domain/tileCachePolicy';
+import { type CachedTileInfo, selectTilesToEvict } from '../../app/src/domain/map/tileCachePolicy';
 import type { TileCache } from '../../app/src/ports/TileCache';
 
 /** The size of a typical topographic tile. */

@@ -1,5 +1,5 @@
-import { createLayerCatalog, type MapLayer } from '../../app/src/domain/mapLayers';
-import type { MapSize } from '../../app/src/domain/viewport';
+import { createLayerCatalog, type MapLayer } from '../../app/src/domain/map/mapLayers';
+import type { MapSize } from '../../app/src/domain/map/viewport';
 
 export const PHONE_MAP_SIZE: MapSize = { width: 390, height: 770 };
 

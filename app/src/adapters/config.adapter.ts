@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
-import { tileSourceOverridesSchema } from '../domain/mapLayers';
+import { tileSourceOverridesSchema } from '../domain/map/mapLayers';
 import type { AppConfig } from '../ports/AppConfig';
 
 const extraSchema = z.object({

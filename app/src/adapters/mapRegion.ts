@@ -2,9 +2,9 @@ import { Platform } from 'react-native';
 import type { LatLng, Region } from 'react-native-maps';
 
 import { wrapDegrees } from '../domain/angles';
-import { getWorldSize, projectPosition, TILE_SIZE, unprojectPoint } from '../domain/mercator';
+import { getWorldSize, projectPosition, TILE_SIZE, unprojectPoint } from '../domain/map/mercator';
+import type { MapSize, Viewport } from '../domain/map/viewport';
 import type { Coordinates } from '../domain/types';
-import type { MapSize, Viewport } from '../domain/viewport';
 
 /** Both platforms fit a region into the view, so in a flat region only the width sets the zoom. */
 const REGION_ASPECT_RATIO = 100;

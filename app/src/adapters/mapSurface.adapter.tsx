@@ -17,9 +17,9 @@ import MapView, {
     WMSTile,
 } from 'react-native-maps';
 
-import { TILE_SIZE } from '../domain/mercator';
-import { getLayerDirectoryName } from '../domain/tileCachePolicy';
-import { isCenteredOn, type MapSize, MAX_ZOOM, type Viewport } from '../domain/viewport';
+import { TILE_SIZE } from '../domain/map/mercator';
+import { getLayerDirectoryName } from '../domain/map/tileCachePolicy';
+import { isCenteredOn, type MapSize, MAX_ZOOM, type Viewport } from '../domain/map/viewport';
 import type { MapSurfaceProps } from '../ports/MapSurface';
 import { NativeMarker } from './mapMarker';
 import { toCoordinates, toLatLng, toRegion, toViewport } from './mapRegion';

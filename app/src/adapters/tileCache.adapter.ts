@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { getInfoAsync } from 'expo-file-system/legacy';
 
 import { yieldToEventLoop } from '../domain/eventLoop';
-import { type CachedTileInfo, selectTilesToEvict } from '../domain/tileCachePolicy';
+import { type CachedTileInfo, selectTilesToEvict } from '../domain/map/tileCachePolicy';
 import type { TileCache } from '../ports/TileCache';
 
 const ROOT_DIRECTORY_NAME = 'tiles';

@@ -1,7 +1,7 @@
 /** The Premium policy: every difference between the free tier and Premium is decided here. */
 import { JournalError } from './errors';
+import type { Trophy } from './progress/trophies';
 import type { Settings } from './settings';
-import type { Trophy } from './trophies';
 import type { ChallengePeriod, MemoryKind, WorldTier } from './types';
 
 export const FREE_SPOT_LIMIT = 30;

@@ -1,4 +1,4 @@
-import type { TileSourceOverrides } from '../domain/mapLayers';
+import type { TileSourceOverrides } from '../domain/map/mapLayers';
 
 /** Values that the operator sets at build time. */
 export interface AppConfig {

@@ -1,8 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 
-import type { MapLayer } from '../domain/mapLayers';
+import type { MapLayer } from '../domain/map/mapLayers';
+import type { MapSize, Viewport } from '../domain/map/viewport';
 import type { Coordinates } from '../domain/types';
-import type { MapSize, Viewport } from '../domain/viewport';
 
 export interface SurfaceMarker {
     /** Must change whenever the appearance does: Android draws `content` into a bitmap once. */

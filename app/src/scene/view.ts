@@ -1,6 +1,6 @@
 import { MathUtils } from 'three';
 
-import { SHARE_CARD_SIZE } from '../domain/shareCard';
+import { SHARE_CARD_SIZE } from '../domain/share/shareCard';
 import { VIEW_PITCH } from '../domain/world/island';
 
 /** A position or distance on the screen, in points from the canvas's top left. */

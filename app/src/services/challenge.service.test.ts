@@ -5,7 +5,11 @@ import { insertFixtures } from '../../../dev/testing/progressFixtures';
 import { describeInTimeZones, setTimeZone } from '../../../dev/testing/timeZones';
 import { addDays, getPeriodRange } from '../domain/calendar';
 import { ACTIVITY_IDS, type ActivityId } from '../domain/catalog';
-import { CHALLENGE_TEMPLATES, type ChallengeRuleKey, selectChallenge } from '../domain/challenges';
+import {
+    CHALLENGE_TEMPLATES,
+    type ChallengeRuleKey,
+    selectChallenge,
+} from '../domain/progress/challenges';
 import { CHALLENGE_PERIODS, type ChallengePeriod } from '../domain/types';
 import { loadChallenges } from './challenge.service';
 import { grantEarnedRewards } from './reward.service';

@@ -1,11 +1,11 @@
 import { countDaysBetween, getMonth, getPeriodRange } from '../domain/calendar';
+import { canJoinChallenge } from '../domain/premium';
 import {
     type ChallengeStatus,
     type CurrentChallenge,
     resolveChallenge,
     selectChallenge,
-} from '../domain/challenges';
-import { canJoinChallenge } from '../domain/premium';
+} from '../domain/progress/challenges';
 import { getSeason, getUserHemisphere } from '../domain/season';
 import { CHALLENGE_PERIODS } from '../domain/types';
 import {

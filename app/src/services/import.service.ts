@@ -5,7 +5,7 @@ import { assertFileSize } from '../domain/import/limits';
 import { parseSpotFile } from '../domain/import/parseSpotFile';
 import type { ImportedSpot, SkippedRow } from '../domain/import/types';
 import { assertSpotCapacity } from '../domain/premium';
-import type { Rewards } from '../domain/rewards';
+import type { Rewards } from '../domain/progress/rewards';
 import type { Spot, Visit } from '../domain/types';
 import type { PickedDocument } from '../ports/DocumentPicker';
 import type { Transaction } from '../storage/database';

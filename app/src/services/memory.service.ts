@@ -1,5 +1,6 @@
 import { addDays, getMonthStart } from '../domain/calendar';
 import { parseLocalDate } from '../domain/dates';
+import { canSeeMemory } from '../domain/premium';
 import {
     type DueMemory,
     getCatchUpRange,
@@ -10,9 +11,8 @@ import {
     type MemoryDetail,
     type MemoryFeed,
     selectNewMemories,
-} from '../domain/memories';
-import { canSeeMemory } from '../domain/premium';
-import { getUpcomingRange } from '../domain/reminders';
+} from '../domain/progress/memories';
+import { getUpcomingRange } from '../domain/progress/reminders';
 import { type LocalDate, type Memory, MEMORY_KINDS } from '../domain/types';
 import type { Transaction } from '../storage/database';
 import {

@@ -1,5 +1,9 @@
 import { getMonthStart } from '../domain/calendar';
-import { type JournalTotals, type ProgressSummary, summarizeProgress } from '../domain/progress';
+import {
+    type JournalTotals,
+    type ProgressSummary,
+    summarizeProgress,
+} from '../domain/progress/progressSummary';
 import {
     countVisitsPerMonth,
     getStoredProgress,

@@ -1,4 +1,4 @@
-import { planReminders } from '../domain/reminders';
+import { planReminders } from '../domain/progress/reminders';
 import { createI18n } from '../locales/i18n';
 import type { ServiceContext } from './context';
 import { loadMemories, predictMemories } from './memory.service';

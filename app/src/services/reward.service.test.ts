@@ -1,6 +1,6 @@
 import { addSpot, addVisit, buildSpotInput } from '../../../dev/testing/builders';
 import { createTestContext, type TestContext } from '../../../dev/testing/createTestContext';
-import { NO_REWARDS } from '../domain/rewards';
+import { NO_REWARDS } from '../domain/progress/rewards';
 import { loadJournalTotals, loadProgress } from './progress.service';
 import { applyRewards, grantEarnedRewards } from './reward.service';
 import { createSpot, deleteSpot } from './spot.service';

@@ -1,7 +1,7 @@
-import { CHALLENGE_XP } from '../domain/challenges';
-import { calculateLevel } from '../domain/level';
-import type { Rewards } from '../domain/rewards';
-import { calculateTierProgress } from '../domain/worldTier';
+import { CHALLENGE_XP } from '../domain/progress/challenges';
+import { calculateLevel } from '../domain/progress/level';
+import type { Rewards } from '../domain/progress/rewards';
+import { calculateTierProgress } from '../domain/progress/worldTier';
 import type { Transaction } from '../storage/database';
 import { getStoredProgress, saveStoredProgress } from '../storage/progress.repository';
 import { queryAggregate } from '../storage/trophy.repository';

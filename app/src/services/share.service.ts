@@ -1,6 +1,6 @@
-import { removePngMetadata } from '../domain/pngMetadata';
-import { SHARE_CARD_FILE_NAME, SHARE_CARD_SIZE } from '../domain/shareCard';
-import type { YearReview } from '../domain/yearReview';
+import { removePngMetadata } from '../domain/share/pngMetadata';
+import { SHARE_CARD_FILE_NAME, SHARE_CARD_SIZE } from '../domain/share/shareCard';
+import type { YearReview } from '../domain/share/yearReview';
 import type { CapturedView } from '../ports/ViewCapture';
 import { listYearReviews } from '../storage/yearReview.repository';
 import type { ServiceContext } from './context';

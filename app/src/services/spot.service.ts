@@ -1,7 +1,7 @@
 import { assertSpotCapacity } from '../domain/premium';
+import { calculatePhotoXp, calculateUnpaidPhotoXp, SPOT_XP } from '../domain/progress/xp';
 import type { MediaFile, Spot, SpotDetail, SpotSource, SpotSummary } from '../domain/types';
 import { type SpotFields, spotFieldsSchema } from '../domain/validation';
-import { calculatePhotoXp, calculateUnpaidPhotoXp, SPOT_XP } from '../domain/xp';
 import { deleteDraftRow } from '../storage/draft.repository';
 import { deleteMediaRow, listSpotMedia } from '../storage/media.repository';
 import {

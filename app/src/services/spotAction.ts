@@ -1,4 +1,4 @@
-import type { Rewards } from '../domain/rewards';
+import type { Rewards } from '../domain/progress/rewards';
 import type { MediaFile, SpotSummary } from '../domain/types';
 import type { Transaction } from '../storage/database';
 import { getSpotSummary } from '../storage/spot.repository';

@@ -1,6 +1,6 @@
-import { getTilePath } from '../domain/tileCachePolicy';
-import { getParentTile, getTileUrl, type PositionedTile } from '../domain/tiles';
-import type { TileSource } from '../domain/tileSources/types';
+import { getTilePath } from '../domain/map/tileCachePolicy';
+import { getParentTile, getTileUrl, type PositionedTile } from '../domain/map/tiles';
+import type { TileSource } from '../domain/map/tileSources/types';
 import type { TileCache } from '../ports/TileCache';
 
 /** The native map searches as many lower zoom levels when offline. */

@@ -3,8 +3,8 @@ import { createTestContext, type TestContext } from '../../../dev/testing/create
 import { insertFixtures, type SpotFixture } from '../../../dev/testing/progressFixtures';
 import { addDays, getMonthStart } from '../domain/calendar';
 import { ACTIVITIES, type ActivityId, FAMILIES } from '../domain/catalog';
-import { selectChallenge } from '../domain/challenges';
-import { TROPHIES, type TrophyId, type TrophyRuleKey } from '../domain/trophies';
+import { selectChallenge } from '../domain/progress/challenges';
+import { TROPHIES, type TrophyId, type TrophyRuleKey } from '../domain/progress/trophies';
 import type { Visit } from '../domain/types';
 import { saveChallenge } from '../storage/challenge.repository';
 import { saveStoredProgress } from '../storage/progress.repository';

@@ -1,6 +1,5 @@
-import { calculateLevel } from '../domain/level';
 import { canUnlockTrophy } from '../domain/premium';
-import { calculateLongestStreakWeeks } from '../domain/streak';
+import { calculateLevel } from '../domain/progress/level';
 import {
     calculateSpotDistanceKm,
     compareTrophyStatuses,
@@ -9,7 +8,8 @@ import {
     type TrophyId,
     type TrophyRuleKey,
     type TrophyStatus,
-} from '../domain/trophies';
+} from '../domain/progress/trophies';
+import { calculateLongestStreakWeeks } from '../domain/streak';
 import type { Transaction } from '../storage/database';
 import { getStoredProgress, listVisitDates } from '../storage/progress.repository';
 import { refreshSunPhases } from '../storage/sunPhase.repository';

@@ -1,4 +1,5 @@
 import { toLocalDate } from '../domain/dates';
+import { calculatePhotoXp, calculateUnpaidPhotoXp, VISIT_XP } from '../domain/progress/xp';
 import type { MediaFile, Visit } from '../domain/types';
 import {
     assertVisitNotInFuture,
@@ -6,7 +7,6 @@ import {
     type VisitFields,
     visitFieldsSchema,
 } from '../domain/validation';
-import { calculatePhotoXp, calculateUnpaidPhotoXp, VISIT_XP } from '../domain/xp';
 import type { Transaction } from '../storage/database';
 import { deleteDraftRow } from '../storage/draft.repository';
 import { getSpot } from '../storage/spot.repository';

@@ -1,6 +1,6 @@
+import { calculateTierProgress, type TierProgress } from '../domain/progress/worldTier';
 import { assignSlots } from '../domain/world/slotAssignment';
 import type { WorldSlot } from '../domain/world/types';
-import { calculateTierProgress, type TierProgress } from '../domain/worldTier';
 import { listVisitDates } from '../storage/progress.repository';
 import {
     deleteOutdatedSlots,

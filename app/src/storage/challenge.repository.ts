@@ -1,6 +1,6 @@
 import { addDays, type DateRange } from '../domain/calendar';
-import type { ChallengeRuleKey } from '../domain/challenges';
 import { parseLocalDate } from '../domain/dates';
+import type { ChallengeRuleKey } from '../domain/progress/challenges';
 import type { Challenge } from '../domain/types';
 import type { Transaction } from './database';
 import { buildFamilyCondition } from './progress.repository';

@@ -4,7 +4,7 @@ import {
     NEGLECTED_DAY_COUNT,
     type SeasonalSpot,
     type VisitDay,
-} from '../domain/memories';
+} from '../domain/progress/memories';
 import type { LocalDate, Memory, MemoryKind } from '../domain/types';
 import type { Transaction } from './database';
 import { insertRows } from './sql';

@@ -1,5 +1,5 @@
 import { ACTIVITIES, type FamilyId } from '../domain/catalog';
-import type { MonthlyVisitCount } from '../domain/progress';
+import type { MonthlyVisitCount } from '../domain/progress/progressSummary';
 import type { Coordinates, LocalDate, WorldTier } from '../domain/types';
 import type { Transaction } from './database';
 

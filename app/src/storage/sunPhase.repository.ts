@@ -1,4 +1,4 @@
-import { getSunPhase } from '../domain/sunPhase';
+import { getSunPhase } from '../domain/progress/sunPhase';
 import type { Coordinates } from '../domain/types';
 import type { Transaction } from './database';
 import { insertRows } from './sql';

@@ -1,5 +1,5 @@
 import { FAMILIES, type FamilyId } from '../domain/catalog';
-import type { TrophyRuleKey } from '../domain/trophies';
+import type { TrophyRuleKey } from '../domain/progress/trophies';
 import type { Coordinates, TrophyUnlock } from '../domain/types';
 import type { Transaction } from './database';
 import { buildFamilyCondition } from './progress.repository';

@@ -1,6 +1,6 @@
 /** Aggregates by calendar year. No query returns a spot's name or position. */
 import type { ActivityId } from '../domain/catalog';
-import { BEST_PHOTO_COUNT, TOP_ACTIVITY_COUNT, type YearReview } from '../domain/yearReview';
+import { BEST_PHOTO_COUNT, TOP_ACTIVITY_COUNT, type YearReview } from '../domain/share/yearReview';
 import type { Transaction } from './database';
 
 type YearCounts = Omit<YearReview, 'topActivityIds' | 'bestPhotoUris'>;

@@ -1,7 +1,7 @@
 import { createSlice, lruMemoize } from '@reduxjs/toolkit';
 
-import { listAchievements } from '../domain/achievements';
-import { mergeRewards, NO_REWARDS } from '../domain/rewards';
+import { listAchievements } from '../domain/progress/achievements';
+import { mergeRewards, NO_REWARDS } from '../domain/progress/rewards';
 import { journalChanged } from './journal.events';
 
 /** Accumulates the rewards that have not been celebrated yet, so that they make one summary. */

@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import type { Rewards } from '../domain/rewards';
+import type { Rewards } from '../domain/progress/rewards';
 
 /** Dispatched after each committed change to the journal, restore and import included. */
 export const journalChanged = createAction<{ rewards: Rewards | null }>('journal/changed');

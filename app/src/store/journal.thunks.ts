@@ -1,4 +1,4 @@
-import type { Rewards } from '../domain/rewards';
+import type { Rewards } from '../domain/progress/rewards';
 import type { ServiceContext } from '../services/context';
 import * as spotService from '../services/spot.service';
 import type { SpotChange } from '../services/spotAction';

@@ -1,4 +1,4 @@
-import { PRUNED_CACHE_BYTES, VIEWPORTS_PER_PRUNING } from '../domain/tileCachePolicy';
+import { PRUNED_CACHE_BYTES, VIEWPORTS_PER_PRUNING } from '../domain/map/tileCachePolicy';
 import { appLaunched } from './lifecycle.events';
 import { viewportDisplayed } from './map.events';
 import type { StartListening } from './types';

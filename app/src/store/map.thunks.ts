@@ -1,5 +1,5 @@
-import type { MapLayer } from '../domain/mapLayers';
-import type { PositionedTile } from '../domain/tiles';
+import type { MapLayer } from '../domain/map/mapLayers';
+import type { PositionedTile } from '../domain/map/tiles';
 import type { Unsubscribe } from '../ports/LocationService';
 import { isLocationAllowed } from '../services/location.service';
 import * as tileService from '../services/tile.service';

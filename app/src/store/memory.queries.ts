@@ -1,4 +1,4 @@
-import type { MemoryFeed } from '../domain/memories';
+import type { MemoryFeed } from '../domain/progress/memories';
 import { countUnseenMemories, loadMemoryFeed, markMemoriesSeen } from '../services/memory.service';
 import { journalApi } from './journalApi';
 

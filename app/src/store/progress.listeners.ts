@@ -1,7 +1,7 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 
-import { listAchievements } from '../domain/achievements';
+import { listAchievements } from '../domain/progress/achievements';
 import { generateMemories } from '../services/memory.service';
 import { scheduleReminders } from '../services/reminder.service';
 import { grantEarnedRewards } from '../services/reward.service';

@@ -1,6 +1,6 @@
-import type { ChallengeStatus } from '../domain/challenges';
-import type { JournalTotals, ProgressSummary } from '../domain/progress';
-import type { TrophyStatus } from '../domain/trophies';
+import type { ChallengeStatus } from '../domain/progress/challenges';
+import type { JournalTotals, ProgressSummary } from '../domain/progress/progressSummary';
+import type { TrophyStatus } from '../domain/progress/trophies';
 import { loadChallenges } from '../services/challenge.service';
 import { loadJournalTotals, loadProgress } from '../services/progress.service';
 import { loadTrophies } from '../services/trophy.service';

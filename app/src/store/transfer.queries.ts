@@ -1,4 +1,4 @@
-import type { YearReview } from '../domain/yearReview';
+import type { YearReview } from '../domain/share/yearReview';
 import { type JournalSize, measureJournal } from '../services/export.service';
 import { loadYearReviews } from '../services/share.service';
 import { journalApi } from './journalApi';

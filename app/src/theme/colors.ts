@@ -1,5 +1,5 @@
 import type { FamilyId } from '../domain/catalog';
-import type { TrophyTier } from '../domain/trophies';
+import type { TrophyTier } from '../domain/progress/trophies';
 
 /** `secondary` and `accent` have a contrast below 4.5 on light surfaces: never use them for text. */
 export const lightColors = {

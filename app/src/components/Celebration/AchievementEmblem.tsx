@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Achievement } from '../../domain/achievements';
-import { CHALLENGE_ICONS } from '../../domain/challenges';
+import type { Achievement } from '../../domain/progress/achievements';
+import { CHALLENGE_ICONS } from '../../domain/progress/challenges';
 import { Medal } from '../Trophies/Medal';
 import { Icon, Text } from '../ui';
 import { useStyles } from './styles';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Achievement } from '../../domain/achievements';
+import type { Achievement } from '../../domain/progress/achievements';
 import { Text } from '../ui';
 import { AchievementEmblem } from './AchievementEmblem';
 import { describeAchievement } from './achievementText';

@@ -7,7 +7,7 @@ import Animated, {
     withSpring,
 } from 'react-native-reanimated';
 
-import type { Achievement } from '../../domain/achievements';
+import type { Achievement } from '../../domain/progress/achievements';
 import { AchievementEmblem } from './AchievementEmblem';
 import { Confetti } from './Confetti';
 import { Rays } from './Rays';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isUnlocked, TROPHIES } from '../../domain/trophies';
+import { isUnlocked, TROPHIES } from '../../domain/progress/trophies';
 import { useGetTrophiesQuery } from '../../store/progress.queries';
 import { ProgressBar, Text } from '../ui';
 import { useStyles } from './styles';

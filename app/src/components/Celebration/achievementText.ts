@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import type { Achievement } from '../../domain/achievements';
-import { CHALLENGE_XP } from '../../domain/challenges';
-import { TIER_START_VISIT_DAYS } from '../../domain/worldTier';
+import type { Achievement } from '../../domain/progress/achievements';
+import { CHALLENGE_XP } from '../../domain/progress/challenges';
+import { TIER_START_VISIT_DAYS } from '../../domain/progress/worldTier';
 import { getTrophyDescription, getTrophyName } from '../Trophies/trophyText';
 
 interface AchievementText {

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { calculateGuidance, getClockDirection } from '../../domain/compass';
+import { calculateGuidance, getClockDirection } from '../../domain/map/compass';
 import type { Coordinates } from '../../domain/types';
 import { useFormatters } from '../../locales/useFormatters';
 import type { PositionFix } from '../../ports/LocationService';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { formatCoordinates } from '../../domain/coordinates';
-import { getMapsAppUrl } from '../../domain/mapsAppUrl';
+import { getMapsAppUrl } from '../../domain/map/mapsAppUrl';
 import type { Spot } from '../../domain/types';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { Dialog, Icon, type LabeledAction, PressableScale, Text, useSnackbar } from '../ui';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Rewards } from '../../domain/rewards';
+import type { Rewards } from '../../domain/progress/rewards';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { useSnackbar } from '../ui';
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { MapLayer } from '../../domain/mapLayers';
+import type { MapLayer } from '../../domain/map/mapLayers';
 import { canUseLayer } from '../../domain/premium';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/selectors';

@@ -1,4 +1,4 @@
-import type { MapLayer } from '../../domain/mapLayers';
+import type { MapLayer } from '../../domain/map/mapLayers';
 
 export interface LayerOption {
     layer: MapLayer;

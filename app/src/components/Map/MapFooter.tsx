@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { calculateDistanceM } from '../../domain/geo';
+import { fitPositions } from '../../domain/map/viewport';
 import type { SpotSummary } from '../../domain/types';
-import { fitPositions } from '../../domain/viewport';
 import { selectPosition } from '../../store/device.slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectSpots } from '../../store/spots.slice';

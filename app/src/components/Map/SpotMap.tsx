@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createViewport, DETAIL_ZOOM } from '../../domain/viewport';
+import { createViewport, DETAIL_ZOOM } from '../../domain/map/viewport';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updateSettings } from '../../store/settings.thunks';
 import { selectSpotById } from '../../store/spots.slice';

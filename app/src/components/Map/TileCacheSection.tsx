@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TILE_CACHE_LIMIT_BYTES } from '../../domain/tileCachePolicy';
+import { TILE_CACHE_LIMIT_BYTES } from '../../domain/map/tileCachePolicy';
 import { useFormatters } from '../../locales/useFormatters';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { useGetTileCacheByteCountQuery } from '../../store/map.queries';

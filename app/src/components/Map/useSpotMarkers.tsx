@@ -11,7 +11,7 @@ import {
     haveSameMarkers,
     type SpotIndex,
     type SpotMarker,
-} from '../../domain/spotClusters';
+} from '../../domain/map/spotClusters';
 import type { SpotSummary } from '../../domain/types';
 import type { SurfaceMarker } from '../../ports/MapSurface';
 import { useAppSelector } from '../../store/hooks';

@@ -2,8 +2,8 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
-import { getChipLayers } from '../../domain/layerSelection';
-import type { MapLayer } from '../../domain/mapLayers';
+import { getChipLayers } from '../../domain/map/layerSelection';
+import type { MapLayer } from '../../domain/map/mapLayers';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/selectors';
 import { Chip, type IconName } from '../ui';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatAttribution, type MapLayer } from '../../domain/mapLayers';
+import { formatAttribution, type MapLayer } from '../../domain/map/mapLayers';
 import { selectNow } from '../../store/device.slice';
 import { useAppSelector } from '../../store/hooks';
 import { Dialog, Icon, PressableScale, Text } from '../ui';

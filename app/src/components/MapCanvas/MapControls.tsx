@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getFallbackReason } from '../../domain/layerSelection';
-import { createViewport, DETAIL_ZOOM } from '../../domain/viewport';
+import { getFallbackReason } from '../../domain/map/layerSelection';
+import { createViewport, DETAIL_ZOOM } from '../../domain/map/viewport';
 import { selectIsOnline } from '../../store/device.slice';
 import { useAppSelector } from '../../store/hooks';
 import { Banner } from '../ui';

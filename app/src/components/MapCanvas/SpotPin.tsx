@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 
 import { type FamilyId, getFamily } from '../../domain/catalog';
-import type { MapSize } from '../../domain/viewport';
+import type { MapSize } from '../../domain/map/viewport';
 import { lightTheme } from '../../theme';
 import { Icon } from '../ui';
 import { markerStyles } from './styles';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { MapLayer } from '../../domain/mapLayers';
+import type { MapLayer } from '../../domain/map/mapLayers';
 
 export function getLayerTitle(layer: MapLayer, t: TFunction): string {
     return layer.kind === 'national'

@@ -8,9 +8,9 @@ import {
     addRecentLayer,
     getDisplayedLayer,
     getViewportForLayer,
-} from '../../domain/layerSelection';
-import type { MapLayer } from '../../domain/mapLayers';
-import { chooseInitialViewport, type MapSize, type Viewport } from '../../domain/viewport';
+} from '../../domain/map/layerSelection';
+import type { MapLayer } from '../../domain/map/mapLayers';
+import { chooseInitialViewport, type MapSize, type Viewport } from '../../domain/map/viewport';
 import type { MapSurfaceHandle } from '../../ports/MapSurface';
 import { useAppDispatch } from '../../store/hooks';
 import { viewportDisplayed } from '../../store/map.events';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { getActiveLayer } from '../../domain/layerSelection';
-import { createLayerCatalog, type LayerCatalog, type MapLayer } from '../../domain/mapLayers';
+import { getActiveLayer } from '../../domain/map/layerSelection';
+import { createLayerCatalog, type LayerCatalog, type MapLayer } from '../../domain/map/mapLayers';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/selectors';

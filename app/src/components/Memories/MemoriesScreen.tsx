@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MemoryFeed } from '../../domain/memories';
+import type { MemoryFeed } from '../../domain/progress/memories';
 import { useFormatters } from '../../locales/useFormatters';
 import { useGetMemoryFeedQuery } from '../../store/memory.queries';
 import { Card, EmptyState, ErrorState, LoadingState, Screen, ScreenHeader } from '../ui';

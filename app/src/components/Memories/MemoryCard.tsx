@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { MemoryDetail } from '../../domain/memories';
+import type { MemoryDetail } from '../../domain/progress/memories';
 import type { LocalDate } from '../../domain/types';
 import { Badge, Card, Icon, SpotCover, Text } from '../ui';
 import { useStyles } from './styles';

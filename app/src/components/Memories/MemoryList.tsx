@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getMonthStart } from '../../domain/calendar';
-import type { MemoryDetail, MemoryFeed } from '../../domain/memories';
+import type { MemoryDetail, MemoryFeed } from '../../domain/progress/memories';
 import { capitalizeFirstLetter } from '../../locales/capitalization';
 import { useFormatters } from '../../locales/useFormatters';
 import { Card, Footnote, SectionHeader, useBottomInset } from '../ui';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import type { MemoryDetail } from '../../domain/memories';
+import type { MemoryDetail } from '../../domain/progress/memories';
 import { useMarkMemoriesSeenMutation } from '../../store/memory.queries';
 
 /**

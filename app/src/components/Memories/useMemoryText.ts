@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getActivity } from '../../domain/catalog';
-import { countElapsedYears, type MemoryDetail } from '../../domain/memories';
+import { countElapsedYears, type MemoryDetail } from '../../domain/progress/memories';
 import type { LocalDate } from '../../domain/types';
 import { useFormatters } from '../../locales/useFormatters';
 import { useAppTheme } from '../../theme';

@@ -4,10 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FamilyId } from '../../domain/catalog';
-import { getDisplayedLayer } from '../../domain/layerSelection';
-import { formatAttribution, type MapLayer } from '../../domain/mapLayers';
+import { getDisplayedLayer } from '../../domain/map/layerSelection';
+import { formatAttribution, type MapLayer } from '../../domain/map/mapLayers';
+import {
+    createViewport,
+    DETAIL_ZOOM,
+    type MapSize,
+    type Viewport,
+} from '../../domain/map/viewport';
 import type { Coordinates } from '../../domain/types';
-import { createViewport, DETAIL_ZOOM, type MapSize, type Viewport } from '../../domain/viewport';
 import { selectNow } from '../../store/device.slice';
 import { useAppSelector } from '../../store/hooks';
 import { SourceLogo } from '../MapCanvas/SourceLogo';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import type { MapLayer } from '../../domain/mapLayers';
-import { getVisibleTiles } from '../../domain/tiles';
-import type { MapSize, Viewport } from '../../domain/viewport';
+import type { MapLayer } from '../../domain/map/mapLayers';
+import { getVisibleTiles } from '../../domain/map/tiles';
+import type { MapSize, Viewport } from '../../domain/map/viewport';
 import type { TileImage } from '../../services/tile.service';
 import { selectIsOnline } from '../../store/device.slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

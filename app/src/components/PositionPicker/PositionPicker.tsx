@@ -4,8 +4,8 @@ import { Modal, View } from 'react-native';
 
 import type { FamilyId } from '../../domain/catalog';
 import { formatCoordinates } from '../../domain/coordinates';
+import { createViewport, DETAIL_ZOOM, isCenteredOn } from '../../domain/map/viewport';
 import type { Coordinates } from '../../domain/types';
-import { createViewport, DETAIL_ZOOM, isCenteredOn } from '../../domain/viewport';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { MapAttribution } from '../MapCanvas/MapAttribution';
 import { MapCanvas } from '../MapCanvas/MapCanvas';

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CHALLENGE_ICONS, CHALLENGE_XP, type ChallengeStatus } from '../../domain/challenges';
+import {
+    CHALLENGE_ICONS,
+    CHALLENGE_XP,
+    type ChallengeStatus,
+} from '../../domain/progress/challenges';
 import { capitalizeFirstLetter } from '../../locales/capitalization';
 import { useFormatters } from '../../locales/useFormatters';
 import { ProgressCount } from '../Trophies/ProgressCount';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { calculateLevelProgress } from '../../domain/level';
-import type { ProgressSummary } from '../../domain/progress';
+import { calculateLevelProgress } from '../../domain/progress/level';
+import type { ProgressSummary } from '../../domain/progress/progressSummary';
 import { useAppTheme } from '../../theme';
 import { Card, Logo, ProgressBar, Text } from '../ui';
 import { FernFrond } from './FernFrond';

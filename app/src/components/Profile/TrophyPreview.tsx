@@ -8,7 +8,7 @@ import {
     selectPreviewTrophies,
     type TrophyId,
     type TrophyStatus,
-} from '../../domain/trophies';
+} from '../../domain/progress/trophies';
 import { TrophySheet } from '../Trophies/TrophySheet';
 import { CompactTrophyTile } from '../Trophies/TrophyTile';
 import { useColumnCount } from '../Trophies/useColumnCount';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 
-import type { MonthlyVisitCount } from '../../domain/progress';
+import type { MonthlyVisitCount } from '../../domain/progress/progressSummary';
 import { useFormatters } from '../../locales/useFormatters';
 import { useAppTheme } from '../../theme';
 import { Card, IconTile, Text } from '../ui';

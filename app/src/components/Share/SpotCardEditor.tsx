@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getActivity, getFamily } from '../../domain/catalog';
-import { containsCoordinates } from '../../domain/shareCard';
+import { containsCoordinates } from '../../domain/share/shareCard';
 import type { Media, SpotDetail } from '../../domain/types';
 import { MAX_NAME_LENGTH } from '../../domain/validation';
 import { useDependencies } from '../../providers/DependenciesProvider';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { TierProgress } from '../../domain/worldTier';
+import type { TierProgress } from '../../domain/progress/worldTier';
 import { useAppTheme } from '../../theme';
 import { useCardStyles } from './card.styles';
 import { CardBrand, CardPicture, CardText } from './CardParts';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { chooseDefaultReview } from '../../domain/yearReview';
+import { chooseDefaultReview } from '../../domain/share/yearReview';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getActivity } from '../../domain/catalog';
-import type { YearReview } from '../../domain/yearReview';
+import type { YearReview } from '../../domain/share/yearReview';
 import { useFormatters } from '../../locales/useFormatters';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { darkTheme } from '../../theme';

@@ -1,4 +1,4 @@
-import { SHARE_CARD_SIZE } from '../../domain/shareCard';
+import { SHARE_CARD_SIZE } from '../../domain/share/shareCard';
 import { createUseStyles } from '../../theme';
 
 /** Every phone lays a card out at the same size, so that it wraps and exports alike. */

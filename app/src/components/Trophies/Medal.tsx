@@ -2,7 +2,7 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import type { TrophyTier } from '../../domain/trophies';
+import type { TrophyTier } from '../../domain/progress/trophies';
 import { useAppTheme } from '../../theme';
 import { Icon, type IconName } from '../ui';
 import { MEDAL_PATHS } from './medalShapes';

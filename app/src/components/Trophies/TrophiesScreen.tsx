@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isUnlocked } from '../../domain/trophies';
+import { isUnlocked } from '../../domain/progress/trophies';
 import { useGetTrophiesQuery } from '../../store/progress.queries';
 import { ErrorState, LoadingState, Screen, ScreenHeader, Text } from '../ui';
 import { useStyles } from './styles';

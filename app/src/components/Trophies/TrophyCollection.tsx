@@ -3,7 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isUnlocked, TROPHY_TIERS, type TrophyId, type TrophyStatus } from '../../domain/trophies';
+import {
+    isUnlocked,
+    TROPHY_TIERS,
+    type TrophyId,
+    type TrophyStatus,
+} from '../../domain/progress/trophies';
 import { useAppTheme } from '../../theme';
 import { EmptyState, StatCard, Tabs, useBottomInset } from '../ui';
 import { Medal } from './Medal';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { TrophyStatus } from '../../domain/trophies';
+import type { TrophyStatus } from '../../domain/progress/trophies';
 import { useFormatters } from '../../locales/useFormatters';
 import { Badge, Banner, BottomSheet, Button, Card, Footnote, ProgressBar, Text } from '../ui';
 import { Medal } from './Medal';

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { TrophyId, TrophyStatus } from '../../domain/trophies';
+import type { TrophyId, TrophyStatus } from '../../domain/progress/trophies';
 import { Card, Icon, PressableScale, Text } from '../ui';
 import { Medal } from './Medal';
 import { ProgressCount } from './ProgressCount';

@@ -1,4 +1,4 @@
-import type { TrophyTier } from '../../domain/trophies';
+import type { TrophyTier } from '../../domain/progress/trophies';
 
 /** Builds a closed path in a 100 × 100 view box from evenly spaced vertices, starting at the top. */
 function buildRadialPath(vertexCount: number, getRadius: (vertexIndex: number) => number): string {

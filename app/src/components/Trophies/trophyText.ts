@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Trophy } from '../../domain/trophies';
+import type { Trophy } from '../../domain/progress/trophies';
 
 export function getTrophyName(t: TFunction, { id }: Trophy): string {
     return t(`trophies.names.${id}`);

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { toLocalDate } from '../../domain/dates';
+import { calculatePhotoXp, VISIT_XP } from '../../domain/progress/xp';
 import { predictVisitEffect, type VisitFormValues } from '../../domain/visitForm';
-import { calculatePhotoXp, VISIT_XP } from '../../domain/xp';
 import { useAppSelector } from '../../store/hooks';
 import { useGetProgressQuery } from '../../store/progress.queries';
 import { selectToday } from '../../store/selectors';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { TierProgress } from '../../domain/progress/worldTier';
 import { WORLD_TIERS, type WorldTier } from '../../domain/types';
-import type { TierProgress } from '../../domain/worldTier';
 import { Card, Icon, IconTile, Text, type IconName } from '../ui';
 import { useStyles } from './TierCard.styles';
 import { TierSegments } from './TierSegments';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { canReachWorldTier } from '../../domain/premium';
+import type { TierProgress } from '../../domain/progress/worldTier';
 import { WORLD_TIERS } from '../../domain/types';
-import type { TierProgress } from '../../domain/worldTier';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/selectors';
 import { Icon, ProgressBar } from '../ui';

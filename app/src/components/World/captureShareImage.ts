@@ -1,6 +1,6 @@
 import { WebGLRenderTarget, type WebGLRenderer } from 'three';
 
-import { SHARE_CARD_SIZE } from '../../domain/shareCard';
+import { SHARE_CARD_SIZE } from '../../domain/share/shareCard';
 import type { GlSurface } from '../../ports/GlSurface';
 import type { WorldScene } from '../../scene/WorldScene';
 

@@ -1,7 +1,7 @@
 import { type Coords, DomUtil, type DoneCallback, GridLayer } from 'leaflet';
 
-import type { MapLayer } from '../../../../app/src/domain/mapLayers';
-import { TILE_SIZE } from '../../../../app/src/domain/mercator';
+import type { MapLayer } from '../../../../app/src/domain/map/mapLayers';
+import { TILE_SIZE } from '../../../../app/src/domain/map/mercator';
 import { loadTileImage } from '../../../../app/src/services/tile.service';
 import { browserTileCache } from './browserTileCache';
 

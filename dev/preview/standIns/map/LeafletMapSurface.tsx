@@ -17,8 +17,8 @@ import {
 } from 'react';
 
 import { unwrapDegrees, wrapDegrees } from '../../../../app/src/domain/angles';
+import { MAX_ZOOM, MIN_ZOOM } from '../../../../app/src/domain/map/viewport';
 import type { Coordinates } from '../../../../app/src/domain/types';
-import { MAX_ZOOM, MIN_ZOOM } from '../../../../app/src/domain/viewport';
 import type { MapSurfaceProps } from '../../../../app/src/ports/MapSurface';
 import { CachedTileLayer } from './CachedTileLayer';
 import { LeafletMarker } from './LeafletMarker';

@@ -1,5 +1,5 @@
-import { TILE_SIZE } from '../../../../app/src/domain/mercator';
-import type { Tile } from '../../../../app/src/domain/tiles';
+import { TILE_SIZE } from '../../../../app/src/domain/map/mercator';
+import type { Tile } from '../../../../app/src/domain/map/tiles';
 import { traceArea, traceIsoline } from './isolines';
 import { hashLatticePoint } from './noise';
 import type { TerrainPalette } from './palettes';

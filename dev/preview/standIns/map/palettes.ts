@@ -1,4 +1,4 @@
-import type { MapLayer } from '../../../../app/src/domain/mapLayers';
+import type { MapLayer } from '../../../../app/src/domain/map/mapLayers';
 
 type Rgb = [red: number, green: number, blue: number];
 

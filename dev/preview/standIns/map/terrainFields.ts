@@ -1,6 +1,6 @@
-import { TILE_SIZE } from '../../../../app/src/domain/mercator';
+import { TILE_SIZE } from '../../../../app/src/domain/map/mercator';
+import type { Tile } from '../../../../app/src/domain/map/tiles';
 import { clamp } from '../../../../app/src/domain/numbers';
-import type { Tile } from '../../../../app/src/domain/tiles';
 import { sampleFractalNoise, sampleNoise } from './noise';
 
 export const CELL_SIZE = 4;

@@ -1,6 +1,6 @@
 import { getPosition } from 'suncalc';
 
-import type { Coordinates } from './types';
+import type { Coordinates } from '../types';
 
 /** Civil twilight ends at 6° below the horizon, and the golden hour at 6° above it. */
 const TWILIGHT_ALTITUDE_DEGREES = 6;

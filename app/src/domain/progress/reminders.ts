@@ -1,9 +1,9 @@
 import { setHours } from 'date-fns/setHours';
 
-import { addDays, type DateRange } from './calendar';
-import { parseLocalDate, toLocalDate } from './dates';
+import { addDays, type DateRange } from '../calendar';
+import { parseLocalDate, toLocalDate } from '../dates';
+import { type LocalDate, MEMORY_KINDS } from '../types';
 import type { DueMemory } from './memories';
-import { type LocalDate, MEMORY_KINDS } from './types';
 
 const REMINDER_HOUR = 9;
 /** iOS keeps at most 64 pending notifications per app. */

@@ -1,7 +1,7 @@
-import { formatIsoWeek } from './calendar';
+import { formatIsoWeek } from '../calendar';
+import { calculateStreak, type Streak } from '../streak';
+import type { LocalDate, Progress } from '../types';
 import { calculateLevel } from './level';
-import { calculateStreak, type Streak } from './streak';
-import type { LocalDate, Progress } from './types';
 import { calculateTierProgress, type TierProgress } from './worldTier';
 
 export interface ProgressSummary extends Progress {

@@ -5,11 +5,11 @@ import {
     getMonth,
     getMonthStart,
     getYear,
-} from './calendar';
-import { type ActivityId, getActivity } from './catalog';
-import { toLocalDate } from './dates';
-import { getHemisphere, toNorthernMonth } from './season';
-import type { LocalDate, Memory, MemoryKind, Spot, SpotSummary, Visit } from './types';
+} from '../calendar';
+import { type ActivityId, getActivity } from '../catalog';
+import { toLocalDate } from '../dates';
+import { getHemisphere, toNorthernMonth } from '../season';
+import type { LocalDate, Memory, MemoryKind, Spot, SpotSummary, Visit } from '../types';
 
 const CATCH_UP_DAY_COUNT = 7;
 export const NEGLECTED_DAY_COUNT = 365;

@@ -1,5 +1,5 @@
-import { canReachWorldTier, getVisibleWorldTier } from './premium';
-import { WORLD_TIERS, type WorldTier } from './types';
+import { canReachWorldTier, getVisibleWorldTier } from '../premium';
+import { WORLD_TIERS, type WorldTier } from '../types';
 
 /** The count of distinct visit days at which each tier starts. */
 export const TIER_START_VISIT_DAYS: Record<WorldTier, number> = {

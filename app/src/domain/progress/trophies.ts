@@ -1,5 +1,5 @@
-import { calculateDistanceM } from './geo';
-import type { Coordinates } from './types';
+import { calculateDistanceM } from '../geo';
+import type { Coordinates } from '../types';
 
 export const TROPHY_TIERS = ['bronze', 'silver', 'gold', 'legendary'] as const;
 export type TrophyTier = (typeof TROPHY_TIERS)[number];

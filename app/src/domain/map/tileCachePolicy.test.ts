@@ -1,4 +1,4 @@
-import { getLayer } from '../../../dev/testing/mapFixtures';
+import { getLayer } from '../../../../dev/testing/mapFixtures';
 import { getLayerDirectoryName, getTilePath, selectTilesToEvict } from './tileCachePolicy';
 
 const TILES = [2, 3, 1].map((modifiedAt) => ({ modifiedAt, byteCount: 100 }));

@@ -1,4 +1,4 @@
-import type { MediaFile } from './types';
+import type { MediaFile } from '../types';
 
 export const SPOT_XP = 20;
 export const VISIT_XP = 10;

@@ -1,5 +1,5 @@
-import { buildSpotSummary } from '../../../dev/testing/builders';
-import { PHONE_MAP_SIZE } from '../../../dev/testing/mapFixtures';
+import { buildSpotSummary } from '../../../../dev/testing/builders';
+import { PHONE_MAP_SIZE } from '../../../../dev/testing/mapFixtures';
 import {
     type ClusterMarker,
     createSpotIndex,

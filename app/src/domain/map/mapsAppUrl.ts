@@ -1,4 +1,4 @@
-import type { Coordinates } from './types';
+import type { Coordinates } from '../types';
 
 /** Returns a link that opens `position`, and nothing else about the spot, in the maps app. */
 export function getMapsAppUrl({ lat, lon }: Coordinates, platform: string): string {

@@ -1,4 +1,4 @@
-import { getLayer } from '../../../dev/testing/mapFixtures';
+import { getLayer } from '../../../../dev/testing/mapFixtures';
 import { getParentTile, getVisibleTiles } from './tiles';
 
 const outdoorLayer = getLayer('outdoor');

@@ -1,6 +1,6 @@
-import { addDays, getMonth } from './calendar';
+import { addDays, getMonth } from '../calendar';
+import { CHALLENGE_PERIODS } from '../types';
 import { CHALLENGE_TEMPLATES, resolveChallenge, selectChallenge } from './challenges';
-import { CHALLENGE_PERIODS } from './types';
 
 const MONDAYS = Array.from({ length: 52 * 8 }, (_, index) => addDays('2026-01-05', index * 7));
 

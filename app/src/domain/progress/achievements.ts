@@ -1,7 +1,7 @@
+import type { WorldTier } from '../types';
 import type { CurrentChallenge } from './challenges';
 import type { Rewards } from './rewards';
 import { compareTrophyTiers, TROPHIES, type Trophy } from './trophies';
-import type { WorldTier } from './types';
 
 /** A reward that is celebrated. XP alone is not. */
 export type Achievement =

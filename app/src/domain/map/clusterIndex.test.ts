@@ -1,5 +1,5 @@
+import { createRandomGenerator } from '../random';
 import { clusterPoints, createClusterIndex, queryClusters } from './clusterIndex';
-import { createRandomGenerator } from './random';
 
 const ZOOM_LEVEL = 10;
 /** One dp at `ZOOM_LEVEL`, in world units. */

@@ -1,3 +1,5 @@
+import { clamp } from '../numbers';
+import type { Coordinates, SpotSummary } from '../types';
 import {
     type Cluster,
     type ClusterIndex,
@@ -6,8 +8,6 @@ import {
     queryClusters,
 } from './clusterIndex';
 import { getWorldSize, projectPosition, unprojectPoint, type WorldPoint } from './mercator';
-import { clamp } from './numbers';
-import type { Coordinates, SpotSummary } from './types';
 import { createViewport, getZoomLevel, type MapSize, MAX_ZOOM, type Viewport } from './viewport';
 
 export const MAX_MARKER_COUNT = 150;

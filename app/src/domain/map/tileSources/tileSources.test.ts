@@ -1,8 +1,8 @@
+import { getLayer } from '../../../../../dev/testing/mapFixtures';
 import { getFallbackReason } from '../layerSelection';
 import { createLayerCatalog } from '../mapLayers';
 import { getTileUrl, getVisibleTiles } from '../tiles';
 import type { Viewport } from '../viewport';
-import { getLayer } from '../../../../dev/testing/mapFixtures';
 
 const { layers } = createLayerCatalog({});
 

@@ -1,7 +1,7 @@
-import { wrapDegrees } from './angles';
+import { wrapDegrees } from '../angles';
+import type { Settings } from '../settings';
+import type { Coordinates } from '../types';
 import { getWorldSize, projectPosition, TILE_SIZE, unprojectPoint } from './mercator';
-import type { Settings } from './settings';
-import type { Coordinates } from './types';
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;

@@ -1,4 +1,4 @@
-import { hashString } from './random';
+import { hashString } from '../random';
 import type { Tile } from './tiles';
 import type { TileSource } from './tileSources/types';
 

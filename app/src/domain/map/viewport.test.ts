@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { PHONE_MAP_SIZE } from '../../../dev/testing/mapFixtures';
-import { wrapDegrees } from './angles';
+import { PHONE_MAP_SIZE } from '../../../../dev/testing/mapFixtures';
+import { wrapDegrees } from '../angles';
 import {
     chooseInitialViewport,
     containsPosition,

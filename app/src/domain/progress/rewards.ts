@@ -1,6 +1,6 @@
+import type { WorldTier } from '../types';
 import type { CurrentChallenge } from './challenges';
 import type { TrophyId } from './trophies';
-import type { WorldTier } from './types';
 
 /** What one action earned. */
 export interface Rewards {

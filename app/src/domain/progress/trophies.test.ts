@@ -1,5 +1,5 @@
-import { createI18n } from '../locales/i18n';
-import { LANGUAGES } from './settings';
+import { createI18n } from '../../locales/i18n';
+import { LANGUAGES } from '../settings';
 import { isUnlocked, selectPreviewTrophies, TROPHIES } from './trophies';
 
 test('there are 119 trophies with distinct ids', () => {

@@ -1,6 +1,6 @@
-import { getMonth, getPeriodRange, getWeekIndex, getYear } from './calendar';
-import { getSeason, type Hemisphere, type Season } from './season';
-import type { Challenge, ChallengePeriod, LocalDate } from './types';
+import { getMonth, getPeriodRange, getWeekIndex, getYear } from '../calendar';
+import { getSeason, type Hemisphere, type Season } from '../season';
+import type { Challenge, ChallengePeriod, LocalDate } from '../types';
 
 export const CHALLENGE_XP: Record<ChallengePeriod, number> = { week: 50, month: 150, season: 300 };
 

@@ -1,6 +1,6 @@
 /** Summaries of calendar years. They hold no spot name and no position. */
-import type { ActivityId } from './catalog';
-import type { LocalDate } from './types';
+import type { ActivityId } from '../catalog';
+import type { LocalDate } from '../types';
 
 export const TOP_ACTIVITY_COUNT = 3;
 export const BEST_PHOTO_COUNT = 3;

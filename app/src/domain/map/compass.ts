@@ -1,6 +1,6 @@
-import { unwrapDegrees } from './angles';
-import { calculateBearingDegrees, calculateDistanceM } from './geo';
-import type { Coordinates } from './types';
+import { unwrapDegrees } from '../angles';
+import { calculateBearingDegrees, calculateDistanceM } from '../geo';
+import type { Coordinates } from '../types';
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 const MIN_ARRIVAL_RADIUS_M = 10;

@@ -1,6 +1,6 @@
-import { RADIANS_PER_DEGREE } from './geo';
-import { clamp } from './numbers';
-import type { Coordinates } from './types';
+import { RADIANS_PER_DEGREE } from '../geo';
+import { clamp } from '../numbers';
+import type { Coordinates } from '../types';
 
 /** Width and height of a map tile in dp. */
 export const TILE_SIZE = 256;

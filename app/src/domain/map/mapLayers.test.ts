@@ -1,4 +1,4 @@
-import { getLayer } from '../../../dev/testing/mapFixtures';
+import { getLayer } from '../../../../dev/testing/mapFixtures';
 import { createLayerCatalog, formatAttribution, tileSourceOverridesSchema } from './mapLayers';
 
 const OVERRIDE = {

@@ -1,4 +1,4 @@
-import { parseCoordinates } from './coordinates';
+import { parseCoordinates } from '../coordinates';
 
 export const SHARE_CARD_SIZE = { width: 1080, height: 1350 };
 /** The same for every card, so that the file name reveals nothing. */

@@ -1,6 +1,6 @@
+import { canUseLayer } from '../premium';
+import type { Coordinates } from '../types';
 import type { LayerCatalog, MapLayer } from './mapLayers';
-import { canUseLayer } from './premium';
-import type { Coordinates } from './types';
 import { containsPosition, createViewport, getZoomLevel, type Viewport } from './viewport';
 
 /** Tiles enlarged by more zoom levels than this are too blurred to read. */
