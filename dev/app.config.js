@@ -1,5 +1,6 @@
 // The development build is built from app/, and loads this project's bundle by the same slug.
 const path = require('node:path');
+
 const { getConfig } = require('expo/config');
 
 const { exp } = getConfig(path.join(__dirname, '../app'), { skipPlugins: true });
