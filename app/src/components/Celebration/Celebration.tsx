@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Achievement } from '../../domain/achievements';
+import type { Achievement } from '../../domain/progress/achievements';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { durations, useAppTheme } from '../../theme';
-import { Button, Text, useIsShortScreen, useSnackbarDeferral } from '../ui';
+import { Button, Text, useBackButton, useIsShortScreen, useSnackbarDeferral } from '../ui';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { AchievementList } from './AchievementList';
 import { describeCelebration } from './achievementText';
@@ -44,19 +44,12 @@ export function Celebration({ achievements, onDismiss }: CelebrationProps): Reac
 
     useAnnouncement(label);
     useSnackbarDeferral();
+    useBackButton(onDismiss);
 
     useEffect(() => {
         Keyboard.dismiss();
         haptics.playEffect('success');
     }, [haptics]);
-
-    useEffect(() => {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            onDismiss();
-            return true;
-        });
-        return () => subscription.remove();
-    }, [onDismiss]);
 
     function openWorld(): void {
         onDismiss();

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { celebrationDismissed, selectPendingAchievements } from '../../store/celebration.slice';
@@ -24,7 +24,6 @@ export function CelebrationHost({ routeNames, children }: CelebrationHostProps):
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const achievements = useAppSelector(selectPendingAchievements);
-    const dismissCelebration = useCallback(() => dispatch(celebrationDismissed()), [dispatch]);
     const isVisible =
         achievements.length > 0 && !DEFERRING_ROUTE_NAMES.some((name) => routeNames.includes(name));
 
@@ -35,7 +34,10 @@ export function CelebrationHost({ routeNames, children }: CelebrationHostProps):
                 {children}
             </View>
             {isVisible && (
-                <Celebration achievements={achievements} onDismiss={dismissCelebration} />
+                <Celebration
+                    achievements={achievements}
+                    onDismiss={() => dispatch(celebrationDismissed())}
+                />
             )}
         </View>
     );

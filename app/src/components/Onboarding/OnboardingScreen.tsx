@@ -1,26 +1,16 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 
+import { useBackButton } from '../ui';
 import { INTRO_PANELS, IntroPager } from './IntroPager';
 import { SetupStep } from './SetupStep';
 
 /** The introduction panels, followed by the setup step. */
 export function OnboardingScreen(): ReactElement {
     const [stepIndex, setStepIndex] = useState(0);
+    const isFocused = useIsFocused();
 
-    useFocusEffect(
-        useCallback(() => {
-            if (Platform.OS !== 'android' || stepIndex === 0) {
-                return undefined;
-            }
-            const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-                setStepIndex(stepIndex - 1);
-                return true;
-            });
-            return () => subscription.remove();
-        }, [stepIndex]),
-    );
+    useBackButton(() => setStepIndex(stepIndex - 1), isFocused && stepIndex > 0);
 
     return stepIndex < INTRO_PANELS.length ? (
         <IntroPager panelIndex={stepIndex} onChangeIndex={setStepIndex} />

@@ -42,6 +42,7 @@ export { TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { CheckboxItem, SwitchItem } from './ToggleItem';
 export type { LabeledAction, StyleProps } from './types';
+export { useBackButton } from './useBackButton';
 export { useBottomInset } from './useBottomInset';
 export { useIsShortScreen } from './useIsShortScreen';
 export { waitForOverlayDismissal } from './useOverlayPresence';
