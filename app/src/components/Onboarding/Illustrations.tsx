@@ -105,7 +105,7 @@ export function DiscoveryIllustration({ width, height }: IllustrationProps): Rea
 export function WorldIllustration(size: IllustrationProps): ReactElement {
     return (
         <Image
-            source={require('../../../assets/world/tier-4.webp')}
+            source={require('../../../assets/world/onboarding.webp')}
             contentPosition={{ top: '30%', left: '50%' }}
             style={size}
         />

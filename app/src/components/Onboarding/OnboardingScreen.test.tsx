@@ -4,6 +4,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { createTestContext, type TestContext } from '../../../../dev/testing/createTestContext';
 import { pressControl } from '../../../../dev/testing/journalSteps';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { buildArchive } from '../../../../dev/testing/transferFiles';
 
 let context: TestContext;
 
@@ -70,7 +71,7 @@ test('choosing a language translates the screen', async () => {
 test('a granted permission is shown as allowed', async () => {
     await openSetupStep();
 
-    await pressControl('Allow location access');
+    await pressControl('Set up location access');
 
     expect(await screen.findByText('Allowed')).toBeOnTheScreen();
 });
@@ -79,8 +80,18 @@ test('a denied permission links to the system settings', async () => {
     context.photoLibrary.promptAnswer = 'denied';
     await openSetupStep();
 
-    await pressControl('Allow photo access');
+    await pressControl('Set up photo access');
     await pressControl('Open settings');
 
     expect(context.system.settingsOpenCount).toBe(1);
+});
+
+test('the setup step shows the spot count of a restored archive', async () => {
+    context.documentPicker.selection = { name: 'fernmark.zip', bytes: buildArchive() };
+    await openSetupStep();
+
+    await pressControl('Restore an archive');
+    await pressControl('Restore');
+
+    expect(await screen.findByText('2 spots')).toBeOnTheScreen();
 });

@@ -12,7 +12,10 @@ import { useStyles } from './styles';
 
 const ICONS = { photoLibrary: 'image-multiple', location: 'crosshairs-gps' } as const;
 
-/** Explains one optional permission, and requests it only when its button is pressed. */
+/**
+ * Explains one optional permission, and requests it only when its button is pressed. Apple's
+ * guidelines reserve the label "Allow" for the system prompt.
+ */
 export function PermissionCard({ portName }: { portName: keyof typeof ICONS }): ReactElement {
     const styles = useStyles();
     const { t } = useTranslation();

@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectLanguage } from '../../store/settings.slice';
+import { selectSpotCount } from '../../store/spots.slice';
 import { CloudRestoreItem } from '../CloudRestore/CloudRestoreItem';
 import { ArchiveRestoreItem } from '../Restore/ArchiveRestoreItem';
 import { useLanguageOptions } from '../Settings/useLanguageOptions';
 import { useUpdateSettings } from '../Settings/useUpdateSettings';
-import { Button, Footnote, ListGroup, RadioCard, Screen, SectionHeader, Text } from '../ui';
+import { Banner, Button, Footnote, ListGroup, RadioCard, Screen, SectionHeader, Text } from '../ui';
 import { PermissionCard } from './PermissionCard';
 import { useStyles } from './styles';
 
@@ -18,6 +19,7 @@ export function SetupStep(): ReactElement {
     const { t } = useTranslation();
     const { config } = useDependencies();
     const language = useAppSelector(selectLanguage);
+    const spotCount = useAppSelector(selectSpotCount);
     const languageOptions = useLanguageOptions();
     const updateSettings = useUpdateSettings();
 
@@ -25,10 +27,20 @@ export function SetupStep(): ReactElement {
         <Screen
             scrollable
             footer={
-                <Button
-                    label={t('common.continue')}
-                    onPress={() => updateSettings({ onboardingCompleted: true })}
-                />
+                <>
+                    {spotCount > 0 && (
+                        <Banner
+                            variant="info"
+                            icon="check-circle-outline"
+                            title={t('transfer.restore.done')}
+                            message={t('common.spotCount', { count: spotCount })}
+                        />
+                    )}
+                    <Button
+                        label={t('common.continue')}
+                        onPress={() => updateSettings({ onboardingCompleted: true })}
+                    />
+                </>
             }
         >
             <View style={styles.heading}>

@@ -5,7 +5,7 @@ export const onboarding: Translation<typeof source> = {
     journal: {
         title: 'Merk dir Orte zum Wiederkommen',
         message:
-            'Speichere einen Spot mit einem Tipp und ergänze Fotos, Sterne und Notizen zu jedem Besuch. Alles bleibt auf deinem Handy.',
+            'Speichere einen Spot per Fingertipp und ergänze Fotos, Sterne und Notizen zu jedem Besuch. Alles bleibt auf deinem Handy.',
         sampleSpotName: 'Dreitanneninsel',
     },
     discovery: {
@@ -27,7 +27,7 @@ export const onboarding: Translation<typeof source> = {
     permissions: {
         title: 'Berechtigungen',
         optional: 'Beide sind freiwillig. Fernmark funktioniert auch ohne sie.',
-        allow: 'Erlauben',
+        allow: 'Einrichten',
         granted: 'Erlaubt',
         limited: 'Auswahl',
         approximate: 'Ungefähr',
@@ -35,13 +35,13 @@ export const onboarding: Translation<typeof source> = {
             title: 'Fotos',
             message:
                 'Findet vergessene Spots in deiner Mediathek. Die Suche läuft nur auf diesem Handy.',
-            allow: 'Fotozugriff erlauben',
+            allow: 'Fotozugriff einrichten',
         },
         location: {
             title: 'Standort',
             message:
                 'Setzt einen Spot dorthin, wo du stehst. Wird nur bei geöffneter App verwendet.',
-            allow: 'Standortzugriff erlauben',
+            allow: 'Standortzugriff einrichten',
         },
     },
     restoreHeading: 'Schon ein Tagebuch?',

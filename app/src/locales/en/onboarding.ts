@@ -24,19 +24,19 @@ export const onboarding = {
     permissions: {
         title: 'Permissions',
         optional: 'Both are optional. Fernmark works without them.',
-        allow: 'Allow',
+        allow: 'Set up',
         granted: 'Allowed',
         limited: 'Some photos',
         approximate: 'Approximate',
         photoLibrary: {
             title: 'Photos',
             message: 'Finds forgotten spots in your library. The scan runs on this phone only.',
-            allow: 'Allow photo access',
+            allow: 'Set up photo access',
         },
         location: {
             title: 'Location',
             message: 'Places a spot where you stand. Used only while the app is open.',
-            allow: 'Allow location access',
+            allow: 'Set up location access',
         },
     },
     restoreHeading: 'Already have a journal?',

@@ -27,7 +27,7 @@ export const onboarding: Translation<typeof source> = {
     permissions: {
         title: 'Autorisations',
         optional: 'Les deux sont facultatives. Fernmark fonctionne sans elles.',
-        allow: 'Autoriser',
+        allow: 'Configurer',
         granted: 'Autorisé',
         limited: 'Sélection',
         approximate: 'Approximative',
@@ -35,12 +35,12 @@ export const onboarding: Translation<typeof source> = {
             title: 'Photos',
             message:
                 'Retrouve des spots oubliés dans votre photothèque. L’analyse reste sur ce téléphone.',
-            allow: 'Autoriser l’accès aux photos',
+            allow: 'Configurer l’accès aux photos',
         },
         location: {
             title: 'Position',
             message: 'Place un spot là où vous êtes. Utilisée seulement quand l’app est ouverte.',
-            allow: 'Autoriser l’accès à la position',
+            allow: 'Configurer l’accès à la position',
         },
     },
     restoreHeading: 'Vous avez déjà un journal\u00a0?',

@@ -27,7 +27,7 @@ export const onboarding: Translation<typeof source> = {
     permissions: {
         title: 'Autorizzazioni',
         optional: 'Sono entrambe facoltative. Fernmark funziona anche senza.',
-        allow: 'Consenti',
+        allow: 'Configura',
         granted: 'Consentito',
         limited: 'Alcune foto',
         approximate: 'Approssimativa',
@@ -35,12 +35,12 @@ export const onboarding: Translation<typeof source> = {
             title: 'Foto',
             message:
                 'Ritrova spot dimenticati nella tua libreria. L’analisi avviene solo su questo telefono.',
-            allow: 'Consenti l’accesso alle foto',
+            allow: 'Configura l’accesso alle foto',
         },
         location: {
             title: 'Posizione',
             message: 'Colloca uno spot dove ti trovi. Usata solo quando l’app è aperta.',
-            allow: 'Consenti l’accesso alla posizione',
+            allow: 'Configura l’accesso alla posizione',
         },
     },
     restoreHeading: 'Hai già un diario?',
