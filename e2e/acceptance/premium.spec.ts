@@ -8,6 +8,6 @@ test('acceptance 3: spot 31 of a free user opens Premium and is not saved', asyn
     await startSpot(app);
 
     await expect(app.getText('Room for every spot')).toBeVisible();
-    await expect(app.getText(/^The free journal holds 30 spots/)).toBeVisible();
+    await expect(app.getText(/^A free journal holds 30 spots/)).toBeVisible();
     expect(await app.queryRows('SELECT id FROM spots')).toHaveLength(30);
 });

@@ -26,6 +26,14 @@ it.each([
     );
 });
 
+it.each([
+    ['fr', 'a breaking space beside punctuation', fr, / [?!:;»]|« /],
+    ['de', 'an ellipsis without a no-break space', de, /[^\u00a0]…/],
+    ['it', 'English quotation marks', italian, /[“”]/],
+])('%s does not contain %s', (_language, _description, messages, pattern) => {
+    expect(JSON.stringify(messages)).not.toMatch(pattern);
+});
+
 it('uses the French singular for zero', () => {
     expect(createI18n('fr').t('common.photoCount', { count: 0 })).toMatch(/^0\sphoto$/);
 });

@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createLayerCatalog } from '../../domain/mapLayers';
+import { createLayerCatalog } from '../../domain/map/mapLayers';
 import { canUseLayer, FREE_MAX_WORLD_TIER, FREE_SPOT_LIMIT } from '../../domain/premium';
 import { WORLD_TIERS } from '../../domain/types';
 import { Card, Divider, Icon, type IconName, Text } from '../ui';
@@ -36,7 +36,7 @@ function listBenefits(t: TFunction): Benefit[] {
         {
             icon: 'layers',
             name: t('premium.benefits.maps'),
-            values: { free: String(freeLayerCount), premium: t('premium.benefits.all') },
+            values: { free: String(freeLayerCount), premium: t('premium.benefits.allMaps') },
         },
         {
             icon: 'forest',

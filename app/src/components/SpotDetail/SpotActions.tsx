@@ -2,10 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../theme';
 import { Button, IconButton, useBottomInset } from '../ui';
 import { useStyles } from './styles';
+
+/** On a narrower screen the icon would make the French and Italian labels wrap. */
+const MIN_ICON_SCREEN_WIDTH = 360;
 
 interface SpotActionsProps {
     spotId: string;
@@ -18,11 +22,12 @@ export function SpotActions({ spotId, onLogVisit }: SpotActionsProps): ReactElem
     const { t } = useTranslation();
     const navigation = useNavigation();
     const bottomInset = useBottomInset();
+    const { width } = useSafeAreaFrame();
 
     return (
         <View style={[styles.actions, { paddingBottom: bottomInset + spacing.md }]}>
             <Button
-                icon="plus"
+                icon={width >= MIN_ICON_SCREEN_WIDTH ? 'plus' : undefined}
                 label={t('visitEdit.newTitle')}
                 onPress={onLogVisit}
                 style={styles.fill}

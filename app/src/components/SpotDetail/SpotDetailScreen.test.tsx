@@ -57,5 +57,5 @@ test('a spot that no longer exists shows an explanation', async () => {
 
     await pressControl(/^Two Heron Cove/);
 
-    expect(await screen.findByText('This spot is gone')).toBeOnTheScreen();
+    expect(await screen.findByText('This spot no longer exists')).toBeOnTheScreen();
 });

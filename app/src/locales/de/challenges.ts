@@ -11,7 +11,7 @@ export const challenges: Translation<typeof source> = {
         autumn: 'Herbst',
     },
     daysLeft_one: 'letzter Tag',
-    daysLeft_other: 'noch {{count}} Tage',
+    daysLeft_other: 'noch\u00a0{{count}}\u00a0Tage',
     completed: 'geschafft',
     completedTitles: {
         week: 'Wochen-Challenge geschafft',

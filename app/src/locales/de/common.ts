@@ -21,7 +21,7 @@ export const common: Translation<typeof source> = {
     keepEditing: 'Weiter bearbeiten',
     openSettings: 'Einstellungen öffnen',
     clearSearch: 'Suche leeren',
-    loading: 'Wird geladen …',
+    loading: 'Wird geladen\u00a0…',
     required: 'Pflichtfeld',
     premium: 'Premium',
     unlockPremium: 'Mit Premium freischalten',
@@ -37,9 +37,9 @@ export const common: Translation<typeof source> = {
     scanPhotos: 'Meine Fotos durchsuchen',
     offline: 'Offline',
     errorTitle: 'Etwas ist schiefgelaufen',
-    errorMessage: 'Dein Tagebuch ist unversehrt. Bitte versuch es noch einmal.',
-    saveFailed: 'Speichern fehlgeschlagen. Bitte versuch es noch einmal.',
-    deleteFailed: 'Löschen fehlgeschlagen. Bitte versuch es noch einmal.',
+    errorMessage: 'Dein Tagebuch ist unversehrt. Bitte versuche es erneut.',
+    saveFailed: 'Speichern fehlgeschlagen. Bitte versuche es erneut.',
+    deleteFailed: 'Löschen fehlgeschlagen. Bitte versuche es erneut.',
     xpGain: '+{{xp, number}} XP',
     distanceAway: '{{distance}} entfernt',
     noVisits: 'Noch kein Besuch',
@@ -60,6 +60,6 @@ export const common: Translation<typeof source> = {
     startupError: {
         title: 'Dein Tagebuch lässt sich nicht öffnen',
         message:
-            'Es wurde nichts gelöscht. Prüfe, ob auf deinem Handy Speicher frei und Fernmark aktuell ist, und versuch es dann noch einmal.',
+            'Es wurde nichts gelöscht. Prüfe, ob auf deinem Handy Speicher frei und Fernmark aktuell ist, und versuche es dann erneut.',
     },
 };

@@ -26,7 +26,7 @@ export const directions: Translation<typeof source> = {
     },
     compass: {
         title: 'Kompass',
-        locating: 'Standort wird gesucht…',
+        locating: 'Standort wird gesucht\u00a0…',
         straightLine: 'Luftlinie',
         arrived: 'Du bist da',
         bearing: 'Richtung',
@@ -34,7 +34,7 @@ export const directions: Translation<typeof source> = {
         clockDirection: 'Der Spot liegt auf {{hour}} Uhr',
         hint: 'Funktioniert offline. Halte dein Handy flach und achte aufs Gelände: Der Pfeil kennt keine Wege.',
         noHeading: 'Kein Kompasssignal. Richte dein Handy nach Norden aus, um den Pfeil zu lesen.',
-        stalePosition: 'Ab deinem letzten bekannten Standort. Warten auf GPS…',
+        stalePosition: 'Ab deinem letzten bekannten Standort. Warten auf GPS\u00a0…',
         weakSignal: 'Dein Standort ist zu ungenau, um dem Pfeil so nah am Spot zu trauen.',
         spotMissing: 'Diesen Spot gibt es nicht mehr',
         points: {
@@ -51,7 +51,7 @@ export const directions: Translation<typeof source> = {
     locationFailures: {
         denied: 'Der Kompass braucht deinen Standort, um dir den Weg zu zeigen, und sendet ihn nirgendwohin.',
         servicesOff:
-            'Schalte den Standort in den Einstellungen deines Handys ein und versuch es noch einmal.',
-        timeout: 'Geh an eine Stelle mit freier Sicht zum Himmel und versuch es noch einmal.',
+            'Schalte den Standort in den Einstellungen deines Handys ein und versuche es erneut.',
+        timeout: 'Geh an eine Stelle mit freier Sicht zum Himmel und versuche es erneut.',
     },
 };

@@ -24,14 +24,14 @@ export const discovery: Translation<typeof source> = {
     locationDenied: {
         title: 'Aufnahmeorte sind verborgen',
         message:
-            'Dein Handy gibt die Fotos frei, aber nicht ihren Aufnahmeort. Erlaube in den Einstellungen den Zugriff auf alle Fotos.',
+            'Dein Handy gibt die Fotos frei, aber nicht ihren Aufnahmeort. Erlaube in seinen Einstellungen den Zugriff auf alle Fotos.',
     },
     scan: {
         scanning: 'Fotos werden durchsucht',
         completed: 'Fotos durchsucht',
         cancelled: 'Suche pausiert',
         failed: 'Die Suche wurde unterbrochen',
-        counting: 'Fotos werden gezählt …',
+        counting: 'Fotos werden gezählt\u00a0…',
         resumeHint: 'Sie macht dort weiter, wo sie aufgehört hat.',
         progress_one: '{{scannedCount, number}} von {{count, number}} Foto',
         progress_other: '{{scannedCount, number}} von {{count, number}} Fotos',

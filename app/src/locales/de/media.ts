@@ -13,8 +13,8 @@ export const media: Translation<typeof source> = {
         video: 'Video {{position, number}} von {{total, number}}',
     },
     removeItem: 'Entfernen: {{item}}',
-    picking: 'Auswahl wird geladen…',
-    copying: '{{position, number}} von {{total, number}} wird kopiert…',
+    picking: 'Auswahl wird geladen\u00a0…',
+    copying: '{{position, number}} von {{total, number}} wird kopiert\u00a0…',
     stopCopying: 'Stoppen',
     pickFailed:
         'Deine Auswahl konnte nicht geladen werden. Was nur in der Cloud liegt, braucht eine Verbindung.',

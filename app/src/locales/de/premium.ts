@@ -14,7 +14,7 @@ export const premium: Translation<typeof source> = {
         active: 'Alles gehört dir',
     },
     spotLimit:
-        'Das Gratis-Tagebuch fasst {{limit}} Spots, und deins ist voll. Alles darin bleibt dir erhalten.',
+        'Ein Gratis-Tagebuch fasst {{limit}} Spots, und deins ist voll. Alles darin bleibt dir erhalten.',
     benefits: {
         free: 'Gratis',
         spots: 'Spots',
@@ -25,6 +25,7 @@ export const premium: Translation<typeof source> = {
         backup: 'Online-Backup',
         unlimited: 'Beliebig',
         all: 'Alle',
+        allMaps: 'Alle',
         allTiers: 'Alle {{tierCount}}',
         basic: 'Basis',
         included: 'enthalten',
@@ -33,9 +34,9 @@ export const premium: Translation<typeof source> = {
     },
     plans: {
         label: 'Abo',
-        loading: 'Abos werden geladen …',
+        loading: 'Abos werden geladen\u00a0…',
         failedTitle: 'Die Abos konnten nicht geladen werden',
-        failedMessage: 'Prüfe deine Verbindung und versuche es noch einmal.',
+        failedMessage: 'Prüfe deine Verbindung und versuche es erneut.',
         month: 'Monatlich',
         year: 'Jährlich',
         billedMonthly: 'Monatlich abgerechnet',
@@ -45,7 +46,7 @@ export const premium: Translation<typeof source> = {
             month: 'Für {{price}} pro Monat abonnieren',
             year: 'Für {{price}} pro Jahr abonnieren',
         },
-        waiting: 'Warten auf den Store …',
+        waiting: 'Warten auf den Store\u00a0…',
         renewal: 'Verlängert sich automatisch. Jederzeit kündbar.',
     },
     notOnSale: {
@@ -71,7 +72,7 @@ export const premium: Translation<typeof source> = {
         },
         purchaseFailed: {
             title: 'Der Kauf hat nicht geklappt',
-            message: 'Es hat sich nichts geändert. Versuche es noch einmal.',
+            message: 'Es hat sich nichts geändert. Versuche es erneut.',
         },
         nothingToRestore: {
             title: 'Nichts wiederherzustellen',
@@ -79,8 +80,7 @@ export const premium: Translation<typeof source> = {
         },
         restoreFailed: {
             title: 'Käufe konnten nicht wiederhergestellt werden',
-            message:
-                'Es hat sich nichts geändert. Prüfe deine Verbindung und versuche es noch einmal.',
+            message: 'Es hat sich nichts geändert. Prüfe deine Verbindung und versuche es erneut.',
         },
     },
 };

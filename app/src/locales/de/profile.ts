@@ -32,7 +32,7 @@ export const profile: Translation<typeof source> = {
         empty: 'Trag einen Besuch ein, dann nimmt dein Jahr hier Gestalt an.',
     },
     yearInReview: {
-        title: 'Jahresrückblick',
-        subtitle: 'Dein Jahr draußen auf einem Bild',
+        title: 'Dein Jahr',
+        subtitle: 'Dein Rückblick auf einem Bild',
     },
 };

@@ -22,7 +22,7 @@ export const settings: Translation<typeof source> = {
             'Alle Spots, Besuche, Fotos, Videos, Trophäen und Einstellungen in Fernmark werden von diesem Handy entfernt. Das lässt sich nicht rückgängig machen.',
         kept: 'Deine Mediathek und ein vorhandenes Online-Backup bleiben erhalten.',
         confirm: 'Alles löschen',
-        failed: 'Einige Daten konnten nicht gelöscht werden. Bitte versuch es noch einmal.',
+        failed: 'Einige Daten konnten nicht gelöscht werden. Bitte versuche es erneut.',
     },
     privacy: {
         title: 'Datenschutz',

@@ -57,7 +57,7 @@ export const spotEdit: Translation<typeof source> = {
             'In diesem Link wurden keine Koordinaten gefunden. Öffne ihn und kopiere sie aus der Karte',
         visitInFuture: 'Ein Besuch kann nicht in der Zukunft liegen',
         spotLimitReached:
-            'Gratis sind {{freeSpotLimit, number}} Spots möglich. Für diesen brauchst du Premium.',
+            'Ein Gratis-Tagebuch fasst {{freeSpotLimit, number}} Spots. Für diesen brauchst du Premium.',
         mediaLimitReached:
             'Ein Spot fasst bis zu {{maxMediaCount, number}} Fotos und Videos. Entferne einige, um zu speichern.',
         saveFailed:
@@ -78,7 +78,7 @@ export const spotEdit: Translation<typeof source> = {
     },
     here: {
         locating: {
-            title: 'Standort wird gesucht…',
+            title: 'Standort wird gesucht\u00a0…',
             message: 'Unter freiem Himmel geht es am schnellsten.',
         },
         denied: {

@@ -15,9 +15,9 @@ export const spotList: Translation<typeof source> = {
         name: 'Name',
     },
     position: {
-        locating: 'Dein Standort wird gesucht…',
+        locating: 'Dein Standort wird gesucht\u00a0…',
         denied: 'Erlaube den Standortzugriff, um die nächsten Spots zuerst zu sehen.',
-        servicesOff: 'Schalte die Ortungsdienste ein, um die nächsten Spots zuerst zu sehen.',
+        servicesOff: 'Schalte die Ortung ein, um die nächsten Spots zuerst zu sehen.',
         unavailable: 'Dein Standort wurde nicht gefunden, darum stehen die neuesten Spots oben.',
         stale: 'Die Entfernungen gelten ab deinem letzten bekannten Standort.',
     },

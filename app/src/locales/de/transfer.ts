@@ -19,7 +19,7 @@ export const transfer: Translation<typeof source> = {
             fernmark: 'Fernmark-Tagebuch',
         },
         privacy: 'Die Datei wird nur auf diesem Handy gelesen.',
-        reading: 'Datei wird gelesen…',
+        reading: 'Datei wird gelesen\u00a0…',
         failedTitle: 'Diese Datei lässt sich nicht importieren',
         noPointsTitle: 'Keine Orte in dieser Datei',
         noPointsMessage:
@@ -31,9 +31,9 @@ export const transfer: Translation<typeof source> = {
         limitTitle_one: 'Noch Platz für {{count, number}} Spot',
         limitTitle_other: 'Noch Platz für {{count, number}} Spots',
         limitMessage:
-            'Ein kostenloses Tagebuch fasst {{limit}} Spots. Wähle aus, welche du behalten möchtest.',
+            'Ein Gratis-Tagebuch fasst {{limit}} Spots. Wähle aus, welche du behalten möchtest.',
         fullTitle: 'Dein Tagebuch ist voll',
-        fullMessage: 'Ein kostenloses Tagebuch fasst {{limit}} Spots. Premium hat kein Limit.',
+        fullMessage: 'Ein Gratis-Tagebuch fasst {{limit}} Spots. Premium hat kein Limit.',
         tabs: {
             new: 'Neu {{total, number}}',
             duplicates: 'Doppelt {{total, number}}',
@@ -78,7 +78,7 @@ export const transfer: Translation<typeof source> = {
         importVisits_one: '{{count, number}} Besuch importieren',
         importVisits_other: '{{count, number}} Besuche importieren',
         nothingToImport: 'Nichts zu importieren',
-        importing: 'Import läuft…',
+        importing: 'Import läuft\u00a0…',
         saveFailed:
             'Es wurde nichts importiert. Prüfe, ob dein Handy freien Speicher hat, und versuche es erneut.',
         doneTitle: 'Zum Tagebuch hinzugefügt',
@@ -106,7 +106,7 @@ export const transfer: Translation<typeof source> = {
         privacy:
             'Die Datei enthält die genaue Position jedes Spots. Teile sie nur mit Menschen, denen du vertraust.',
         action: 'Als {{format}} exportieren',
-        writing: 'Datei wird vorbereitet…',
+        writing: 'Datei wird vorbereitet\u00a0…',
         failed: 'Die Datei konnte nicht erstellt werden. Prüfe, ob dein Handy freien Speicher hat, und versuche es erneut.',
         emptyTitle: 'Noch nichts zu exportieren',
         emptyMessage:
@@ -128,7 +128,7 @@ export const transfer: Translation<typeof source> = {
         mediaCount: 'Fotos, Videos',
     },
     restore: {
-        unpacking: 'Archiv wird geprüft…',
+        unpacking: 'Archiv wird geprüft\u00a0…',
         failedTitle: 'Dieses Archiv lässt sich nicht wiederherstellen',
         title: 'Tagebuch wiederherstellen?',
         replaceTitle: 'Tagebuch ersetzen?',
@@ -145,7 +145,7 @@ export const transfer: Translation<typeof source> = {
             'Das Tagebuch auf diesem Handy wird ersetzt. Das lässt sich nicht rückgängig machen.',
         confirm: 'Wiederherstellen',
         replace: 'Ersetzen',
-        restoring: 'Tagebuch wird wiederhergestellt…',
+        restoring: 'Tagebuch wird wiederhergestellt\u00a0…',
         unchanged: 'Dein Tagebuch ist unverändert',
         done: 'Tagebuch wiederhergestellt',
     },

@@ -25,8 +25,7 @@ export const world: Translation<typeof source> = {
     },
     resetView: 'Ansicht zurücksetzen',
     share: 'Deine Welt teilen',
-    shareFailed:
-        'Das Bild deiner Welt konnte nicht erstellt werden. Bitte versuche es noch einmal.',
+    shareFailed: 'Das Bild deiner Welt konnte nicht erstellt werden. Bitte versuche es erneut.',
     tierPosition: 'Stufe {{tier}} von {{tierCount}}',
     daysOutdoors: 'Tage draußen',
     nextTier_one: 'Noch {{count, number}} Tag draußen bis zur Stufe <name>{{name}}</name>',

@@ -20,7 +20,7 @@ export const discovery = {
     locationDenied: {
         title: 'Photo locations are hidden',
         message:
-            'Fernmark can see your photos, but not where they were taken. Allow access to all photos in Settings.',
+            'Fernmark can see your photos, but not where they were taken. Allow access to all photos in your phone’s settings.',
     },
     scan: {
         scanning: 'Scanning your library',

@@ -33,7 +33,7 @@ export const memories = {
     },
     notifications: {
         title: 'Memory notifications',
-        subtitle: 'At 09:00, on days with a memory',
+        subtitle: 'At 9:00, on days with a memory',
         denied: 'Notifications for Fernmark are turned off on this phone.',
         anniversary: {
             title: 'On this day',

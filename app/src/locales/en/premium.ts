@@ -11,7 +11,7 @@ export const premium = {
         active: 'It’s all yours',
     },
     spotLimit:
-        'The free journal holds {{limit}} spots, and yours is full. Everything in it stays yours.',
+        'A free journal holds {{limit}} spots, and yours is full. Everything in it stays yours.',
     benefits: {
         free: 'Free',
         spots: 'Spots',
@@ -22,6 +22,7 @@ export const premium = {
         backup: 'Online backup',
         unlimited: 'Unlimited',
         all: 'All',
+        allMaps: 'All',
         allTiers: 'All {{tierCount}}',
         basic: 'Basic',
         included: 'included',

@@ -4,7 +4,7 @@ export const share = {
     failed: 'The card could not be created. Please try again.',
     noPosition: 'No names or positions of spots are on this card.',
     includeLocation: 'Include location',
-    locationOff: 'Off: no coordinates, map or place name in the image.',
+    locationOff: 'Off: no coordinates, map or place name on the card.',
     locationOn: 'On: anyone who sees the card can find this spot.',
     editTitle: 'Change the title',
     titleLabel: 'Title on the card',
@@ -12,7 +12,7 @@ export const share = {
     picture: 'Picture',
     photoOption: 'Photo {{photoNumber}}',
     illustrationOption: 'Illustration',
-    worldHeading: 'My World',
+    worldHeading: 'My world',
     outdoorDayCount_one: '{{count, number}} day outdoors',
     outdoorDayCount_other: '{{count, number}} days outdoors',
     year: {

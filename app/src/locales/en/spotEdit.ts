@@ -53,7 +53,7 @@ export const spotEdit = {
             'No coordinates were found in this link. Open it and copy them from the map',
         visitInFuture: 'A visit cannot be in the future',
         spotLimitReached:
-            'The free plan holds {{freeSpotLimit, number}} spots. Saving this one needs Premium.',
+            'A free journal holds {{freeSpotLimit, number}} spots. Saving this one needs Premium.',
         mediaLimitReached:
             'A spot holds up to {{maxMediaCount, number}} photos and videos. Remove some to save.',
         saveFailed:

@@ -134,7 +134,7 @@ export const transfer = {
             archive: 'Archive',
             backup: 'Backup',
         },
-        warning: 'The journal on this phone will be replaced. This can’t be undone.',
+        warning: 'The journal on this phone will be replaced. This cannot be undone.',
         confirm: 'Restore',
         replace: 'Replace',
         restoring: 'Restoring your journal…',

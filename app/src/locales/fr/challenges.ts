@@ -11,7 +11,7 @@ export const challenges: Translation<typeof source> = {
         autumn: 'Automne',
     },
     daysLeft_one: 'dernier jour',
-    daysLeft_other: 'encore {{count}} jours',
+    daysLeft_other: 'encore\u00a0{{count}}\u00a0jours',
     completed: 'réussi',
     completedTitles: {
         week: 'Défi de la semaine réussi',

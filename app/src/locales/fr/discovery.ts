@@ -23,7 +23,7 @@ export const discovery: Translation<typeof source> = {
     locationDenied: {
         title: 'Le lieu des photos est masqué',
         message:
-            'Votre téléphone donne accès aux photos, mais pas à leur lieu. Autorisez toutes les photos dans les réglages.',
+            'Votre téléphone donne accès aux photos, mais pas à leur lieu. Autorisez toutes les photos dans ses réglages.',
     },
     scan: {
         scanning: 'Analyse de vos photos',

@@ -21,7 +21,7 @@ export const map: Translation<typeof source> = {
     layerKinds: {
         outdoor: 'Avec relief',
         aerial: 'Imagerie',
-        national: 'Carte nationale',
+        national: 'Nationale',
     },
     fallback: {
         outsideBounds: '{{layer}} : zone non couverte. La carte plein air est affichée.',

@@ -14,7 +14,7 @@ export const premium: Translation<typeof source> = {
         active: 'Tout est à vous',
     },
     spotLimit:
-        'Le journal gratuit contient {{limit}} spots, et le vôtre est plein. Tout son contenu reste à vous.',
+        'Un journal gratuit contient {{limit}} spots, et le vôtre est plein. Tout son contenu reste à vous.',
     benefits: {
         free: 'Gratuit',
         spots: 'Spots',
@@ -25,6 +25,7 @@ export const premium: Translation<typeof source> = {
         backup: 'Sauvegarde en ligne',
         unlimited: 'Illimités',
         all: 'Tout',
+        allMaps: 'Toutes',
         allTiers: 'Les {{tierCount}}',
         basic: 'Base',
         included: 'inclus',

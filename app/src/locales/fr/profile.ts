@@ -32,7 +32,7 @@ export const profile: Translation<typeof source> = {
         empty: 'Notez une visite et votre année prendra forme ici.',
     },
     yearInReview: {
-        title: 'Bilan de l’année',
+        title: 'Rétrospective',
         subtitle: 'Votre année dehors en une image',
     },
 };

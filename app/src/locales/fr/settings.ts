@@ -55,7 +55,7 @@ export const settings: Translation<typeof source> = {
         deviceBackup: {
             title: 'La sauvegarde du téléphone',
             message:
-                'Sur iPhone, la sauvegarde du téléphone sur iCloud ou sur ordinateur inclut votre journal. Sur Android, Fernmark est exclu de la sauvegarde automatique des applications.',
+                'Sur iPhone, la sauvegarde du téléphone sur iCloud ou sur ordinateur inclut votre journal. Sur Android, Fernmark est exclu de la sauvegarde automatique des apps.',
         },
         controlHeading: 'Ce que vous décidez',
         sharing: {

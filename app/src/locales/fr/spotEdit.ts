@@ -57,7 +57,7 @@ export const spotEdit: Translation<typeof source> = {
             'Aucune coordonnée trouvée dans ce lien. Ouvrez-le et copiez-les depuis la carte',
         visitInFuture: 'Une visite ne peut pas être dans le futur',
         spotLimitReached:
-            'L’offre gratuite compte {{freeSpotLimit, number}} spots. Il faut Premium pour enregistrer celui-ci.',
+            'Un journal gratuit contient {{freeSpotLimit, number}} spots. Il faut Premium pour enregistrer celui-ci.',
         mediaLimitReached:
             'Un spot contient jusqu’à {{maxMediaCount, number}} photos et vidéos. Retirez-en pour enregistrer.',
         saveFailed:

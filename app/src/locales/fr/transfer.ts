@@ -9,11 +9,11 @@ export const transfer: Translation<typeof source> = {
         title: 'Importer',
         introTitle: 'Retrouvez tous vos lieux',
         introMessage:
-            'Choisissez un fichier d’une autre appli. Un aperçu s’affiche avant tout ajout.',
+            'Choisissez un fichier d’une autre app. Un aperçu s’affiche avant tout ajout.',
         chooseFile: 'Choisir un fichier',
         chooseAnotherFile: 'Choisir un autre fichier',
         sources: {
-            outdoor: 'Applis outdoor',
+            outdoor: 'Apps outdoor',
             google: 'Google Maps',
             spreadsheet: 'Tableurs',
             fernmark: 'Journal Fernmark',
@@ -23,7 +23,7 @@ export const transfer: Translation<typeof source> = {
         failedTitle: 'Impossible d’importer ce fichier',
         noPointsTitle: 'Aucun lieu dans ce fichier',
         noPointsMessage:
-            'Seuls les points isolés, comme les repères, deviennent des spots. Pas les traces ni les itinéraires.',
+            'Seuls les points isolés, comme les points GPS, deviennent des spots. Pas les traces ni les itinéraires.',
         foundCount_one: '{{count, number}} lieu trouvé',
         foundCount_other: '{{count, number}} lieux trouvés',
         changeFile: 'Changer',
@@ -101,7 +101,7 @@ export const transfer: Translation<typeof source> = {
             },
             gpx: {
                 title: 'Points GPS',
-                description: 'Noms, positions et notes, pour d’autres applis de cartes et les GPS.',
+                description: 'Noms, positions et notes, pour d’autres apps de cartes et les GPS.',
             },
         },
         privacy:
@@ -140,7 +140,7 @@ export const transfer: Translation<typeof source> = {
             archive: 'Archive',
             backup: 'Sauvegarde',
         },
-        warning: 'Le journal de ce téléphone sera remplacé. Cette action est irréversible.',
+        warning: 'Le journal de ce téléphone sera remplacé. Cette action est définitive.',
         confirm: 'Restaurer',
         replace: 'Remplacer',
         restoring: 'Restauration du journal…',
@@ -170,7 +170,7 @@ export const transfer: Translation<typeof source> = {
         notAnArchive:
             'Ce n’est pas une archive Fernmark complète. Choisissez le fichier ZIP que vous avez exporté. Pour les autres fichiers, utilisez « Importer des spots ».',
         newerVersion:
-            'Ce journal vient d’une version plus récente de Fernmark. Mettez l’appli à jour et réessayez.',
+            'Ce journal vient d’une version plus récente de Fernmark. Mettez l’app à jour et réessayez.',
         invalidSnapshot:
             'Le journal enregistré est endommagé ou a été modifié, il est donc illisible.',
         corruptMedia: 'Une photo ou une vidéo du journal enregistré est manquante ou endommagée.',

@@ -9,7 +9,7 @@ export const trophies: Translation<typeof source> = {
         bronze: 'Bronze',
         silver: 'Argent',
         gold: 'Or',
-        legendary: 'Légendaire',
+        legendary: 'Légende',
     },
     filters: {
         all: 'Tous',

@@ -11,7 +11,7 @@ export const challenges: Translation<typeof source> = {
         autumn: 'Autunno',
     },
     daysLeft_one: 'ultimo giorno',
-    daysLeft_other: 'ancora {{count}} giorni',
+    daysLeft_other: 'ancora\u00a0{{count}}\u00a0giorni',
     completed: 'completata',
     completedTitles: {
         week: 'Sfida settimanale completata',

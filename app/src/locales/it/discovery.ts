@@ -13,7 +13,7 @@ export const discovery: Translation<typeof source> = {
             'Per suggerirti degli spot, Fernmark deve leggere dove hai scattato le foto.',
         revoked: 'L’analisi si è fermata perché l’accesso alle foto è stato disattivato.',
         runsOnPhone: 'L’analisi avviene su questo telefono',
-        noUpload: 'Nessuna foto viene caricata',
+        noUpload: 'Nessuna foto viene inviata',
         partialAccess: 'Puoi autorizzare anche solo alcune foto',
     },
     limited: {
@@ -24,7 +24,7 @@ export const discovery: Translation<typeof source> = {
     locationDenied: {
         title: 'La posizione delle foto è nascosta',
         message:
-            'Fernmark vede le tue foto, ma non dove sono state scattate. Consenti l’accesso a tutte le foto nelle impostazioni.',
+            'Fernmark vede le tue foto, ma non dove sono state scattate. Consenti l’accesso a tutte le foto nelle impostazioni del telefono.',
     },
     scan: {
         scanning: 'Analisi delle foto',
@@ -40,7 +40,7 @@ export const discovery: Translation<typeof source> = {
         unreadable_other: '{{count, number}} foto non leggibili',
         resume: 'Riprendi',
         again: 'Ripeti',
-        privacy: 'Solo su questo telefono. Nulla viene caricato.',
+        privacy: 'Solo su questo telefono. Nulla viene inviato.',
     },
     empty: {
         searchingTitle: 'In cerca delle tue uscite',

@@ -21,7 +21,7 @@ export const map: Translation<typeof source> = {
     layerKinds: {
         outdoor: 'Con rilievo',
         aerial: 'Immagini',
-        national: 'Carta nazionale',
+        national: 'Nazionale',
     },
     fallback: {
         outsideBounds: '{{layer}}: zona non coperta. Stai vedendo la mappa per escursioni.',
@@ -31,8 +31,8 @@ export const map: Translation<typeof source> = {
     picker: {
         included: 'Incluse',
         moreCountries: 'Altri Paesi',
-        allMaps: 'Tutte le {{mapCount}} carte nazionali',
-        nationalMaps: 'Carte nazionali',
+        allMaps: 'Tutte le {{mapCount}} mappe nazionali',
+        nationalMaps: 'Mappe nazionali',
         unlock: 'Sblocca tutte le mappe',
     },
     positionPicker: {

@@ -14,7 +14,7 @@ export const premium: Translation<typeof source> = {
         active: 'È tutto tuo',
     },
     spotLimit:
-        'Il diario gratuito contiene {{limit}} spot e il tuo è pieno. Tutto ciò che contiene resta tuo.',
+        'Un diario gratuito contiene {{limit}} spot e il tuo è pieno. Tutto ciò che contiene resta tuo.',
     benefits: {
         free: 'Gratis',
         spots: 'Spot',
@@ -25,6 +25,7 @@ export const premium: Translation<typeof source> = {
         backup: 'Backup online',
         unlimited: 'Illimitati',
         all: 'Tutto',
+        allMaps: 'Tutte',
         allTiers: 'Tutti e {{tierCount}}',
         basic: 'Base',
         included: 'incluso',

@@ -33,6 +33,6 @@ export const profile: Translation<typeof source> = {
     },
     yearInReview: {
         title: 'Il tuo anno',
-        subtitle: 'Un anno all’aperto in un’immagine',
+        subtitle: 'Un anno all’aperto in una cartolina',
     },
 };

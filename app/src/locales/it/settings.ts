@@ -61,7 +61,7 @@ export const settings: Translation<typeof source> = {
         sharing: {
             title: 'Condivisione ed esportazione',
             message:
-                'Un’immagine condivisa mostra la posizione solo se la includi. I file esportati contengono le coordinate esatte, e aprire uno spot in un’altra app di mappe le comunica la sua posizione.',
+                'Una cartolina condivisa mostra la posizione solo se la includi. I file esportati contengono le coordinate esatte, e aprire uno spot in un’altra app di mappe le comunica la sua posizione.',
         },
         deletion: {
             title: 'Eliminazione',

@@ -7,7 +7,7 @@ export const share: Translation<typeof source> = {
     failed: 'Impossibile creare la cartolina. Riprova.',
     noPosition: 'Questa cartolina non mostra nomi né posizioni degli spot.',
     includeLocation: 'Includi la posizione',
-    locationOff: 'No: niente coordinate, mappa o località nell’immagine.',
+    locationOff: 'No: niente coordinate, mappa o località sulla cartolina.',
     locationOn: 'Sì: chi vede la cartolina può trovare questo spot.',
     editTitle: 'Cambia il titolo',
     titleLabel: 'Titolo della cartolina',

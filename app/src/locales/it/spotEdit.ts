@@ -55,7 +55,7 @@ export const spotEdit: Translation<typeof source> = {
             'Nessuna coordinata trovata in questo link. Aprilo e copiale dalla mappa',
         visitInFuture: 'Una visita non può essere nel futuro',
         spotLimitReached:
-            'Il piano gratuito include {{freeSpotLimit, number}} spot. Per salvare questo serve Premium.',
+            'Un diario gratuito contiene {{freeSpotLimit, number}} spot. Per salvare questo serve Premium.',
         mediaLimitReached:
             'Uno spot contiene fino a {{maxMediaCount, number}} foto e video. Rimuovine alcuni per salvare.',
         saveFailed:

@@ -141,7 +141,7 @@ export const transfer: Translation<typeof source> = {
             archive: 'Archivio',
             backup: 'Backup',
         },
-        warning: 'Il diario su questo telefono verrà sostituito. Non si può annullare.',
+        warning: 'Il diario su questo telefono verrà sostituito. L’azione è definitiva.',
         confirm: 'Ripristina',
         replace: 'Sostituisci',
         restoring: 'Ripristino del diario…',
@@ -157,18 +157,18 @@ export const transfer: Translation<typeof source> = {
         unsupportedFormat:
             'Fernmark legge GPX, KML, KMZ, GeoJSON, CSV e il proprio JSON. Salva i fogli di calcolo come CSV ed estrai prima i download di Google Takeout.',
         notUtf8:
-            'Il file non è in UTF-8, quindi gli accenti risulterebbero sbagliati. Salvalo di nuovo in UTF-8 (in Excel scegli “CSV UTF-8”).',
+            'Il file non è in UTF-8, quindi gli accenti risulterebbero sbagliati. Salvalo di nuovo in UTF-8 (in Excel scegli «CSV UTF-8»).',
         malformedFile: 'Il file è danneggiato o incompleto. Esportalo o scaricalo di nuovo.',
         unbalancedQuote:
             'Le virgolette nella riga {{rowNumber}} sono fuori posto o non vengono chiuse. Correggile e riprova.',
         missingCoordinateColumns:
-            'Nessuna colonna di coordinate trovata. Aggiungi un’intestazione con “Latitudine” e “Longitudine”, in gradi. Le coordinate UTM o svizzere vanno prima convertite.',
+            'Nessuna colonna di coordinate trovata. Aggiungi un’intestazione con «Latitudine» e «Longitudine», in gradi. Le coordinate UTM o svizzere vanno prima convertite.',
         ambiguousCoordinateColumns:
             'L’intestazione nella riga {{rowNumber}} ha più colonne per la stessa coordinata. Tieni una sola latitudine e una sola longitudine.',
         unexpectedArchive:
-            'Questo è un archivio Fernmark completo. Aprilo con “Ripristina un archivio” nelle impostazioni.',
+            'Questo è un archivio Fernmark completo. Aprilo con «Ripristina un archivio» nelle impostazioni.',
         notAnArchive:
-            'Questo non è un archivio Fernmark completo. Scegli il file ZIP che hai esportato. Per gli altri file usa “Importa spot”.',
+            'Questo non è un archivio Fernmark completo. Scegli il file ZIP che hai esportato. Per gli altri file usa «Importa spot».',
         newerVersion:
             'Questo diario viene da una versione più recente di Fernmark. Aggiorna l’app e riprova.',
         invalidSnapshot:
