@@ -1,5 +1,6 @@
 /** Runs the real SDK and inspects what it passes to `fetch`. */
 import type * as SentryModule from '@sentry/react-native';
+import { Platform } from 'react-native';
 
 import type * as AdapterModule from './crashReports.adapter';
 
@@ -12,6 +13,7 @@ const SPOT_NAME = 'Two Heron Cove';
 const NOTE = 'Put in below the old boathouse';
 const COORDINATES = '46.6184,8.2417';
 const TILE_URL = 'https://tiles.invalid/14/8567/5787.png';
+const BUNDLE_NAME = Platform.OS === 'ios' ? 'app:///main.jsbundle' : 'app:///index.android.bundle';
 const DEBUG_ID = '5b0f6a52-3c1d-4e8a-9f27-6d4c8b1a7e90';
 const PRIVATE_PATTERN = /Heron|boathouse|46\.6184|8\.2417|tiles\.invalid|8567\/5787/;
 
@@ -88,10 +90,10 @@ describe('with a DSN', () => {
         Object.assign(globalThis, { _sentryDebugIds: { [stack]: DEBUG_ID } });
         const event = await reportEvent(Object.assign(new Error(), { stack }));
         expect(event.debug_meta.images).toEqual([
-            { type: 'sourcemap', code_file: 'app:///main.jsbundle', debug_id: DEBUG_ID },
+            { type: 'sourcemap', code_file: BUNDLE_NAME, debug_id: DEBUG_ID },
         ]);
         expect(event.exception.values[0].stacktrace.frames).toMatchObject([
-            { filename: 'app:///main.jsbundle' },
+            { filename: BUNDLE_NAME },
         ]);
     });
 
