@@ -1,5 +1,3 @@
-import { isAnyOf } from '@reduxjs/toolkit';
-
 import { type AccountEventType, watchAccountEvents } from '../services/account.service';
 import { expireSession, handleRefusal, signOut } from './account.thunks';
 import { isCloudBackupsRejection } from './backup.queries';
@@ -7,11 +5,9 @@ import { selectIsAutomaticBackupDue, selectShouldConnect } from './backup.select
 import { backupCancelled, selectBackup } from './backup.slice';
 import { checkForConflict, startBackup } from './backup.thunks';
 import { journalChanged } from './journal.events';
-import { appForegrounded, appLaunched } from './lifecycle.events';
+import { appLaunched, isAppOpened } from './lifecycle.events';
 import { refreshEntitlement } from './premium.thunks';
 import type { AppThunk, StartListening } from './types';
-
-const isAppOpened = isAnyOf(appLaunched, appForegrounded);
 
 function refreshAccount(): AppThunk {
     return async (dispatch) => {
