@@ -2,6 +2,7 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { clamp } from '../../domain/numbers';
 import type { Media } from '../../domain/types';
 import { useStyles } from './styles';
 
@@ -29,7 +30,7 @@ export function MediaPager({
 
     function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
         const index = Math.round(nativeEvent.contentOffset.x / width);
-        onIndexChange(Math.min(Math.max(index, 0), media.length - 1));
+        onIndexChange(clamp(index, 0, media.length - 1));
     }
 
     return (

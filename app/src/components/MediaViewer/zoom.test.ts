@@ -2,7 +2,7 @@ import { constrainZoom, NO_ZOOM, scaleZoom } from './zoom';
 
 const VIEWPORT = { width: 400, height: 800 };
 const LANDSCAPE_IMAGE = { width: 2000, height: 1000 };
-const CENTRE = { x: 200, y: 400 };
+const CENTER = { x: 200, y: 400 };
 
 test('scaling keeps the content under the focal point in position', () => {
     expect(scaleZoom(NO_ZOOM, 2, { x: 300, y: 350 }, VIEWPORT)).toEqual({
@@ -16,7 +16,7 @@ test.each([
     [0.5, 1],
     [20, 6],
 ])('a factor of %d is limited to the scale %d', (factor, scale) => {
-    expect(scaleZoom(NO_ZOOM, factor, CENTRE, VIEWPORT).scale).toBe(scale);
+    expect(scaleZoom(NO_ZOOM, factor, CENTER, VIEWPORT).scale).toBe(scale);
 });
 
 test('panning stops at the edge of the image', () => {

@@ -29,11 +29,11 @@ function RecoveryActions({ creation }: SpotHereDialogProps): ReactElement {
     const { systemLinks } = useDependencies();
     return (
         <>
-            {creation.createSpotAtMapCentre ? (
+            {creation.createSpotAtMapCenter ? (
                 <Button
                     icon="map-marker-outline"
                     label={t('spotEdit.here.useMapCentre')}
-                    onPress={creation.createSpotAtMapCentre}
+                    onPress={creation.createSpotAtMapCenter}
                 />
             ) : (
                 <Button

@@ -15,7 +15,7 @@ export interface SpotCreation {
     createSpotHere: () => Promise<void>;
     createSpotAt: (position: Coordinates) => void;
     /** The fallback of `createSpotHere`. `null` while idle and until the user has opened the map. */
-    createSpotAtMapCentre: (() => void) | null;
+    createSpotAtMapCenter: (() => void) | null;
     createSpotByTyping: () => void;
     cancelLocating: () => void;
 }
@@ -85,7 +85,7 @@ export function useSpotCreation(): SpotCreation {
         status,
         createSpotHere,
         createSpotAt,
-        createSpotAtMapCentre:
+        createSpotAtMapCenter:
             mapViewport && (() => openForm(createSpotPosition(mapViewport, 'mapCentre'))),
         createSpotByTyping: () => openForm(),
         cancelLocating,

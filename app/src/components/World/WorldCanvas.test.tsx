@@ -41,11 +41,6 @@ async function provideContext(context: object) {
     await act(async () => screen.UNSAFE_getByType(GLView).props.onContextCreate(context));
 }
 
-// Hermes has no `FinalizationRegistry`. The adapter, which defines one, is loaded after this.
-beforeAll(() => {
-    Reflect.deleteProperty(globalThis, 'FinalizationRegistry');
-});
-
 // three.js warns about each renderer that @react-three/fiber creates or disposes.
 beforeAll(() => setConsoleFunction(() => {}));
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { clamp } from '../../domain/numbers';
 import { durations } from '../../theme';
 import { useStyles } from './ProgressBar.styles';
 import type { StyleProps } from './types';
@@ -24,7 +25,7 @@ export function ProgressBar({
     style,
 }: ProgressBarProps): ReactElement {
     const styles = useStyles();
-    const percentage = Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
+    const percentage = Math.round(clamp(progress || 0, 0, 1) * 100);
     const fillStyle = useAnimatedStyle(() => ({
         width: withTiming(`${percentage}%` as const, FILL_TIMING),
     }));

@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 
+import { clamp } from '../../domain/numbers';
 import { durations } from '../../theme';
 
 /** The exit animation plus a margin for the native dismissal that follows it. */
@@ -13,7 +14,7 @@ function recordDismissal(): void {
 }
 
 function getRemainingDismissalMs(): number {
-    return Math.min(Math.max(dismissalEndTime - performance.now(), 0), DISMISSAL_DURATION_MS);
+    return clamp(dismissalEndTime - performance.now(), 0, DISMISSAL_DURATION_MS);
 }
 
 /**
