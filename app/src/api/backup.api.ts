@@ -1,4 +1,4 @@
-import { BackupError } from '../domain/backupError';
+import { BackupError } from '../domain/backup/backupError';
 import type { Snapshot, SnapshotMedia } from '../domain/snapshot';
 import type { AppDependencies } from '../ports/AppDependencies';
 import type { FileRequest } from '../ports/FileTransfer';

@@ -1,6 +1,6 @@
 import axios, { type AxiosRequestConfig } from 'axios';
 
-import { BackupError } from '../domain/backupError';
+import { BackupError } from '../domain/backup/backupError';
 import type { AppDependencies } from '../ports/AppDependencies';
 import { parseResponse, throwUnreachableError } from './responses';
 

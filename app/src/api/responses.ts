@@ -1,5 +1,5 @@
 /** Converts HTTP responses to typed bodies or to a `BackupError`. */
-import { BackupError, type BackupErrorCode } from '../domain/backupError';
+import { BackupError, type BackupErrorCode } from '../domain/backup/backupError';
 import type { HttpResponse } from '../ports/FileTransfer';
 import type { components } from './schema.generated';
 

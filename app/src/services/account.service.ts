@@ -1,6 +1,6 @@
 import * as accountApi from '../api/account.api';
 import { type AccountEventType, subscribeToEvents } from '../api/events.api';
-import { isSignedIn } from '../domain/account';
+import { isSignedIn } from '../domain/backup/account';
 import type { Settings } from '../domain/settings';
 import { setBackedUpMedia } from '../storage/backup.repository';
 import type { ServiceContext } from './context';

@@ -1,6 +1,6 @@
 /** An archive is a ZIP file with the snapshot and every media file at its top level. */
+import { omitMedia, type OmittedMedia } from '../domain/backup/omittedMedia';
 import { decodeJson, decodeText } from '../domain/import/decode';
-import { omitMedia, type OmittedMedia } from '../domain/omittedMedia';
 import {
     getMediaFileName,
     parseSnapshot,

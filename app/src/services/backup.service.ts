@@ -1,7 +1,7 @@
 /** Online backup: uploads the media that the server lacks, then commits the snapshot. */
 import * as backupApi from '../api/backup.api';
-import { BackupError, hasBackupErrorCode } from '../domain/backupError';
-import { hasLostMostSpots } from '../domain/backupSchedule';
+import { BackupError, hasBackupErrorCode } from '../domain/backup/backupError';
+import { hasLostMostSpots } from '../domain/backup/backupSchedule';
 import {
     type JournalCounts,
     parseSnapshot,

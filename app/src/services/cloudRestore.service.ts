@@ -1,8 +1,8 @@
 /** Downloads an online backup into staging. restore.service.ts then replaces the journal. */
 import { getAccount } from '../api/account.api';
 import * as backupApi from '../api/backup.api';
-import { BackupError, hasBackupErrorCode } from '../domain/backupError';
-import { omitMedia } from '../domain/omittedMedia';
+import { BackupError, hasBackupErrorCode } from '../domain/backup/backupError';
+import { omitMedia } from '../domain/backup/omittedMedia';
 import { parseSnapshot, type SnapshotMedia } from '../domain/snapshot';
 import { recordBackup, type SnapshotSummary } from './backup.service';
 import type { ServiceContext } from './context';

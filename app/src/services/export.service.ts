@@ -1,5 +1,5 @@
+import type { OmittedMedia } from '../domain/backup/omittedMedia';
 import { formatGpx } from '../domain/gpxExport';
-import type { OmittedMedia } from '../domain/omittedMedia';
 import type { JournalCounts } from '../domain/snapshot';
 import type { ZipTaskOptions } from '../ports/ZipArchiver';
 import { countJournal, sumMediaByteCounts } from '../storage/snapshot.repository';

@@ -6,8 +6,8 @@
  * new ones in does not affect the old journal. The row transaction is the only switch: a crash
  * before it leaves the old journal, a crash after it the new one, each with some orphan files.
  */
+import { omitMedia, type ReducedSnapshot } from '../domain/backup/omittedMedia';
 import { getThumbnailPath } from '../domain/mediaPaths';
-import { omitMedia, type ReducedSnapshot } from '../domain/omittedMedia';
 import {
     getMediaFileName,
     type JournalCounts,

@@ -1,5 +1,5 @@
 import { createFakeDependencies } from '../../../dev/fakes/createFakeDependencies';
-import { BackupError } from '../domain/backupError';
+import { BackupError } from '../domain/backup/backupError';
 import type { SnapshotMedia } from '../domain/snapshot';
 import { TransferSession, type TransferStatus } from './transferSession';
 

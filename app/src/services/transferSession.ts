@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 
 import type { FileOptions } from '../api/backup.api';
-import { BackupError } from '../domain/backupError';
-import { getRetryDelayMs } from '../domain/backupSchedule';
+import { BackupError } from '../domain/backup/backupError';
+import { getRetryDelayMs } from '../domain/backup/backupSchedule';
 import type { SnapshotMedia } from '../domain/snapshot';
 import type { NetworkMonitor } from '../ports/NetworkMonitor';
 import type { ServiceContext } from './context';

@@ -1,4 +1,4 @@
-import { BackupError } from '../domain/backupError';
+import { BackupError } from '../domain/backup/backupError';
 import * as accountService from '../services/account.service';
 import { backupCancelled } from './backup.slice';
 import { createServiceThunk } from './createServiceThunk';

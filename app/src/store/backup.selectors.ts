@@ -1,6 +1,6 @@
-import { isSessionExpired, isSignedIn } from '../domain/account';
-import { isTransientError } from '../domain/backupError';
-import { isAutomaticBackupDue } from '../domain/backupSchedule';
+import { isSessionExpired, isSignedIn } from '../domain/backup/account';
+import { isTransientError } from '../domain/backup/backupError';
+import { isAutomaticBackupDue } from '../domain/backup/backupSchedule';
 import { canUseBackup } from '../domain/premium';
 import { selectIsAppActive, selectIsOnline, selectNow } from './device.slice';
 import { selectIsPremium } from './selectors';

@@ -1,6 +1,6 @@
 import { addListener, isAnyOf, removeListener } from '@reduxjs/toolkit';
 
-import { hasBackupErrorCode } from '../domain/backupError';
+import { hasBackupErrorCode } from '../domain/backup/backupError';
 import * as backupService from '../services/backup.service';
 import * as cloudRestoreService from '../services/cloudRestore.service';
 import type { RestorePlan } from '../services/restore.service';

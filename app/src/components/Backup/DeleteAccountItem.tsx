@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasBackupErrorCode } from '../../domain/backupError';
+import { hasBackupErrorCode } from '../../domain/backup/backupError';
 import { deleteAccount } from '../../store/account.thunks';
 import { selectAccountEmail } from '../../store/backup.selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isSessionExpired } from '../../domain/account';
+import { isSessionExpired } from '../../domain/backup/account';
 import { useAppSelector } from '../../store/hooks';
 import { Button, Text } from '../ui';
 import { PanelHeader } from './PanelHeader';

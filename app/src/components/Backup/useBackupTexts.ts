@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 
-import { BackupError } from '../../domain/backupError';
+import { BackupError } from '../../domain/backup/backupError';
 import { useFormatters } from '../../locales/useFormatters';
 import { selectNow } from '../../store/device.slice';
 import { useAppSelector } from '../../store/hooks';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { OmittedMedia } from '../../domain/omittedMedia';
+import type { OmittedMedia } from '../../domain/backup/omittedMedia';
 import { OmittedMediaBanner } from '../Transfer/OmittedMediaBanner';
 import { useTransferTask } from '../Transfer/useTransferTask';
 import { Banner, Button, EmptyState, Screen } from '../ui';

@@ -7,7 +7,7 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated';
 
-import { CODE_LENGTH } from '../../domain/account';
+import { CODE_LENGTH } from '../../domain/backup/account';
 import { Text } from '../ui';
 import { useStyles } from './styles';
 

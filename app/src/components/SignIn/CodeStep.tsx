@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CODE_LENGTH } from '../../domain/account';
+import { CODE_LENGTH } from '../../domain/backup/account';
+import { formatDuration } from '../../locales/formatters';
 import { useBackupTexts } from '../Backup/useBackupTexts';
 import { useCountdown } from '../Backup/useCountdown';
-import { formatDuration } from '../../locales/formatters';
 import { Banner, Button, FieldError, Footnote, Text, TextLink } from '../ui';
 import { CodeInput } from './CodeInput';
 import { useStyles } from './styles';

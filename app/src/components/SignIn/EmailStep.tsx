@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { emailSchema } from '../../domain/account';
-import { hasBackupErrorCode } from '../../domain/backupError';
+import { emailSchema } from '../../domain/backup/account';
+import { hasBackupErrorCode } from '../../domain/backup/backupError';
 import { requestCode } from '../../store/account.thunks';
 import { useAppDispatch } from '../../store/hooks';
 import { useBackupTexts } from '../Backup/useBackupTexts';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { CODE_LENGTH, CODE_LIFETIME_MS, extractCodeDigits } from '../../domain/account';
-import { hasBackupErrorCode } from '../../domain/backupError';
+import { CODE_LENGTH, CODE_LIFETIME_MS, extractCodeDigits } from '../../domain/backup/account';
+import { hasBackupErrorCode } from '../../domain/backup/backupError';
 import { useDependencies } from '../../providers/DependenciesProvider';
 import { requestCode, signIn } from '../../store/account.thunks';
 import { useAppDispatch } from '../../store/hooks';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { OmittedMedia } from '../../domain/omittedMedia';
+import type { OmittedMedia } from '../../domain/backup/omittedMedia';
 import { Banner } from '../ui';
 
 const MAX_LISTED_SPOT_COUNT = 5;

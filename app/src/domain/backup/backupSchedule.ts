@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import type { Settings } from '../settings';
 import { isTransientError } from './backupError';
-import type { Settings } from './settings';
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 const MIN_LOST_SPOT_COUNT = 10;

@@ -1,5 +1,5 @@
 /** One damaged file must not keep the rest of a journal from reaching another phone. */
-import type { Snapshot, SnapshotMedia } from './snapshot';
+import type { Snapshot, SnapshotMedia } from '../snapshot';
 
 export interface OmittedMedia {
     mediaCount: number;

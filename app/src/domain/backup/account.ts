@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Settings } from './settings';
+import type { Settings } from '../settings';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MS = 10 * 60_000;
