@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import type { TestContext } from './createTestContext';
-import { pressControl } from './journalSteps';
+import { openTab, pressControl } from './journalSteps';
 import { renderApp } from './renderApp';
 
 /** Opens Settings and presses `rowTitle`. A document picker then returns a file with `content`. */
@@ -13,7 +13,7 @@ export async function openTransferRow(
     const bytes = typeof content === 'string' ? strToU8(content) : content;
     context.documentPicker.selection = { name: 'picked', bytes };
     await renderApp(context);
-    await pressControl('Profile', 'tab');
+    await openTab('Profile');
     await pressControl('Settings');
     await pressControl(rowTitle);
 }
