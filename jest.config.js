@@ -48,7 +48,6 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    resolver: '<rootDir>/dev/testing/reactNativeResolver.js',
     testMatch: ['**/*.test.tsx', '**/adapters/**/*.test.ts'],
     setupFiles: [
         ...sharedConfig.setupFiles,
