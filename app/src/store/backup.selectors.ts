@@ -32,10 +32,14 @@ export function selectAccountEmail(state: RootState): string {
 }
 
 /** Automatic backup is on, and cannot succeed until the user acts. */
-export function selectIsAutomaticBackupBlocked({ settings, backup }: RootState): boolean {
+export function selectIsAutomaticBackupBlocked(state: RootState): boolean {
+    const { settings, backup } = state;
     const hasPermanentError = backup.error !== null && !isTransientError(backup.error);
     return (
         settings.automaticBackup &&
-        (isSessionExpired(settings) || backup.conflict !== null || hasPermanentError)
+        (!selectCanUseBackup(state) ||
+            isSessionExpired(settings) ||
+            backup.conflict !== null ||
+            hasPermanentError)
     );
 }

@@ -15,7 +15,7 @@ export function AutomaticBackupItem(): ReactElement {
     const isEnabled = useAppSelector((state) => state.settings.automaticBackup);
 
     function changeValue(automaticBackup: boolean): void {
-        if (canUseBackup) {
+        if (canUseBackup || !automaticBackup) {
             updateSettings({ automaticBackup });
         } else {
             navigation.navigate('Premium', { reason: 'backup' });
@@ -26,8 +26,12 @@ export function AutomaticBackupItem(): ReactElement {
         <SwitchItem
             icon="autorenew"
             title={t('backup.automatic.title')}
-            subtitle={t('backup.automatic.subtitle')}
-            value={isEnabled && canUseBackup}
+            subtitle={t(
+                isEnabled && !canUseBackup
+                    ? 'backup.automatic.paused'
+                    : 'backup.automatic.subtitle',
+            )}
+            value={isEnabled}
             onValueChange={changeValue}
         />
     );

@@ -67,3 +67,22 @@ describe('BackupSection', () => {
         expect(await screen.findByText('Automatic backup needs your attention')).toBeOnTheScreen();
     });
 });
+
+describe('automatic backup after Premium lapses', () => {
+    beforeEach(async () => {
+        await context.billing.lapsePremium();
+        await context.settings.update({ automaticBackup: true, premium: false });
+    });
+
+    it('is reported on the home screen', async () => {
+        await renderApp(context);
+        expect(await screen.findByText('Automatic backup needs your attention')).toBeOnTheScreen();
+    });
+
+    it('can be turned off', async () => {
+        await renderApp(context);
+        await pressControl('Settings');
+        await pressControl(/^Automatic backup/, 'switch');
+        expect(context.settings.get().automaticBackup).toBe(false);
+    });
+});

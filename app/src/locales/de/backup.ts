@@ -34,6 +34,7 @@ export const backup: Translation<typeof source> = {
         retrying: 'Verbindungsproblem. Neuer Versuch in {{duration}}',
     },
     automatic: {
+        paused: 'Pausiert, bis du Premium verlängerst',
         blocked: 'Das automatische Backup ist angehalten',
         title: 'Automatisches Backup',
         subtitle: 'Im WLAN, höchstens einmal täglich',

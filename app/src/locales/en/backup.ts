@@ -31,6 +31,7 @@ export const backup = {
         retrying: 'Connection problem. Trying again in {{duration}}',
     },
     automatic: {
+        paused: 'Paused until you renew Premium',
         blocked: 'Automatic backup needs your attention',
         title: 'Automatic backup',
         subtitle: 'On Wi-Fi, at most once a day',

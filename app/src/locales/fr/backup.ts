@@ -34,6 +34,7 @@ export const backup: Translation<typeof source> = {
         retrying: 'Problème de connexion. Nouvel essai dans {{duration}}',
     },
     automatic: {
+        paused: 'En pause jusqu’au renouvellement de Premium',
         blocked: 'La sauvegarde automatique est bloquée',
         title: 'Sauvegarde automatique',
         subtitle: 'En Wi-Fi, une fois par jour au plus',

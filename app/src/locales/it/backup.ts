@@ -34,6 +34,7 @@ export const backup: Translation<typeof source> = {
         retrying: 'Problema di connessione. Nuovo tentativo tra {{duration}}',
     },
     automatic: {
+        paused: 'In pausa finché non rinnovi Premium',
         blocked: 'Il backup automatico è fermo',
         title: 'Backup automatico',
         subtitle: 'Con Wi-Fi, al massimo una volta al giorno',
