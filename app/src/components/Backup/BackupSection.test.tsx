@@ -83,6 +83,6 @@ describe('automatic backup after Premium lapses', () => {
         await renderApp(context);
         await pressControl('Settings');
         await pressControl(/^Automatic backup/, 'switch');
-        expect(context.settings.get().automaticBackup).toBe(false);
+        expect(screen.getByRole('switch', { name: /^Automatic backup/ })).not.toBeChecked();
     });
 });
