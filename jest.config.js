@@ -57,4 +57,9 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
     setupFilesAfterEnv: ['<rootDir>/dev/testing/configureTestingLibrary.ts'],
 }));
 
-module.exports = { projects: [logicProject, ...platformProjects], testTimeout: 120_000 };
+module.exports = {
+    projects: [logicProject, ...platformProjects],
+    testTimeout: 120_000,
+    maxWorkers: '100%',
+    workerIdleMemoryLimit: '2GB',
+};

@@ -17,7 +17,6 @@ function findChromium(): string {
 
 export default defineConfig({
     testDir: 'e2e',
-    outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
     workers: 2,
