@@ -39,7 +39,11 @@ export function ScanStatusCard({ scan }: { scan: PhotoScan }): ReactElement {
         <Card variant="inverse" style={styles.card}>
             <View style={styles.header}>
                 <View style={styles.texts}>
-                    <Text aria-live="polite" variant="subtitle" color="onInverseSurface">
+                    <Text
+                        accessibilityLiveRegion="polite"
+                        variant="subtitle"
+                        color="onInverseSurface"
+                    >
                         {t(STATUS_KEYS[status].title)}
                     </Text>
                     <Text variant="caption" color="onInverseSurface">

@@ -27,7 +27,7 @@ export function ResultsHeader({ search }: { search: SpotSearch }): ReactElement 
     return (
         <View>
             <View style={styles.resultsRow}>
-                <Text aria-live="polite" variant="caption" color="textSecondary">
+                <Text accessibilityLiveRegion="polite" variant="caption" color="textSecondary">
                     {t('common.spotCount', { count: results.length })}
                 </Text>
                 <TextLink

@@ -39,6 +39,12 @@ test('typing narrows the list', async () => {
     expect(getListedNames()).toEqual(['Zürichsee']);
 });
 
+test('the result count is a native live region', async () => {
+    await renderSpotList(context);
+
+    expect(screen.getByText('2 spots')).toHaveProp('accessibilityLiveRegion', 'polite');
+});
+
 test('the no-result state restores the whole list', async () => {
     await renderSpotList(context);
     await enterText('Search by name', 'volcano');
