@@ -16,6 +16,10 @@ test('plays while isPlaying is true', () => {
     expect(mockPlayer.play).toHaveBeenCalledTimes(1);
 });
 
+test('passes the label to the native view as accessibilityLabel', () => {
+    expect(screen.root).toHaveProp('accessibilityLabel', 'Video');
+});
+
 test('pauses when isPlaying becomes false', () => {
     screen.rerender(<VideoPlayer {...PROPS} isPlaying={false} />);
     expect(mockPlayer.pause).toHaveBeenCalledTimes(1);

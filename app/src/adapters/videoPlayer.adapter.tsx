@@ -18,7 +18,7 @@ export function VideoPlayer({ uri, isPlaying, label, style }: VideoPlayerProps):
     return (
         <VideoView
             player={player}
-            aria-label={label}
+            accessibilityLabel={label}
             contentFit="contain"
             surfaceType="textureView"
             nativeControls

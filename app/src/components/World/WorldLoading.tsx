@@ -16,7 +16,9 @@ export function WorldLoading({ atmosphere }: { atmosphere: Atmosphere }): ReactE
             <WorldHeader isSkyDark={isDark} />
             <ActivityIndicator
                 size="large"
-                aria-label={t('common.loading')}
+                accessible
+                // `ActivityIndicator` does not map `aria-label` to a native prop.
+                accessibilityLabel={t('common.loading')}
                 color={getSkyTextColor(isDark)}
                 style={styles.layer}
             />
