@@ -2,17 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { yieldToEventLoop } from '../domain/eventLoop';
 import type { FileStore } from '../ports/FileStore';
-
-function deleteEntry(entry: File | Directory): void {
-    // `delete` throws for a missing path.
-    if (entry.exists) {
-        entry.delete();
-    }
-}
-
-function listEntries(directory: Directory): (File | Directory)[] {
-    return directory.exists ? directory.list() : [];
-}
+import { deleteIfExists, listEntries } from './fileEntries';
 
 function createFileStore(root: Directory): FileStore {
     function prepareDestination(path: string): File {
@@ -43,9 +33,9 @@ function createFileStore(root: Directory): FileStore {
             listEntries(new Directory(root, directory))
                 .filter((entry) => entry instanceof File)
                 .map((file) => file.name),
-        deleteFile: async (path) => deleteEntry(new File(root, path)),
-        deleteDirectory: async (directory) => deleteEntry(new Directory(root, directory)),
-        clear: async () => listEntries(root).forEach(deleteEntry),
+        deleteFile: async (path) => deleteIfExists(new File(root, path)),
+        deleteDirectory: async (directory) => deleteIfExists(new Directory(root, directory)),
+        clear: async () => listEntries(root).forEach(deleteIfExists),
     };
 }
 

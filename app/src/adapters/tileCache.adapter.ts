@@ -4,6 +4,7 @@ import { getInfoAsync } from 'expo-file-system/legacy';
 import { yieldToEventLoop } from '../domain/eventLoop';
 import { type CachedTileInfo, selectTilesToEvict } from '../domain/map/tileCachePolicy';
 import type { TileCache } from '../ports/TileCache';
+import { deleteIfExists, listEntries } from './fileEntries';
 
 const ROOT_DIRECTORY_NAME = 'tiles';
 /** Holds the instant before which every tile is known to be an image. */
@@ -37,12 +38,6 @@ function getRootDirectory(): Directory {
     return new Directory(Paths.cache, ROOT_DIRECTORY_NAME);
 }
 
-function deleteIfExists(entry: Directory | File): void {
-    if (entry.exists) {
-        entry.delete();
-    }
-}
-
 /** On iOS, react-native-maps stores the body of an HTTP error as if it were a tile. */
 function isImage(file: File): boolean {
     const handle = file.open();
@@ -59,7 +54,7 @@ function isImage(file: File): boolean {
 /** The file API is synchronous, so this yields to the event loop after each directory. */
 async function visitFiles(directory: Directory, visitFile: (file: File) => void): Promise<void> {
     await yieldToEventLoop();
-    for (const entry of directory.exists ? directory.list() : []) {
+    for (const entry of listEntries(directory)) {
         if (entry instanceof Directory) {
             await visitFiles(entry, visitFile);
         } else {
