@@ -1,4 +1,5 @@
 import { assertSpotCapacity } from '../domain/premium';
+import type { Rewards } from '../domain/progress/rewards';
 import { calculatePhotoXp, calculateUnpaidPhotoXp, SPOT_XP } from '../domain/progress/xp';
 import type { MediaFile, Spot, SpotDetail, SpotSource, SpotSummary } from '../domain/types';
 import { type SpotFields, spotFieldsSchema } from '../domain/validation';
@@ -134,13 +135,13 @@ export function removeMedia(
 }
 
 /** Deletes the spot, its visits and the app's media copies. Earned rewards are kept. */
-export async function deleteSpot(context: ServiceContext, spotId: string): Promise<void> {
-    const removedMedia = await context.database.runTransaction(async (transaction) => {
+export async function deleteSpot(context: ServiceContext, spotId: string): Promise<Rewards> {
+    const { removedMedia, rewards } = await context.database.runTransaction(async (transaction) => {
         const spotMedia = await listSpotMedia(transaction, spotId);
         await deleteSpotRow(transaction, spotId);
-        // Lowers the progress of incomplete challenges.
-        await applyRewards(transaction, context, 0);
-        return spotMedia;
+        // `applyRewards` lowers the progress of incomplete challenges.
+        return { removedMedia: spotMedia, rewards: await applyRewards(transaction, context, 0) };
     });
     await deleteUnreferencedFiles(context, removedMedia);
+    return rewards;
 }

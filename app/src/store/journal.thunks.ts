@@ -31,9 +31,9 @@ export const addPastVisits = createSpotThunk(visitService.addPastVisits);
 
 export function deleteSpot(spotId: string): AppThunk {
     return async (dispatch, _getState, context) => {
-        await spotService.deleteSpot(context, spotId);
+        const rewards = await spotService.deleteSpot(context, spotId);
         dispatch(spotDeleted(spotId));
-        dispatch(journalChanged({ rewards: null }));
+        dispatch(journalChanged({ rewards }));
     };
 }
 
