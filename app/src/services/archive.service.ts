@@ -22,7 +22,7 @@ import {
 import { createSnapshot } from './snapshot.service';
 import { consumeTemporaryFile, getTransferPath, writeTextFile } from './transferFiles';
 
-/** The server's limit for a snapshot. */
+/** Admits every snapshot that the server accepts by default. */
 const MAX_SNAPSHOT_BYTE_COUNT = 100 * 1024 * 1024;
 /** The part of an export's progress that the checksums take. Packing takes the rest. */
 const VERIFICATION_FRACTION = 0.4;
